@@ -1,0 +1,40 @@
+/** Packages that ship modern syntax, by the start of their name. */
+const TRANSFORMED = [
+	'(jest-)?react-native',
+	'@react-native',
+	'@?expo',
+	'@reduxjs/toolkit',
+	'@shopify/flash-list',
+	'heroui-native',
+	'immer',
+	'lucide-react-native',
+	'react-redux',
+	'standard-navigation',
+	'uniwind',
+];
+
+const phone = (platform) => {
+	const preset = require(`jest-expo/${platform}/jest-preset`);
+	return {
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+		testPathIgnorePatterns: ['<rootDir>/test/project/'],
+		resolver: 'react-native-reanimated/jest/resolver',
+		transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+		transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
+		moduleNameMapper: {
+			'\\.css$': '<rootDir>/test/support/empty-module.ts',
+			'^@/(.*)$': '<rootDir>/src/$1',
+		},
+		setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+	};
+};
+
+/** Checks of the project itself, such as its native config, which no preset changes. */
+const project = {
+	displayName: 'project',
+	testMatch: ['<rootDir>/test/project/**/*.test.ts'],
+};
+
+module.exports = { projects: [phone('ios'), phone('android'), project], testTimeout: 120_000 };

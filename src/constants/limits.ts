@@ -1,0 +1,5 @@
+/** The most characters that each field holds. */
+export const LIMITS = { title: 120, note: 2000, firstStep: 200, entryNote: 280 } as const;
+
+/** Counting stops this far past a limit, so that a huge paste is refused at once. */
+export const MOST_EXCESS_COUNTED = 10_000;

@@ -1,0 +1,10 @@
+export type UnreadableReason =
+	/** Storage itself failed to open or read. */
+	'unavailable' | 'damaged' | 'missing' | 'newer' | 'migration';
+
+/** The stored journal can't be read, and was left as it was. */
+export class UnreadableError extends Error {
+	constructor(readonly reason: UnreadableReason) {
+		super(`Unreadable journal: ${reason}`);
+	}
+}

@@ -1,0 +1,65 @@
+import { LIMITS } from '@/constants/limits';
+import type { Matter, MatterField, Writing } from '@/types/journal';
+import { countExcess, takeCharacters } from '@/utils/characters';
+import { filledLines, isBlank, toOneLine } from '@/utils/text';
+
+export const MATTER_FIELDS: readonly MatterField[] = ['title', 'note', 'firstStep'];
+
+export const NO_WRITING: Writing = { title: '', note: '', firstStep: '' };
+
+type MatterText = Pick<Matter, MatterField>;
+
+export function toWriting({ title, note, firstStep }: MatterText): Writing {
+	return { title, note, firstStep: firstStep ?? '' };
+}
+
+/** The form in which a matter stores and compares what was typed. */
+export function toMatterText({ title, note, firstStep }: Writing): MatterText {
+	return {
+		title: toOneLine(title),
+		note: note.trim(),
+		firstStep: isBlank(firstStep) ? null : firstStep.trim(),
+	};
+}
+
+export function changedFields(before: MatterText, after: MatterText): MatterField[] {
+	return MATTER_FIELDS.filter((field) => before[field] !== after[field]);
+}
+
+export function isBlankWriting(writing: Writing): boolean {
+	return MATTER_FIELDS.every((field) => isBlank(writing[field]));
+}
+
+export function overlongField(text: MatterText): MatterField | undefined {
+	return MATTER_FIELDS.find((field) => countExcess(text[field] ?? '', LIMITS[field]) > 0);
+}
+
+/** The first field that keeps this text from being a matter. */
+export function unfitField(text: MatterText): MatterField | undefined {
+	return isBlank(text.title) ? 'title' : overlongField(text);
+}
+
+/** The part of each field that a draft can hold. */
+export function fittingPart({ title, note, firstStep }: Writing): Writing {
+	return {
+		title: takeCharacters(title, LIMITS.title),
+		note: takeCharacters(note, LIMITS.note),
+		firstStep: takeCharacters(firstStep, LIMITS.firstStep),
+	};
+}
+
+/** The title offered for a draft that has none. Empty if the note is blank too. */
+export function titleFromNote(note: string): string {
+	return takeCharacters(filledLines(note)[0] ?? '', LIMITS.title);
+}
+
+/** Moves what a title can't hold to the start of the note, at a word break where there is one. */
+export function spillTitle(writing: Writing): Writing {
+	const fitting = takeCharacters(writing.title, LIMITS.title);
+	if (fitting === writing.title) return writing;
+
+	const lastBreak = writing.title.slice(0, fitting.length + 1).search(/\s+\S*$/);
+	const title = lastBreak > 0 ? fitting.slice(0, lastBreak) : fitting;
+	const rest = writing.title.slice(title.length).trimStart();
+	return { ...writing, title, note: [rest, writing.note].filter(Boolean).join('\n') };
+}

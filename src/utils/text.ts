@@ -1,0 +1,20 @@
+const LINE_BREAKS = /[\n\v\f\r\u0085\u2028\u2029]+/;
+
+/** Anything but white space and the marks that take up no room, such as direction marks. */
+const VISIBLE = /[^\s\u0085\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069]/;
+
+export function isBlank(text: string): boolean {
+	return !VISIBLE.test(text);
+}
+
+/** The lines that hold something, each trimmed. */
+export function filledLines(text: string): string[] {
+	return text
+		.split(LINE_BREAKS)
+		.filter((line) => !isBlank(line))
+		.map((line) => line.trim());
+}
+
+export function toOneLine(text: string): string {
+	return filledLines(text).join(' ');
+}
