@@ -1,6 +1,12 @@
 export type UnreadableReason =
 	/** Storage itself failed to open or read. */
-	'unavailable' | 'damaged' | 'missing' | 'newer' | 'migration';
+	| 'unavailable'
+	| 'damaged'
+	| 'missing'
+	| 'newer'
+	| 'migration'
+	/** A browser withholds locks and checksums from a page on plain HTTP. */
+	| 'insecure';
 
 /** The stored journal can't be read, and was left as it was. */
 export class UnreadableError extends Error {

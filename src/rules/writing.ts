@@ -1,4 +1,5 @@
 import { LIMITS } from '@/constants/limits';
+import { RefusalError } from '@/errors/refusal-error';
 import type { Matter, MatterField, Writing } from '@/types/journal';
 import { countExcess, takeCharacters } from '@/utils/characters';
 import { filledLines, isBlank, toOneLine } from '@/utils/text';
@@ -26,6 +27,11 @@ export function changedFields(before: MatterText, after: MatterText): MatterFiel
 	return MATTER_FIELDS.filter((field) => before[field] !== after[field]);
 }
 
+/** The fields in which a form differs from its matter, once both are trimmed. */
+export function editedFields(matter: Matter, writing: Writing): MatterField[] {
+	return changedFields(toMatterText(toWriting(matter)), toMatterText(writing));
+}
+
 export function isBlankWriting(writing: Writing): boolean {
 	return MATTER_FIELDS.every((field) => isBlank(writing[field]));
 }
@@ -37,6 +43,12 @@ export function overlongField(text: MatterText): MatterField | undefined {
 /** The first field that keeps this text from being a matter. */
 export function unfitField(text: MatterText): MatterField | undefined {
 	return isBlank(text.title) ? 'title' : overlongField(text);
+}
+
+export function requireMatterText(writing: Writing): MatterText {
+	const text = toMatterText(writing);
+	if (unfitField(text)) throw new RefusalError('unfit-text');
+	return text;
 }
 
 /** The part of each field that a draft can hold. */

@@ -1,29 +1,27 @@
-import { getCalendars } from 'expo-localization';
-import memoize from 'lodash/memoize';
+import { getCalendars, getLocales } from 'expo-localization';
 
-import type { LocalDate, Moment } from '@/types/journal';
-
-const dayFormat = memoize(
-	(timeZone: string | undefined) =>
-		new Intl.DateTimeFormat('en-US', {
-			timeZone,
-			year: 'numeric',
-			month: '2-digit',
-			day: '2-digit',
-		}),
-);
+import { readWeekStart } from '@/services/week-start';
+import type { Moment } from '@/types/journal';
+import type { Region } from '@/types/region';
+import { localDateOf } from '@/utils/date-format';
 
 /** Asks the system each time: Hermes caches its zone, so `Date` goes stale after travel. */
-export function currentTimeZone(): string | undefined {
+function readTimeZone(): string | undefined {
 	return getCalendars()[0].timeZone ?? undefined;
-}
-
-export function localDateOf(instant: Date): LocalDate {
-	const [month, day, year] = dayFormat(currentTimeZone()).format(instant).split('/');
-	return `${year}-${month}-${day}`;
 }
 
 export function readClock(): Moment {
 	const now = new Date();
-	return { at: now.toISOString(), localDate: localDateOf(now) };
+	return { at: now.toISOString(), localDate: localDateOf(now, readTimeZone()) };
+}
+
+export function readRegion(): Region {
+	const { uses24hourClock } = getCalendars()[0];
+	const hourCycle = uses24hourClock ? 'h23' : 'h12';
+	return {
+		locale: getLocales()[0].languageTag,
+		timeZone: readTimeZone(),
+		hourCycle: uses24hourClock === null ? undefined : hourCycle,
+		weekStart: readWeekStart(),
+	};
 }

@@ -32,8 +32,12 @@ export type EventKind =
 	| 'entry_changed'
 	| 'entry_removed';
 
-export interface Draft extends Writing {
+/** What a form holds for the draft or matter with this id. */
+export interface Submission extends Writing {
 	readonly id: string;
+}
+
+export interface Draft extends Submission {
 	readonly createdAt: Instant;
 	readonly updatedAt: Instant;
 }
@@ -81,12 +85,17 @@ export interface AppState {
 	readonly lastOpenedLocalDate: LocalDate;
 }
 
-/** The journal without its History: what launch reads and Redux holds. */
+/** The journal without its History: what launch reads. */
 export interface JournalView {
 	readonly drafts: readonly Draft[];
 	readonly matters: readonly Matter[];
 	readonly entries: readonly DailyEntry[];
 	readonly focusMatterId: string | null;
+}
+
+/** The view as the rules and Redux hold it. Recording a day touches one year, however many exist. */
+export interface JournalState extends Omit<JournalView, 'entries'> {
+	readonly entriesByYear: Readonly<Record<string, readonly DailyEntry[]>>;
 }
 
 export interface WholeJournal extends JournalView {

@@ -3,10 +3,10 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { MOST_EXCESS_COUNTED } from '@/constants/limits';
 
 /**
- * Twice the longest emoji, in UTF-16 units. A longer pile of combining marks counts as several
+ * Just past the longest emoji, in UTF-16 units. A longer pile of combining marks counts as several
  * characters, so that a limit on characters also bounds the size of what is stored.
  */
-const LONGEST_CHARACTER = 32;
+const LONGEST_CHARACTER = 16;
 
 interface Prefix {
 	readonly characters: number;

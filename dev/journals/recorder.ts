@@ -1,0 +1,64 @@
+import seedrandom from 'seedrandom';
+
+import { EMPTY_JOURNAL } from '@/constants/empty-journal';
+import { promoteDraft, saveDraft } from '@/rules/drafts';
+import type { Stamp } from '@/rules/events';
+import { applyChange, toState, toView } from '@/rules/journal-state';
+import { NO_WRITING } from '@/rules/writing';
+import type { ChangeSet } from '@/types/change-set';
+import type {
+	ChangeEvent,
+	JournalState,
+	LocalDate,
+	Submission,
+	WholeJournal,
+	Writing,
+} from '@/types/journal';
+
+const MINUTE = 60_000;
+
+/** Builds a journal by running the app's own rules on a made-up clock, with seeded ids. */
+export class Recorder {
+	readonly random: () => number;
+	state = toState(EMPTY_JOURNAL);
+	private readonly events: ChangeEvent[] = [];
+	private time = 0;
+
+	constructor(seed: string | number) {
+		this.random = seedrandom.alea(String(seed));
+	}
+
+	get journal(): WholeJournal {
+		return { ...toView(this.state), events: [...this.events] };
+	}
+
+	startDay(date: LocalDate): void {
+		this.time = Date.parse(`${date}T08:00:00Z`);
+	}
+
+	run(rule: (state: JournalState, stamp: Stamp) => ChangeSet): ChangeSet {
+		this.time += Math.ceil(this.random() * 40) * MINUTE;
+		const at = new Date(this.time).toISOString();
+		const change = rule(this.state, { at, localDate: at.slice(0, 10), newId: this.newId });
+		this.state = applyChange(this.state, change);
+		this.events.push(...(change.events ?? []));
+		return change;
+	}
+
+	addDraft(writing: Partial<Writing>): Submission {
+		const draft = { id: this.newId(), ...NO_WRITING, ...writing };
+		this.run((state, stamp) => saveDraft(state, draft, stamp, new Set()));
+		return draft;
+	}
+
+	/** Returns the matter's id. */
+	addMatter(writing: Partial<Writing>): string {
+		const draft = this.addDraft(writing);
+		return this.run((state, stamp) => promoteDraft(state, draft, stamp)).matter!.id;
+	}
+
+	private readonly newId = (): string =>
+		'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
+			Math.floor(this.random() * 16).toString(16),
+		);
+}

@@ -1,0 +1,9 @@
+import type { WholeJournal } from '@/types/journal';
+
+export const EMPTY_JOURNAL: WholeJournal = {
+	drafts: [],
+	matters: [],
+	entries: [],
+	events: [],
+	focusMatterId: null,
+};

@@ -1,0 +1,27 @@
+import { counted } from '@/constants/words/common';
+
+export const FOCUS_WORDS = {
+	title: 'Focus',
+	nothingYet: 'Nothing set down yet',
+	introduction: "Set down what you're carrying.\nThen take one matter, a day at a time.",
+	allFinished: 'Choose one matter to focus on once you have set one down',
+	hasDrafts: 'A draft becomes a matter when you save it as one.',
+	seeDrafts: (count: number): string =>
+		count === 1 ? 'See your draft' : `See your ${counted(count, 'draft')}`,
+	choosePrompt: 'Choose one matter to focus on',
+	chooseLine: 'Only one. The others can wait.',
+	choose: 'Choose a matter',
+	chooseAnother: 'Choose a different matter',
+	answers: { stepped: 'I took a step', skipped: 'I skipped today' },
+	results: { stepped: 'You took a step today', skipped: 'You skipped today' },
+	change: "Change today's answer",
+	keep: 'Keep my answer',
+	undo: 'Undo',
+	undone: "Today's answer is removed",
+	note: 'Note for today',
+	notePrompt: 'A line about today, if you like',
+	noteWaits: 'This is saved with your answer.',
+	saveNote: 'Save note',
+	noteSaved: 'Note saved',
+	recentDays: 'Last 14 days',
+} as const;

@@ -1,0 +1,50 @@
+import { COMMON_WORDS, counted } from '@/constants/words/common';
+
+export const MATTER_WORDS = {
+	title: 'Matters',
+	search: 'Search matters',
+	filter: 'Status',
+	segments: { active: 'Active', done: 'Done', archived: 'Archived' },
+	none: {
+		active: 'No active matters.',
+		done: 'No done matters.',
+		archived: 'No archived matters.',
+	},
+	noneLine: {
+		active: 'Save a draft as a matter, and it appears here.',
+		done: 'What you complete or let go of rests here.',
+		archived: 'What you put away is kept here.',
+	},
+	matchesIn: (count: number, segment: string): string =>
+		`${counted(count, 'match', 'matches')} in ${segment}`,
+	statuses: { active: 'Active', completed: 'Completed', ended: 'Ended', archived: 'Archived' },
+	inFocus: 'In focus',
+	created: (day: string): string => `Created ${day}`,
+	lastChanged: (day: string): string => `Last changed ${day}`,
+	edit: 'Edit',
+	editorTitle: 'Edit matter',
+	editorLine: 'Earlier wording stays in History.',
+	save: 'Save',
+	askDiscard: {
+		title: 'Discard your changes?',
+		body: 'The matter stays as it was.',
+		verb: COMMON_WORDS.discard,
+	},
+} as const;
+
+export const ACTION_WORDS = {
+	title: 'Actions',
+	focus: { name: 'Set as Focus', result: 'This is now your focus' },
+	unfocus: { name: 'Remove from Focus', result: 'This is no longer your focus' },
+	complete: { name: 'Complete', line: "It's resolved", result: 'Moved to Done' },
+	end: { name: 'End', line: "I'm letting it go", result: 'Moved to Done' },
+	reopen: { name: 'Reopen', result: 'Moved to Active' },
+	archive: { name: 'Archive', result: 'Moved to the archive' },
+	restore: { name: 'Restore', result: 'Moved out of the archive' },
+	delete: { name: COMMON_WORDS.delete, result: 'Matter deleted' },
+	askDelete: {
+		title: 'Delete this matter?',
+		body: "Its daily log and History go with it. This can't be undone.",
+		verb: COMMON_WORDS.delete,
+	},
+} as const;

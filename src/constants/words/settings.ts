@@ -1,0 +1,32 @@
+export const SETTINGS_WORDS = {
+	title: 'Settings',
+	appearance: 'Appearance',
+	appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+	privacy: 'Privacy',
+	statement: 'All your data is stored only on this device. It is never synced or collected.',
+	removal: {
+		phone: "It's left out of iCloud and Google backups, and removing the app removes it. A backup of your own is the only other copy.",
+		browser:
+			"It lives in this browser, and clearing the site's data removes it, as removing the app does on a phone. A backup of your own is the only other copy.",
+	},
+	journal: 'Your journal',
+	about: 'About',
+	appName: 'Setdown',
+	version: (version: string): string => `Version ${version}`,
+	licences: 'Open-source licences',
+	licencesTitle: 'Licences',
+	licencesLine: 'Setdown is made with these fonts and libraries.',
+} as const;
+
+export const ERASE_WORDS = {
+	action: 'Erase all data',
+	firstTitle: 'Erase all data?',
+	firstBody:
+		'Every draft, matter, daily log and History is removed from this device, and the recovery key is forgotten. Backups that you have saved elsewhere stay.',
+	lastTitle: "This can't be undone",
+	lastBody: 'To confirm, write the word below in capitals.',
+	field: 'Type ERASE',
+	word: 'ERASE',
+	verb: 'Erase',
+	done: 'Everything is erased',
+} as const;

@@ -1,0 +1,40 @@
+import type { RefusalReason } from '@/errors/refusal-error';
+import type { UnreadableReason } from '@/errors/unreadable-error';
+
+export const TROUBLE_WORDS = {
+	saveFailed: "Couldn't save — your text is still here",
+	leftovers:
+		"It's removed, but some of it couldn't be cleared from storage. Setdown will try again when it next opens.",
+	opening: 'Opening your journal',
+	unreadable: "Couldn't open your journal",
+	untouched: 'Nothing has been changed.',
+	stillUnreadable: "It still won't open.",
+	waysOut: 'Other things to try',
+	saveStored: 'Save what is stored',
+	saveStoredLine: "A file with your words as they are. It isn't encrypted.",
+	elsewhere: 'Setdown is open elsewhere',
+	elsewhereLine: 'Close the other tab, and this one takes over.',
+	crashed: "This screen couldn't be shown",
+	crashedLine: 'What you have saved is safe.',
+	notFound: "There's nothing here",
+	notFoundLine: 'It may have been deleted, or the link may be wrong.',
+	home: 'Back to Focus',
+} as const;
+
+export const UNREADABLE_CAUSES: Readonly<Record<UnreadableReason, string>> = {
+	unavailable: "This device's storage didn't open.",
+	damaged: 'Part of what is stored is damaged.',
+	missing: 'Part of what was stored is missing.',
+	newer: 'It was saved by a newer version of Setdown. Update the app to open it.',
+	migration:
+		"It couldn't be brought up to date for this version. The device may be short of room.",
+	insecure: 'A browser runs Setdown only from localhost or over HTTPS.',
+};
+
+export const REFUSALS: Readonly<Record<RefusalReason, string>> = {
+	gone: "That isn't here any more.",
+	'unfit-text': 'That text is past its limit, so nothing was saved.',
+	'wrong-status': 'This matter has changed since, so nothing was done.',
+	'not-in-focus': "This matter isn't in Focus any more.",
+	'day-ended': 'A new day has begun, so the earlier one stays as it was.',
+};

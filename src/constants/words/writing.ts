@@ -1,0 +1,21 @@
+import { MOST_EXCESS_COUNTED } from '@/constants/limits';
+import { counted } from '@/constants/words/common';
+
+export const FIELD_NAMES = { title: 'Title', note: 'Note', firstStep: 'First step' } as const;
+
+export const FIELD_PROMPTS = {
+	title: "What's on your mind?",
+	note: 'Anything more, if you like',
+	firstStep: 'One small thing you could do, if any',
+} as const;
+
+export const WRITING_WORDS = {
+	count: (count: number, limit: number): string => `${count} of ${limit}`,
+	over: (excess: number, limit: number): string =>
+		`${excess < MOST_EXCESS_COUNTED ? '' : 'At least '}${counted(excess, 'character')} over the limit of ${limit}.`,
+	restUnsaved: 'The part past the limit is not saved.',
+	titleNeeded: 'A matter needs a title.',
+	titleOffered: 'This title comes from your note. Change it if you like, then save again.',
+	titleSpills: "That's more than a title holds, so the rest goes to the start of the note.",
+	notSaved: 'Not saved',
+} as const;

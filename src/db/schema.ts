@@ -1,0 +1,93 @@
+import * as v from 'valibot';
+
+import type { DayAnswer, WholeJournal } from '@/types/journal';
+import { isRealDate } from '@/utils/local-date';
+
+const id = v.pipe(v.string(), v.uuid());
+
+export const instant = v.pipe(
+	v.string(),
+	v.isoTimestamp(),
+	v.toDate(),
+	v.transform((date) => date.toISOString()),
+);
+
+const localDate = v.pipe(v.string(), v.isoDate(), v.check(isRealDate));
+
+const answerFields = { localDate, outcome: v.picklist(['stepped', 'skipped']), note: v.string() };
+
+const draft = v.object({
+	id,
+	title: v.string(),
+	note: v.string(),
+	firstStep: v.string(),
+	createdAt: instant,
+	updatedAt: instant,
+});
+
+const matter = v.object({
+	id,
+	title: v.string(),
+	note: v.string(),
+	firstStep: v.nullable(v.string()),
+	status: v.picklist(['active', 'completed', 'ended', 'archived']),
+	statusBeforeArchive: v.nullable(v.picklist(['active', 'completed', 'ended'])),
+	createdAt: instant,
+	updatedAt: instant,
+	closedAt: v.nullable(instant),
+	sourceDraftId: v.nullable(id),
+});
+
+const entry = v.object({
+	id,
+	matterId: id,
+	...answerFields,
+	recordedAt: instant,
+	updatedAt: instant,
+});
+
+const event = v.object({
+	id,
+	matterId: id,
+	at: instant,
+	kind: v.picklist([
+		'created',
+		'field_edited',
+		'completed',
+		'ended',
+		'reopened',
+		'archived',
+		'restored',
+		'focused',
+		'unfocused',
+		'entry_recorded',
+		'entry_changed',
+		'entry_removed',
+	]),
+	field: v.nullable(v.picklist(['title', 'note', 'firstStep'])),
+	before: v.nullable(v.string()),
+	after: v.nullable(v.string()),
+});
+
+/**
+ * The shape of the rows. Lengths are left to the rules: a later Unicode version may count a stored
+ * text differently, and that must not keep a journal from opening.
+ */
+export const rowsSchema = v.object({
+	drafts: v.array(draft),
+	matters: v.array(matter),
+	entries: v.array(entry),
+	events: v.array(event),
+});
+
+export const journalSchema: v.GenericSchema<unknown, WholeJournal> = v.object({
+	...rowsSchema.entries,
+	focusMatterId: v.nullable(id),
+});
+
+/** What `before` and `after` hold in an `entry_*` event. */
+export const answerTextSchema: v.GenericSchema<string, DayAnswer> = v.pipe(
+	v.string(),
+	v.parseJson(),
+	v.object(answerFields),
+);

@@ -1,0 +1,38 @@
+import type { WholeJournal } from '@/types/journal';
+import { type Removal, type Row, without } from '@/utils/rows';
+
+export type Tables = Omit<WholeJournal, 'focusMatterId'>;
+
+const TABLE_NAMES = ['drafts', 'matters', 'entries', 'events'] as const;
+
+function buildTables(rowsOf: (name: keyof Tables) => readonly Row[]): Tables {
+	return Object.fromEntries(TABLE_NAMES.map((name) => [name, rowsOf(name)])) as Tables;
+}
+
+export const NO_ROWS = buildTables(() => []);
+
+export function joinTables(parts: readonly Partial<Tables>[]): Tables {
+	return buildTables((name) => ([] as Row[]).concat(...parts.map((part) => part[name] ?? [])));
+}
+
+export function tablesWithout(tables: Partial<Tables>, removal: Removal): Tables {
+	return buildTables((name) => without<Row>(tables[name] ?? [], removal));
+}
+
+/** Cuts the rows, in order, into runs of at most `size` characters. A larger row stands alone. */
+export function splitTables(tables: Tables, size: number): Tables[] {
+	const runs: Record<keyof Tables, Row[]>[] = [];
+	let room = 0;
+	for (const name of TABLE_NAMES) {
+		for (const row of tables[name]) {
+			const { length } = JSON.stringify(row);
+			if (length > room) {
+				runs.push({ drafts: [], matters: [], entries: [], events: [] });
+				room = size;
+			}
+			runs.at(-1)?.[name].push(row);
+			room -= length;
+		}
+	}
+	return runs.map((run) => buildTables((name) => run[name]));
+}

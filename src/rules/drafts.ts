@@ -1,0 +1,55 @@
+import { RefusalError } from '@/errors/refusal-error';
+import { newEvent, type Stamp } from '@/rules/events';
+import { changedFields, isBlankWriting, overlongField, requireMatterText } from '@/rules/writing';
+import type { ChangeSet } from '@/types/change-set';
+import type { Draft, JournalState, Matter, Submission } from '@/types/journal';
+
+export function findDraft(journal: JournalState, id: string): Draft | undefined {
+	return journal.drafts.find((draft) => draft.id === id);
+}
+
+/** `retiredIds` are the drafts that have gone, which a late autosave must not bring back. */
+export function saveDraft(
+	journal: JournalState,
+	submission: Submission,
+	{ at }: Stamp,
+	retiredIds: ReadonlySet<string>,
+): ChangeSet {
+	const { id, title, note, firstStep } = submission;
+	const existing = findDraft(journal, id);
+	if (!existing && retiredIds.has(id)) throw new RefusalError('gone');
+	if (overlongField(submission)) throw new RefusalError('unfit-text');
+	if (existing ? changedFields(existing, submission).length === 0 : isBlankWriting(submission))
+		return {};
+
+	return {
+		draft: { id, title, note, firstStep, createdAt: existing?.createdAt ?? at, updatedAt: at },
+	};
+}
+
+export function deleteDraft(journal: JournalState, id: string): ChangeSet {
+	return findDraft(journal, id) ? { removedDraftId: id } : {};
+}
+
+export function promoteDraft(
+	journal: JournalState,
+	submission: Submission,
+	stamp: Stamp,
+): ChangeSet {
+	if (!findDraft(journal, submission.id)) throw new RefusalError('gone');
+	const matter: Matter = {
+		id: stamp.newId(),
+		...requireMatterText(submission),
+		status: 'active',
+		statusBeforeArchive: null,
+		createdAt: stamp.at,
+		updatedAt: stamp.at,
+		closedAt: null,
+		sourceDraftId: submission.id,
+	};
+	return {
+		matter,
+		events: [newEvent(stamp, matter.id, 'created')],
+		removedDraftId: submission.id,
+	};
+}

@@ -1,0 +1,22 @@
+import { RefusalError } from '@/errors/refusal-error';
+import { newEvent, type Stamp } from '@/rules/events';
+import { requireMatter } from '@/rules/journal-state';
+import type { ChangeSet } from '@/types/change-set';
+import type { JournalState } from '@/types/journal';
+
+export function setFocus(journal: JournalState, id: string | null, stamp: Stamp): ChangeSet {
+	const { focusMatterId: oldId } = journal;
+	if (id === oldId) return {};
+	if (id !== null && requireMatter(journal, id).status !== 'active')
+		throw new RefusalError('wrong-status');
+
+	const events = [];
+	if (oldId !== null) events.push(newEvent(stamp, oldId, 'unfocused'));
+	if (id !== null) events.push(newEvent(stamp, id, 'focused'));
+	return { focus: { focusMatterId: id }, events };
+}
+
+/** Clears the focus, with no event of its own, if it is on this matter. */
+export function releaseFocus(journal: JournalState, id: string): ChangeSet {
+	return journal.focusMatterId === id ? { focus: { focusMatterId: null } } : {};
+}

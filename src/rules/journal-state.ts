@@ -1,0 +1,63 @@
+import { RefusalError } from '@/errors/refusal-error';
+import type { ChangeSet } from '@/types/change-set';
+import type { DailyEntry, JournalState, JournalView, LocalDate, Matter } from '@/types/journal';
+import { yearOf } from '@/utils/local-date';
+import { groupRows, removalOf, type Row, without } from '@/utils/rows';
+
+export function toState({ drafts, matters, entries, focusMatterId }: JournalView): JournalState {
+	return {
+		drafts,
+		matters,
+		focusMatterId,
+		entriesByYear: groupRows(entries, (entry) => yearOf(entry.localDate)),
+	};
+}
+
+export function toView({
+	drafts,
+	matters,
+	entriesByYear,
+	focusMatterId,
+}: JournalState): JournalView {
+	return { drafts, matters, entries: Object.values(entriesByYear).flat(), focusMatterId };
+}
+
+export function requireMatter(journal: JournalState, id: string): Matter {
+	const matter = journal.matters.find((candidate) => candidate.id === id);
+	if (!matter) throw new RefusalError('gone');
+	return matter;
+}
+
+export function entryOn(
+	{ entriesByYear }: Pick<JournalState, 'entriesByYear'>,
+	matterId: string,
+	date: LocalDate,
+): DailyEntry | undefined {
+	return entriesByYear[yearOf(date)]?.findLast(
+		(entry) => entry.localDate === date && entry.matterId === matterId,
+	);
+}
+
+/** Lists that a change doesn't touch keep their identity, so nothing is derived from them again. */
+export function applyChange(journal: JournalState, change: ChangeSet): JournalState {
+	if (change.replacement) return toState(change.replacement);
+
+	const { draft, matter, entry, removedDraftId, removedEntry, removedMatterId } = change;
+	const removal = removalOf(change);
+	const revise = <Kind extends Row>(rows: readonly Kind[] = [], added?: Kind): Kind[] =>
+		without(rows, removal).concat(added ?? []);
+
+	const next = { ...journal, ...change.focus };
+	if (draft || removedDraftId) next.drafts = revise(journal.drafts, draft);
+	if (matter || removedMatterId) next.matters = revise(journal.matters, matter);
+
+	const touched = entry ?? removedEntry;
+	if (touched || removedMatterId) {
+		const years = touched ? [yearOf(touched.localDate)] : Object.keys(journal.entriesByYear);
+		const revised = years.map(
+			(year) => [year, revise(journal.entriesByYear[year], entry)] as const,
+		);
+		next.entriesByYear = { ...journal.entriesByYear, ...Object.fromEntries(revised) };
+	}
+	return next;
+}

@@ -1,0 +1,46 @@
+import type { DailyEntry, Draft, Instant, Matter, MatterStatus, Segment } from '@/types/journal';
+
+export const SEGMENTS: readonly Segment[] = ['active', 'done', 'archived'];
+
+const SEGMENT_OF: Readonly<Record<MatterStatus, Segment>> = {
+	active: 'active',
+	completed: 'done',
+	ended: 'done',
+	archived: 'archived',
+};
+
+const ORDERED_BY: Readonly<Record<Segment, (matter: Matter) => Instant>> = {
+	active: (matter) => matter.createdAt,
+	done: (matter) => matter.closedAt ?? matter.updatedAt,
+	archived: (matter) => matter.updatedAt,
+};
+
+/** Rows are held in order of writing, so reversing first settles ties and leaves little to sort. */
+function newestFirst<Row>(rows: readonly Row[], timeOf: (row: Row) => string): Row[] {
+	return [...rows].reverse().sort((left, right) => {
+		const [a, b] = [timeOf(left), timeOf(right)];
+		return Number(a < b) - Number(a > b);
+	});
+}
+
+export function orderDrafts(drafts: readonly Draft[]): Draft[] {
+	return newestFirst(drafts, (draft) => draft.updatedAt);
+}
+
+export function orderEntries(entries: readonly DailyEntry[]): DailyEntry[] {
+	return newestFirst(entries, (entry) => entry.localDate);
+}
+
+/** Newest first, with the focused matter on top. */
+export function mattersIn(
+	matters: readonly Matter[],
+	segment: Segment,
+	focusMatterId: string | null,
+): Matter[] {
+	const listed = newestFirst(
+		matters.filter((matter) => SEGMENT_OF[matter.status] === segment),
+		ORDERED_BY[segment],
+	);
+	const focused = listed.findIndex((matter) => matter.id === focusMatterId);
+	return focused > 0 ? [...listed.splice(focused, 1), ...listed] : listed;
+}

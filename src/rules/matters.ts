@@ -1,0 +1,23 @@
+import { newEvent, type Stamp } from '@/rules/events';
+import { releaseFocus } from '@/rules/focus';
+import { requireMatter } from '@/rules/journal-state';
+import { editedFields, requireMatterText } from '@/rules/writing';
+import type { ChangeSet } from '@/types/change-set';
+import type { JournalState, Submission } from '@/types/journal';
+
+export function saveMatter(journal: JournalState, submission: Submission, stamp: Stamp): ChangeSet {
+	const matter = requireMatter(journal, submission.id);
+	const text = requireMatterText(submission);
+	const events = editedFields(matter, submission).map((field) =>
+		newEvent(stamp, matter.id, 'field_edited', {
+			field,
+			before: matter[field],
+			after: text[field],
+		}),
+	);
+	return events.length > 0 ? { matter: { ...matter, ...text, updatedAt: stamp.at }, events } : {};
+}
+
+export function deleteMatter(journal: JournalState, id: string): ChangeSet {
+	return { removedMatterId: requireMatter(journal, id).id, ...releaseFocus(journal, id) };
+}

@@ -1,0 +1,58 @@
+import { RefusalError } from '@/errors/refusal-error';
+import { newEvent, type Stamp } from '@/rules/events';
+import { releaseFocus } from '@/rules/focus';
+import { requireMatter } from '@/rules/journal-state';
+import type { ChangeSet } from '@/types/change-set';
+import type {
+	EventKind,
+	Instant,
+	JournalState,
+	Matter,
+	MatterStatus,
+	StatusAction,
+} from '@/types/journal';
+
+export const ACTIONS_BY_STATUS: Readonly<Record<MatterStatus, readonly StatusAction[]>> = {
+	active: ['complete', 'end', 'archive'],
+	completed: ['reopen', 'archive'],
+	ended: ['reopen', 'archive'],
+	archived: ['restore'],
+};
+
+function transition(
+	matter: Matter,
+	action: StatusAction,
+	at: Instant,
+): [EventKind, Partial<Matter>] {
+	const unarchived =
+		matter.status === 'archived' ? (matter.statusBeforeArchive ?? 'active') : matter.status;
+	switch (action) {
+		case 'complete':
+			return ['completed', { status: 'completed', closedAt: at }];
+		case 'end':
+			return ['ended', { status: 'ended', closedAt: at }];
+		case 'reopen':
+			return ['reopened', { status: 'active', closedAt: null }];
+		case 'archive':
+			return ['archived', { status: 'archived', statusBeforeArchive: unarchived }];
+		case 'restore':
+			return ['restored', { status: unarchived, statusBeforeArchive: null }];
+	}
+}
+
+export function setStatus(
+	journal: JournalState,
+	id: string,
+	action: StatusAction,
+	stamp: Stamp,
+): ChangeSet {
+	const matter = requireMatter(journal, id);
+	if (!ACTIONS_BY_STATUS[matter.status].includes(action)) throw new RefusalError('wrong-status');
+
+	const [kind, fields] = transition(matter, action, stamp.at);
+	return {
+		matter: { ...matter, ...fields, updatedAt: stamp.at },
+		events: [newEvent(stamp, id, kind)],
+		...releaseFocus(journal, id),
+	};
+}

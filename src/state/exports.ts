@@ -1,0 +1,47 @@
+import { toView } from '@/rules/journal-state';
+import { journalCopy, matterCopy } from '@/rules/readable-copy';
+import { createBackupFile } from '@/services/backup';
+import { readClock } from '@/services/clock';
+import { sendFile } from '@/services/files';
+import { selectEntriesOf } from '@/state/selectors';
+import type { AppThunk } from '@/state/store';
+import type { Matter } from '@/types/journal';
+import { createDateFormats } from '@/utils/date-format';
+
+export function sendBackup(recoveryKey: string | null): AppThunk {
+	return async (_dispatch, _getState, store) =>
+		sendFile(await createBackupFile(await store.readAll(), recoveryKey));
+}
+
+/** One matter as Markdown, or the whole journal where `matter` is left out. */
+export function sendReadableCopy(hasHistory: boolean, matter?: Matter): AppThunk {
+	return async (_dispatch, getState, store) => {
+		const state = getState();
+		const dates = createDateFormats(state.clock);
+		let text: string;
+		if (matter) {
+			const events = hasHistory ? await store.listEvents(matter.id) : [];
+			text = matterCopy(matter, selectEntriesOf(state, matter.id), events, dates);
+		} else {
+			text = journalCopy(
+				hasHistory ? await store.readAll() : { ...toView(state.journal), events: [] },
+				dates,
+			);
+		}
+		const name = `setdown-${matter ? 'matter' : 'journal'}-${readClock().localDate}.md`;
+		await sendFile({ name, mimeType: 'text/markdown', text: `${text}\n` });
+	};
+}
+
+export function sendStoredValues(): AppThunk {
+	return async (_dispatch, _getState, store) =>
+		sendFile({
+			name: `setdown-stored-${readClock().localDate}.json`,
+			mimeType: 'application/json',
+			text: JSON.stringify(
+				{ format: 'setdown-stored-values', values: await store.readStored() },
+				null,
+				'\t',
+			),
+		});
+}

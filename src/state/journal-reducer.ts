@@ -1,0 +1,19 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import { EMPTY_JOURNAL } from '@/constants/empty-journal';
+import { applyChange, toState } from '@/rules/journal-state';
+import type { ChangeSet } from '@/types/change-set';
+import type { JournalState } from '@/types/journal';
+
+export const opened = createAction<JournalState>('journal/opened');
+
+export const committed = createAction<ChangeSet>('journal/committed');
+
+/** Not a slice: the rules already copy on write, and Immer would walk every row to freeze it. */
+export function journalReducer(
+	state: JournalState = toState(EMPTY_JOURNAL),
+	action: UnknownAction,
+): JournalState {
+	if (opened.match(action)) return action.payload;
+	return committed.match(action) ? applyChange(state, action.payload) : state;
+}

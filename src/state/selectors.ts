@@ -1,0 +1,61 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { entryOn } from '@/rules/journal-state';
+import { mattersIn, orderDrafts, orderEntries } from '@/rules/lists';
+import type { RootState } from '@/state/store';
+import type { Matter, Segment } from '@/types/journal';
+import { createDateFormats } from '@/utils/date-format';
+import { daysFrom, shiftDays } from '@/utils/local-date';
+
+const RECENT_DAYS = 14;
+
+const select = createSelector.withTypes<RootState>();
+
+export const selectDateFormats = select([(state) => state.clock], (clock) =>
+	createDateFormats(clock, clock.today),
+);
+
+export const selectDrafts = select([(state) => state.journal.drafts], orderDrafts);
+
+export const selectMatter = select(
+	[(state) => state.journal.matters, (_state, id: string | null) => id],
+	(matters, id) => matters.findLast((matter) => matter.id === id),
+);
+
+export function selectFocusedMatter(state: RootState): Matter | undefined {
+	return selectMatter(state, state.journal.focusMatterId);
+}
+
+export const selectSegment = select(
+	[
+		(state) => state.journal.matters,
+		(_state, segment: Segment) => segment,
+		(state) => state.journal.focusMatterId,
+	],
+	mattersIn,
+);
+
+/** Newest first. */
+export const selectEntriesOf = select(
+	[(state) => state.journal.entriesByYear, (_state, matterId: string) => matterId],
+	(entriesByYear, matterId) =>
+		orderEntries(
+			Object.values(entriesByYear).flatMap((entries) =>
+				entries.filter((entry) => entry.matterId === matterId),
+			),
+		),
+);
+
+/** The last 14 days, ending today, each with the matter's entry if it has one. */
+export const selectRecentDays = select(
+	[
+		(state) => state.journal.entriesByYear,
+		(state) => state.clock.today,
+		(_state, matterId: string) => matterId,
+	],
+	(entriesByYear, today, matterId) =>
+		daysFrom(shiftDays(today, 1 - RECENT_DAYS), RECENT_DAYS).map((date) => ({
+			date,
+			entry: entryOn({ entriesByYear }, matterId, date),
+		})),
+);

@@ -1,0 +1,55 @@
+import {
+	combineReducers,
+	configureStore,
+	type Store,
+	type ThunkAction,
+	type ThunkDispatch,
+	type UnknownAction,
+} from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+
+import type { JournalStore } from '@/services/journal-store';
+import { clockSlice } from '@/state/clock-slice';
+import { journalReducer } from '@/state/journal-reducer';
+import { launchSlice } from '@/state/launch-slice';
+import { preferencesSlice } from '@/state/preferences-slice';
+import { recoveryKeySlice } from '@/state/recovery-key-slice';
+
+const reducer = combineReducers({
+	clock: clockSlice.reducer,
+	journal: journalReducer,
+	launch: launchSlice.reducer,
+	preferences: preferencesSlice.reducer, recoveryKey: recoveryKeySlice.reducer,
+});
+
+export type RootState = ReturnType<typeof reducer>;
+
+export type AppThunk<Result = void> = ThunkAction<
+	Promise<Result>,
+	RootState,
+	JournalStore,
+	UnknownAction
+>;
+
+type AppDispatch = ThunkDispatch<RootState, JournalStore, UnknownAction>;
+
+export type AppStore = Store<RootState> & { readonly dispatch: AppDispatch };
+
+export function createAppStore(journalStore: JournalStore): AppStore {
+	return configureStore({
+		reducer,
+		// A browser extension would be handed every word.
+		devTools: false,
+		middleware: (defaults) =>
+			// Both checks walk the whole journal at each action, and log what they find.
+			defaults({
+				thunk: { extraArgument: journalStore },
+				immutableCheck: false,
+				serializableCheck: false,
+			}),
+	});
+}
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+
+export const useAppSelector = useSelector.withTypes<RootState>();

@@ -1,0 +1,23 @@
+import type { ChangeEvent, DailyEntry, Draft, Matter, WholeJournal } from '@/types/journal';
+
+/** All that one command changes. Storage commits it whole, then Redux applies it. */
+export interface ChangeSet {
+	/** Each of these three adds a row, or replaces the one with its id. */
+	readonly draft?: Draft;
+	readonly matter?: Matter;
+	readonly entry?: DailyEntry;
+	readonly events?: readonly ChangeEvent[];
+	readonly removedDraftId?: string;
+	readonly removedEntry?: DailyEntry;
+	/** Takes the matter's entries and History with it. */
+	readonly removedMatterId?: string;
+	readonly focus?: { readonly focusMatterId: string | null };
+	/** Stands in for the whole journal, and comes alone. */
+	readonly replacement?: WholeJournal;
+}
+
+export interface Commit {
+	readonly change: ChangeSet;
+	/** A deletion took effect, but clearing what it removed out of storage failed. */
+	readonly hasLeftovers: boolean;
+}

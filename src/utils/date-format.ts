@@ -1,0 +1,69 @@
+import memoize from 'lodash/memoize';
+
+import type { Instant, LocalDate } from '@/types/journal';
+import type { Region } from '@/types/region';
+import { toUtcDate, yearOf } from '@/utils/local-date';
+
+type Options = Intl.DateTimeFormatOptions;
+
+/** Making a formatter costs far more than using one. */
+const formatter = memoize(
+	(locale: string, options: Options) =>
+		new Intl.DateTimeFormat(locale, { calendar: 'gregory', ...options }),
+	(...key) => JSON.stringify(key),
+);
+
+export function localDateOf(instant: Date, timeZone: string | undefined): LocalDate {
+	const [month, day, year] = formatter('en-US', {
+		timeZone,
+		year: 'numeric',
+		month: '2-digit',
+		day: '2-digit',
+	})
+		.format(instant)
+		.split('/');
+	return `${year}-${month}-${day}`;
+}
+
+const DAY_STYLES = {
+	short: { day: 'numeric', month: 'short' },
+	long: { day: 'numeric', month: 'long' },
+	full: { weekday: 'long', day: 'numeric', month: 'long' },
+} satisfies Record<string, Options>;
+
+const DAY_PARTS = {
+	month: { month: 'long', year: 'numeric' },
+	initial: { weekday: 'narrow' },
+} satisfies Record<string, Options>;
+
+export interface DateFormats {
+	/** "3 Apr", "3 April" or "Saturday 3 April", with the year when it is not this one. */
+	readonly day: (date: LocalDate, style: keyof typeof DAY_STYLES) => string;
+	readonly part: (date: LocalDate, part: keyof typeof DAY_PARTS) => string;
+	readonly dayOf: (at: Instant) => string;
+	/** "3 Apr, 09:12" */
+	readonly dayAndTime: (at: Instant) => string;
+}
+
+/** Without `today`, as in a file that is read later, every date has its year. */
+export function createDateFormats(
+	{ locale, timeZone, hourCycle }: Region,
+	today: LocalDate = '',
+): DateFormats {
+	const format = (date: LocalDate, options: Options): string =>
+		formatter(locale, { ...options, timeZone: 'UTC' }).format(toUtcDate(date));
+	const day: DateFormats['day'] = (date, style) =>
+		format(date, {
+			...DAY_STYLES[style],
+			year: yearOf(date) === yearOf(today) ? undefined : 'numeric',
+		});
+	const dayOf: DateFormats['dayOf'] = (at) => day(localDateOf(new Date(at), timeZone), 'short');
+
+	return {
+		day,
+		dayOf,
+		part: (date, part) => format(date, DAY_PARTS[part]),
+		dayAndTime: (at) =>
+			`${dayOf(at)}, ${formatter(locale, { timeStyle: 'short', timeZone, hourCycle }).format(new Date(at))}`,
+	};
+}

@@ -1,0 +1,46 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+
+import type { LocalDate } from '@/types/journal';
+
+/** Days are reckoned in UTC, where no change of clocks can skip or repeat one. */
+export function toUtcDate(date: LocalDate): Date {
+	return new UTCDateMini(date);
+}
+
+function toLocalDate(date: Date): LocalDate {
+	return date.toISOString().slice(0, 10);
+}
+
+export function isRealDate(date: string): boolean {
+	return new Date(date).toJSON()?.startsWith(date) ?? false;
+}
+
+export function yearOf(date: LocalDate): string {
+	return date.slice(0, 4);
+}
+
+export function firstOfMonth(date: LocalDate): LocalDate {
+	return `${date.slice(0, 7)}-01`;
+}
+
+export function shiftDays(date: LocalDate, days: number): LocalDate {
+	return toLocalDate(addDays(toUtcDate(date), days));
+}
+
+export function shiftMonths(date: LocalDate, months: number): LocalDate {
+	return toLocalDate(addMonths(toUtcDate(date), months));
+}
+
+export function daysFrom(first: LocalDate, length: number): LocalDate[] {
+	return Array.from({ length }, (_, index) => shiftDays(first, index));
+}
+
+/** The whole weeks that cover a month. `weekStart` counts from Sunday, which is 0. */
+export function weeksOfMonth(first: LocalDate, weekStart: number): LocalDate[][] {
+	const lead = (toUtcDate(first).getDay() - weekStart + 7) % 7;
+	const length = Math.ceil((lead + getDaysInMonth(toUtcDate(first))) / 7);
+	return Array.from({ length }, (_, week) => daysFrom(shiftDays(first, week * 7 - lead), 7));
+}

@@ -1,0 +1,43 @@
+import compact from 'lodash/compact';
+
+import type { ChangeSet } from '@/types/change-set';
+
+export interface Row {
+	readonly id: string;
+	readonly matterId?: string;
+}
+
+export interface Removal {
+	/** Rows that go alone. */
+	readonly rowIds?: readonly string[];
+	/** Matters that go with all that belongs to them. */
+	readonly matterIds?: readonly string[];
+}
+
+/** The rows that a change removes, or replaces with newer ones. */
+export function removalOf(change: ChangeSet): Required<Removal> {
+	const { draft, matter, entry, removedDraftId, removedEntry, removedMatterId } = change;
+	return {
+		rowIds: compact([draft?.id, matter?.id, entry?.id, removedDraftId, removedEntry?.id]),
+		matterIds: compact([removedMatterId]),
+	};
+}
+
+export function without<Kind extends Row>(
+	rows: readonly Kind[],
+	{ rowIds = [], matterIds = [] }: Removal,
+): readonly Kind[] {
+	let kept = rows;
+	for (const id of rowIds) kept = kept.filter((row) => row.id !== id);
+	for (const id of matterIds) kept = kept.filter((row) => (row.matterId ?? row.id) !== id);
+	return kept;
+}
+
+export function groupRows<Kind>(
+	rows: readonly Kind[],
+	keyOf: (row: Kind) => string,
+): Record<string, Kind[]> {
+	const groups: Record<string, Kind[]> = {};
+	for (const row of rows) (groups[keyOf(row)] ??= []).push(row);
+	return groups;
+}
