@@ -9,5 +9,7 @@ export function readRecoveryKey(): Promise<string | null> {
 }
 
 export function writeRecoveryKey(key: string | null): Promise<void> {
-	return key === null ? AsyncStorage.removeItem(RECOVERY_KEY_KEY) : AsyncStorage.setItem(RECOVERY_KEY_KEY, key);
+	return key === null
+		? AsyncStorage.removeItem(RECOVERY_KEY_KEY)
+		: AsyncStorage.setItem(RECOVERY_KEY_KEY, key);
 }

@@ -65,6 +65,11 @@ export function titleFromNote(note: string): string {
 	return takeCharacters(filledLines(note)[0] ?? '', LIMITS.title);
 }
 
+/** What a list shows for a draft. Empty if the draft is. */
+export function draftHeadline({ title, note, firstStep }: Writing): string {
+	return toOneLine(title) || titleFromNote(note) || toOneLine(firstStep);
+}
+
 /** Moves what a title can't hold to the start of the note, at a word break where there is one. */
 export function spillTitle(writing: Writing): Writing {
 	const fitting = takeCharacters(writing.title, LIMITS.title);

@@ -8,8 +8,6 @@ import { Platform } from 'react-native';
 
 const FULL_STRENGTH = 1;
 
-export const HAS_APP_SWITCHER = Platform.OS !== 'web';
-
 /** Android has one flag for the switcher and for screenshots. */
 export async function hideInSwitcher(isHidden: boolean): Promise<void> {
 	if (Platform.OS === 'android')

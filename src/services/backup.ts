@@ -1,5 +1,4 @@
 import { LARGEST_BACKUP_MB } from '@/constants/limits';
-
 import { BackupError } from '@/errors/backup-error';
 import {
 	type Backup,
@@ -31,11 +30,13 @@ export async function createBackupFile(
 }
 
 /** The backup in a file. It comes back sealed where it needs another key than this one. */
-export async function readBackupFile(file: PickedFile, key: string | null): Promise<Backup | SealedBackup> {
+export async function readBackupFile(
+	file: PickedFile,
+	key: string | null,
+): Promise<Backup | SealedBackup> {
 	if (file.size > LARGEST_BACKUP_MB * 1_000_000) throw new BackupError('too-large');
 	const parsed = parseBackup(await file.readBytes());
 	if ('journal' in parsed) return parsed;
 
-	
 	return key && (await isSealedWith(parsed, key)) ? unsealBackup(parsed, key) : parsed;
 }

@@ -32,7 +32,7 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 	}
 
 	async function readAll(): Promise<WholeJournal> {
-		return { ...toView(journal()), events: await db.readEvents() };
+		return { ...toView(journal()), events: await db.readAllEvents() };
 	}
 
 	async function readRemains(): Promise<WholeJournal> {
@@ -94,7 +94,8 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 			enqueue(() =>
 				search(mattersIn(journal().matters, status, journal().focusMatterId), query),
 			),
-		listEvents: (matterId) => enqueue(() => db.readEvents(matterId)),
+		listEvents: (matterId, latest = Infinity) =>
+			enqueue(() => db.readEventsOf(matterId, latest)),
 		readAll: () => enqueue(readAll),
 		readRemains: () => enqueue(readRemains),
 		readStored: () => enqueue(db.dump),

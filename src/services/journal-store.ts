@@ -38,8 +38,8 @@ export interface JournalWrites {
 export interface JournalStore extends JournalWrites {
 	readonly open: () => Promise<JournalState>;
 	readonly listMatters: (status: Segment, query: string) => Promise<readonly Matter[]>;
-	/** In order of writing. */
-	readonly listEvents: (matterId: string) => Promise<readonly ChangeEvent[]>;
+	/** In order of writing: all of the matter's events, or only the `latest` so many. */
+	readonly listEvents: (matterId: string, latest?: number) => Promise<readonly ChangeEvent[]>;
 	readonly readAll: () => Promise<WholeJournal>;
 	/** The journal without its damaged History, or an empty one where it didn't open. */
 	readonly readRemains: () => Promise<WholeJournal>;

@@ -15,7 +15,7 @@ export function createRecoveryKey(): string {
 }
 
 export function groupRecoveryKey(key: string): string {
-	return key.replace(/.{4}(?!$)/g, '$&-');
+	return key.replace(/.{4}(?!$)/g, '$& ');
 }
 
 /** The key that a person meant. O and B are not in its alphabet, so they can only be 0 and 8. */

@@ -4,9 +4,9 @@ import { launchSlice } from '@/state/launch-slice';
 import type { AppThunk } from '@/state/store';
 import type { ChangeEvent, WholeJournal } from '@/types/journal';
 
-export function listEvents(matterId: string): AppThunk<readonly ChangeEvent[]> {
+export function listEvents(matterId: string, latest?: number): AppThunk<readonly ChangeEvent[]> {
 	return (dispatch, _getState, store) =>
-		store.listEvents(matterId).catch((error: unknown) => {
+		store.listEvents(matterId, latest).catch((error: unknown) => {
 			if (error instanceof UnreadableError)
 				dispatch(launchSlice.actions.damageFound(error.reason));
 			throw error;

@@ -19,7 +19,8 @@ const reducer = combineReducers({
 	clock: clockSlice.reducer,
 	journal: journalReducer,
 	launch: launchSlice.reducer,
-	preferences: preferencesSlice.reducer, recoveryKey: recoveryKeySlice.reducer,
+	preferences: preferencesSlice.reducer,
+	recoveryKey: recoveryKeySlice.reducer,
 });
 
 export type RootState = ReturnType<typeof reducer>;

@@ -1,9 +1,9 @@
-import { forgetRecoveryKey } from '@/state/recovery-key-slice';
 import { CleanupError } from '@/errors/cleanup-error';
 import { clearTemporaryFiles } from '@/services/files';
 import type { JournalWrites } from '@/services/journal-store';
 import { checkClock } from '@/state/clock-slice';
 import { committed } from '@/state/journal-reducer';
+import { forgetRecoveryKey } from '@/state/recovery-key-slice';
 import type { AppThunk } from '@/state/store';
 import type { ChangeSet, Commit } from '@/types/change-set';
 import { succeeds } from '@/utils/async';
@@ -22,7 +22,9 @@ function write<Args extends unknown[]>(
 			const { change, hasLeftovers } = await call(store)(...args);
 			dispatch(committed(change));
 
-			const cleaned = await Promise.all(cleanUps.map((cleanUp) => succeeds(dispatch(cleanUp))));
+			const cleaned = await Promise.all(
+				cleanUps.map((cleanUp) => succeeds(dispatch(cleanUp))),
+			);
 			if (hasLeftovers || cleaned.includes(false)) throw new CleanupError();
 			return change;
 		};

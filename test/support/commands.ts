@@ -1,5 +1,5 @@
-import fc from 'fast-check';
 import { randomUUID } from 'expo-crypto';
+import fc from 'fast-check';
 
 import * as writes from '@/state/writes';
 

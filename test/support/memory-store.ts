@@ -32,7 +32,9 @@ export function createMemoryStore(journal = EMPTY_JOURNAL) {
 		},
 		commit,
 		commitDeletion: commit,
-		readEvents: async (id) => events.filter((event) => !id || event.matterId === id),
+		readEventsOf: async (id, latest) =>
+			events.filter((event) => event.matterId === id).slice(-latest),
+		readAllEvents: async () => events,
 		readIntactEvents: async () => events,
 		dump: async () => ({ memory: JSON.stringify({ ...toView(state), events }) }),
 	});

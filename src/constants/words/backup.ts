@@ -29,21 +29,23 @@ export const KEY_WORDS = {
 	confirmTitle: 'Check your key',
 	confirmLine: 'Type or paste it from where you kept it. This is asked only once.',
 	showAgain: 'Show it again',
-	
 } as const;
 
 export const RESTORE_WORDS = {
 	action: 'Restore from backup',
 	actionLine: 'Adds to what is here, and removes nothing.',
 	checking: { working: 'Checking the file', failed: "Couldn't read that file." },
-	restoring: { working: 'Restoring your journal', failed: "Couldn't restore it, so your journal is as it was. This device may be short of room." },
+	restoring: {
+		working: 'Restoring your journal',
+		failed: "Couldn't restore it, so your journal is as it was. This device may be short of room.",
+	},
 	needsKey: 'This backup is encrypted. Enter the recovery key that it was made with.',
 	madeOn: (when: string): string => `This backup was made on ${when}.`,
 	removesNothing: 'Nothing on this device is removed.',
 	replaces: "Restoring replaces what can't be read on this device. This can't be undone.",
 	nothingNew: 'Everything in it is already here.',
-	adds: 'It will add',
-	updates: 'It will update',
+	added: 'It will add',
+	updated: 'It will update',
 	rows: {
 		matters: (count: number): string => counted(count, 'matter'),
 		drafts: (count: number): string => counted(count, 'draft'),

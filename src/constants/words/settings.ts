@@ -20,13 +20,17 @@ export const SETTINGS_WORDS = {
 
 export const ERASE_WORDS = {
 	action: 'Erase all data',
-	firstTitle: 'Erase all data?',
-	firstBody:
-		'Every draft, matter, daily log and History is removed from this device, and the recovery key is forgotten. Backups that you have saved elsewhere stay.',
-	lastTitle: "This can't be undone",
-	lastBody: 'To confirm, write the word below in capitals.',
+	askFirst: {
+		title: 'Erase all data?',
+		body: 'Every draft, matter, daily log and History is removed from this device, and the recovery key is forgotten. Backups that you have saved elsewhere stay.',
+		verb: 'Continue',
+	},
+	askLast: {
+		title: "This can't be undone",
+		body: 'To confirm, write the word below in capitals.',
+		verb: 'Erase',
+	},
 	field: 'Type ERASE',
 	word: 'ERASE',
-	verb: 'Erase',
 	done: 'Everything is erased',
 } as const;

@@ -12,6 +12,7 @@ export const TROUBLE_WORDS = {
 	waysOut: 'Other things to try',
 	saveStored: 'Save what is stored',
 	saveStoredLine: "A file with your words as they are. It isn't encrypted.",
+	restoreLine: "Takes the place of what can't be read.",
 	elsewhere: 'Setdown is open elsewhere',
 	elsewhereLine: 'Close the other tab, and this one takes over.',
 	crashed: "This screen couldn't be shown",

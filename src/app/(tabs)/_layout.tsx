@@ -1,0 +1,33 @@
+import { Tabs } from 'expo-router/js-tabs';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Layers from 'lucide-react-native/icons/layers';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { JSX } from 'react';
+
+import { type Tab, TabBar } from '@/components/layout/tab-bar';
+import { TabScene } from '@/components/layout/tab-scene';
+import { DRAFT_WORDS } from '@/constants/words/drafts';
+import { FOCUS_WORDS } from '@/constants/words/focus';
+import { MATTER_WORDS } from '@/constants/words/matters';
+
+const SECTIONS: readonly Tab[] = [
+	{ name: 'index', label: FOCUS_WORDS.title, icon: CircleDot },
+	{ name: 'matters', label: MATTER_WORDS.title, icon: Layers },
+	{ name: 'drafts', label: DRAFT_WORDS.title, icon: PenLine },
+];
+
+export default function SectionTabs(): JSX.Element {
+	return (
+		<Tabs
+			screenOptions={{ headerShown: false }}
+			screenLayout={({ route, children }) => (
+				<TabScene routeKey={route.key}>{children}</TabScene>
+			)}
+			tabBar={(props) => <TabBar tabs={SECTIONS} {...props} />}
+		>
+			{SECTIONS.map(({ name }) => (
+				<Tabs.Screen key={name} name={name} />
+			))}
+		</Tabs>
+	);
+}

@@ -1,0 +1,57 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import Scale from 'lucide-react-native/icons/scale';
+import type { JSX } from 'react';
+
+import { BackupRow } from '@/components/backup/backup-row';
+import { ReadableCopyRow } from '@/components/backup/readable-copy-row';
+import { RecoveryKeyRow } from '@/components/backup/recovery-key';
+import { RestoreRow } from '@/components/backup/restore-row';
+import { Page, PageBody, PageTitle, TopBar } from '@/components/layout/page';
+import { AppearanceGroup } from '@/components/settings/appearance-group';
+import { EraseRow } from '@/components/settings/erase-row';
+import { PrivacyGroup } from '@/components/settings/privacy-group';
+import { Labelled, RowCard } from '@/components/ui/group';
+import { InfoRow, LinkRow } from '@/components/ui/rows';
+import { SETTINGS_WORDS } from '@/constants/words/settings';
+import { useAppSelector } from '@/state/store';
+
+export default function SettingsRoute(): JSX.Element {
+	const recoveryKey = useAppSelector((state) => state.recoveryKey);
+	return (
+		<Page>
+			<TopBar />
+			<PageBody>
+				<PageTitle kind="page" title={SETTINGS_WORDS.title} />
+				<PrivacyGroup />
+				<Labelled label={SETTINGS_WORDS.journal}>
+					<RowCard>
+						<BackupRow />
+						<RestoreRow />
+						{recoveryKey !== null && <RecoveryKeyRow recoveryKey={recoveryKey} />}
+						<ReadableCopyRow />
+					</RowCard>
+				</Labelled>
+				<AppearanceGroup />
+				<Labelled label={SETTINGS_WORDS.about}>
+					<RowCard>
+						<InfoRow
+							icon={Info}
+							title={SETTINGS_WORDS.appName}
+							line={SETTINGS_WORDS.version(Constants.expoConfig?.version ?? '')}
+						/>
+						<LinkRow
+							icon={Scale}
+							title={SETTINGS_WORDS.licences}
+							onPress={() => router.navigate('/settings/licences')}
+						/>
+					</RowCard>
+				</Labelled>
+				<RowCard>
+					<EraseRow onErased={() => router.dismissTo('/')} />
+				</RowCard>
+			</PageBody>
+		</Page>
+	);
+}

@@ -1,0 +1,29 @@
+import { type JSX, useState } from 'react';
+
+import { ListPage } from '@/components/layout/list-page';
+import { LicenceRow } from '@/components/settings/licence-row';
+import LICENCES from '@/constants/licences.json';
+import { SETTINGS_WORDS } from '@/constants/words/settings';
+
+export default function LicencesRoute(): JSX.Element {
+	const [openId, setOpenId] = useState<string | null>(null);
+	return (
+		<ListPage
+			title={SETTINGS_WORDS.licencesTitle}
+			line={SETTINGS_WORDS.licencesLine}
+			rows={LICENCES.packages}
+			renderRow={({ id, licence, paragraphs }) => (
+				<LicenceRow
+					name={id}
+					licence={licence}
+					text={
+						id === openId
+							? paragraphs.map((index) => LICENCES.paragraphs[index]).join('\n\n')
+							: null
+					}
+					onPress={() => setOpenId(id === openId ? null : id)}
+				/>
+			)}
+		/>
+	);
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { type JSX, memo } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { SwipeCard } from '@/components/ui/swipe-card';
+import { NoteExcerpt } from '@/components/writing/note-excerpt';
+import { DRAFT_WORDS } from '@/constants/words/drafts';
+import { useDraftDeletion } from '@/hooks/use-draft-deletion';
+import { draftHeadline } from '@/rules/writing';
+import { selectDateFormats } from '@/state/selectors';
+import { useAppSelector } from '@/state/store';
+import type { Draft } from '@/types/journal';
+
+interface DraftCardProps {
+	readonly draft: Draft;
+	readonly query: string;
+}
+
+export const DraftCard = memo(function DraftCard({ draft, query }: DraftCardProps): JSX.Element {
+	const dates = useAppSelector(selectDateFormats);
+	const confirmAndDelete = useDraftDeletion(draft.id);
+	const headline = draftHeadline(draft);
+
+	return (
+		<SwipeCard
+			deleteLabel={DRAFT_WORDS.delete}
+			onDelete={confirmAndDelete}
+			onPress={() => router.navigate(`/draft/${draft.id}`)}
+		>
+			<AppText
+				kind="bookRow"
+				numberOfLines={2}
+				className={headline ? undefined : 'text-muted'}
+			>
+				{headline || DRAFT_WORDS.empty}
+			</AppText>
+			<NoteExcerpt row={{ ...draft, title: headline }} query={query} />
+			<AppText kind="caption">
+				{DRAFT_WORDS.edited(dates.dayAndTime(draft.updatedAt))}
+			</AppText>
+		</SwipeCard>
+	);
+});

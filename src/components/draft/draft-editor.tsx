@@ -1,0 +1,52 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { JSX } from 'react';
+
+import { Page, PageBody, PageTitle, TopBar } from '@/components/layout/page';
+import { RowCard } from '@/components/ui/group';
+import { PillButton } from '@/components/ui/pill-button';
+import { ActionRow } from '@/components/ui/rows';
+import { NotSaved } from '@/components/writing/not-saved';
+import { WritingFields } from '@/components/writing/writing-fields';
+import { DRAFT_WORDS } from '@/constants/words/drafts';
+import { WRITING_WORDS } from '@/constants/words/writing';
+import { useDraftEditor } from '@/hooks/use-draft-editor';
+import type { Draft } from '@/types/journal';
+
+interface DraftEditorProps {
+	readonly draft: Draft;
+}
+
+export function DraftEditor({ draft }: DraftEditorProps): JSX.Element {
+	const editor = useDraftEditor(draft);
+
+	const footer = (
+		<>
+			<NotSaved form={editor} />
+			<PillButton label={DRAFT_WORDS.promote} onPress={editor.promote} />
+		</>
+	);
+
+	return (
+		<Page>
+			<TopBar />
+			<PageBody footer={footer}>
+				<PageTitle title={DRAFT_WORDS.editorTitle} line={DRAFT_WORDS.autosaves} />
+				<WritingFields
+					writing={editor.writing}
+					objection={editor.objection}
+					isTitleOffered={editor.isTitleOffered}
+					consequence={WRITING_WORDS.restUnsaved}
+					onEdit={editor.edit}
+				/>
+				<RowCard>
+					<ActionRow
+						isDanger
+						icon={Trash}
+						title={DRAFT_WORDS.delete}
+						onPress={editor.remove}
+					/>
+				</RowCard>
+			</PageBody>
+		</Page>
+	);
+}

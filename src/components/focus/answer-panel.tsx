@@ -1,0 +1,97 @@
+import type { JSX } from 'react';
+import { View } from 'react-native';
+
+import { DayDot } from '@/components/log/day-dot';
+import { AppText } from '@/components/ui/app-text';
+import { Field } from '@/components/ui/field';
+import { PillButton } from '@/components/ui/pill-button';
+import { LIMITS } from '@/constants/limits';
+import { FOCUS_WORDS } from '@/constants/words/focus';
+import { useTodaysAnswer } from '@/hooks/use-todays-answer';
+import type { UnsavedNote } from '@/hooks/use-unsaved-notes';
+import type { Outcome } from '@/types/journal';
+
+const OUTCOMES: readonly Outcome[] = ['stepped', 'skipped'];
+
+interface AnswerPanelProps {
+	readonly matterId: string;
+	readonly unsaved: UnsavedNote;
+}
+
+export function AnswerPanel({ matterId, unsaved }: AnswerPanelProps): JSX.Element {
+	const day = useTodaysAnswer(matterId, unsaved);
+	const result = day.isChanging ? undefined : day.entry?.outcome;
+
+	return (
+		<View className="gap-5">
+			<View>
+				{/* Always there, since a browser speaks only changes to a region that it already has. */}
+				<View role="status">
+					{result && (
+						<View className="flex-row items-center gap-3 px-1 pt-2 pb-4">
+							<DayDot outcome={result} />
+							<AppText kind="modest" className="flex-1">
+								{FOCUS_WORDS.results[result]}
+							</AppText>
+						</View>
+					)}
+				</View>
+				{result ? (
+					<View className="flex-row flex-wrap gap-2">
+						<PillButton
+							variant="tertiary"
+							label={FOCUS_WORDS.change}
+							onPress={day.toggleChanging}
+						/>
+						<PillButton
+							variant="tertiary"
+							label={FOCUS_WORDS.undo}
+							onPress={day.undo}
+						/>
+					</View>
+				) : (
+					<View className="gap-3">
+						{OUTCOMES.map((outcome) => (
+							<PillButton
+								key={outcome}
+								label={FOCUS_WORDS.answers[outcome]}
+								leading={<DayDot outcome={outcome} isOnAccent />}
+								onPress={() => day.answer(outcome)}
+								className="min-h-14 gap-3 rounded-4xl"
+							/>
+						))}
+						{day.isChanging && (
+							<PillButton
+								variant="ghost"
+								label={FOCUS_WORDS.keep}
+								onPress={day.toggleChanging}
+							/>
+						)}
+					</View>
+				)}
+			</View>
+			<View className="gap-3">
+				<Field
+					label={FOCUS_WORDS.note}
+					placeholder={FOCUS_WORDS.notePrompt}
+					text={day.note}
+					limit={LIMITS.entryNote}
+					hint={day.isNoteUnsaved && !day.entry && FOCUS_WORDS.noteWaits}
+					onEdit={day.editNote}
+					onSubmitEditing={day.saveNote}
+					multiline
+					blurOnSubmit
+					enterKeyHint="done"
+					className="font-book"
+				/>
+				{day.entry && day.isNoteUnsaved && (
+					<PillButton
+						label={FOCUS_WORDS.saveNote}
+						onPress={day.saveNote}
+						className="self-start"
+					/>
+				)}
+			</View>
+		</View>
+	);
+}

@@ -1,0 +1,39 @@
+import Check from 'lucide-react-native/icons/check';
+import type { JSX } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Glyph } from '@/components/ui/glyph';
+import { RowSeparator } from '@/components/ui/group';
+import { Touchable } from '@/components/ui/touchable';
+import { NoteExcerpt } from '@/components/writing/note-excerpt';
+import { MATTER_WORDS } from '@/constants/words/matters';
+import { useAppSelector } from '@/state/store';
+import type { Matter } from '@/types/journal';
+
+interface PickerRowProps {
+	readonly matter: Matter;
+	readonly query: string;
+	readonly isFirst: boolean;
+	readonly onPress: () => void;
+}
+
+export function PickerRow({ matter, query, isFirst, onPress }: PickerRowProps): JSX.Element {
+	const isInFocus = useAppSelector((state) => state.journal.focusMatterId === matter.id);
+	return (
+		<View className="px-2">
+			{!isFirst && <RowSeparator />}
+			<Touchable
+				aria-label={isInFocus ? `${matter.title}, ${MATTER_WORDS.inFocus}` : undefined}
+				onPress={onPress}
+				className="flex-row items-center gap-3 p-4"
+			>
+				<View className="flex-1">
+					<AppText kind="bookRow">{matter.title}</AppText>
+					<NoteExcerpt row={matter} query={query} />
+				</View>
+				{isInFocus && <Glyph icon={Check} colour="foreground" />}
+			</Touchable>
+		</View>
+	);
+}

@@ -1,0 +1,32 @@
+import { type JSX, memo } from 'react';
+import { View } from 'react-native';
+
+import { NoteEdit } from '@/components/history/note-edit';
+import { AppText } from '@/components/ui/app-text';
+import { HISTORY_WORDS } from '@/constants/words/history';
+import { describeEvent, isLongNoteEdit } from '@/rules/history';
+import { selectDateFormats } from '@/state/selectors';
+import { useAppSelector } from '@/state/store';
+import type { ChangeEvent } from '@/types/journal';
+import { isolate } from '@/utils/direction';
+
+interface HistoryRowProps {
+	readonly event: ChangeEvent;
+}
+
+export const HistoryRow = memo(function HistoryRow({ event }: HistoryRowProps): JSX.Element {
+	const dates = useAppSelector(selectDateFormats);
+	const isLong = isLongNoteEdit(event);
+
+	return (
+		<View className="gap-2 p-4">
+			<AppText className="text-sm">
+				{isLong ? HISTORY_WORDS.noteEdited : describeEvent(event, dates)}
+				<AppText kind="secondary"> · {isolate(dates.dayAndTime(event.at))}</AppText>
+			</AppText>
+			{isLong && (
+				<NoteEdit key={event.id} before={event.before ?? ''} after={event.after ?? ''} />
+			)}
+		</View>
+	);
+});

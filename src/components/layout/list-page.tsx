@@ -1,0 +1,44 @@
+import type { JSX } from 'react';
+import { View } from 'react-native';
+
+import { LongList, type LongListProps } from '@/components/layout/long-list';
+import { Page, PageTitle, TopBar } from '@/components/layout/page';
+import { RowSeparator } from '@/components/ui/group';
+import { classNames } from '@/utils/class-names';
+
+interface ListPageProps<Row> extends Omit<LongListProps<Row>, 'header'> {
+	readonly title: string;
+	readonly line: string;
+}
+
+/** A page that is one long list, with its rows joined into a card. */
+export function ListPage<Row extends { readonly id: string }>({
+	title,
+	line,
+	renderRow,
+	...list
+}: ListPageProps<Row>): JSX.Element {
+	const last = list.rows.length - 1;
+	return (
+		<Page>
+			<TopBar />
+			<LongList
+				isReadOnly
+				header={<PageTitle title={title} line={line} />}
+				renderRow={(row, index) => (
+					<View
+						className={classNames(
+							'mx-4 bg-surface',
+							index === 0 && 'rounded-t-3xl',
+							index === last && 'rounded-b-3xl',
+						)}
+					>
+						{index > 0 && <RowSeparator />}
+						{renderRow(row, index)}
+					</View>
+				)}
+				{...list}
+			/>
+		</Page>
+	);
+}

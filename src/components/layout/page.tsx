@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { JSX, PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Heading } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { CaretScroll, type CaretScrollProps } from '@/components/ui/keyboard';
+import { COMMON_WORDS } from '@/constants/words/common';
+import { classNames } from '@/utils/class-names';
+
+interface PageProps extends PropsWithChildren {
+	/** Overrides the safe area, at an edge where something else already keeps clear of it. */
+	readonly insets?: Partial<EdgeInsets>;
+}
+
+/** A screen's safe area, as a centred column where the window is wide. */
+export function Page({ insets, children }: PageProps): JSX.Element {
+	const { top, right, bottom, left } = { ...useSafeAreaInsets(), ...insets };
+	return (
+		<View
+			role="main"
+			className="flex-1 items-center bg-background"
+			style={{
+				paddingTop: top,
+				paddingRight: right,
+				paddingBottom: bottom,
+				paddingLeft: left,
+			}}
+		>
+			<View className="w-full max-w-150 flex-1">{children}</View>
+		</View>
+	);
+}
+
+interface TopBarProps extends PropsWithChildren {
+	/** Stands in for the Back button. */
+	readonly leading?: ReactNode;
+}
+
+export function TopBar({ leading, children }: TopBarProps): JSX.Element {
+	return (
+		<View className="flex-row items-center justify-between gap-2 px-1 pt-2">
+			{leading ?? (
+				<IconButton icon={ChevronLeft} label={COMMON_WORDS.back} onPress={router.back} />
+			)}
+			{children}
+		</View>
+	);
+}
+
+interface PageTitleProps {
+	readonly title: string;
+	readonly line?: string;
+	readonly kind?: 'page' | 'detail';
+}
+
+export function PageTitle({ title, line, kind = 'detail' }: PageTitleProps): JSX.Element {
+	return (
+		<View className="px-1">
+			<Heading level={1} kind={kind}>
+				{title}
+			</Heading>
+			{line ? <AppText className="text-muted">{line}</AppText> : null}
+		</View>
+	);
+}
+
+interface PageBodyProps extends CaretScrollProps {
+	readonly className?: string;
+}
+
+export function PageBody({ footer, className, children }: PageBodyProps): JSX.Element {
+	return (
+		<CaretScroll
+			footer={footer && <View className="gap-2 bg-background px-4 py-3">{footer}</View>}
+		>
+			<View className={classNames('grow gap-6 px-4 pb-8', className)}>{children}</View>
+		</CaretScroll>
+	);
+}

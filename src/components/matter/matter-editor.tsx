@@ -1,0 +1,42 @@
+import type { JSX } from 'react';
+import { View } from 'react-native';
+
+import { Page, PageBody, PageTitle, TopBar } from '@/components/layout/page';
+import type { MatterProps } from '@/components/matter/routed-matter';
+import { Message } from '@/components/ui/message';
+import { PillButton } from '@/components/ui/pill-button';
+import { WritingFields } from '@/components/writing/writing-fields';
+import { COMMON_WORDS } from '@/constants/words/common';
+import { MATTER_WORDS } from '@/constants/words/matters';
+import { WRITING_WORDS } from '@/constants/words/writing';
+import { useMatterEditor } from '@/hooks/use-matter-editor';
+
+export function MatterEditor({ matter }: MatterProps): JSX.Element {
+	const editor = useMatterEditor(matter);
+
+	const footer = (
+		<>
+			{editor.hasFailed && (
+				<Message isProblem text={WRITING_WORDS.notSaved} className="px-1 font-medium" />
+			)}
+			<View className="flex-row flex-wrap gap-2">
+				<PillButton variant="tertiary" label={COMMON_WORDS.cancel} onPress={editor.close} />
+				<PillButton label={MATTER_WORDS.save} onPress={editor.save} className="grow" />
+			</View>
+		</>
+	);
+
+	return (
+		<Page>
+			<TopBar />
+			<PageBody footer={footer}>
+				<PageTitle title={MATTER_WORDS.editorTitle} line={MATTER_WORDS.editorLine} />
+				<WritingFields
+					writing={editor.writing}
+					objection={editor.objection}
+					onEdit={editor.edit}
+				/>
+			</PageBody>
+		</Page>
+	);
+}

@@ -1,0 +1,55 @@
+import { StatusBar } from 'expo-status-bar';
+import AppWindow from 'lucide-react-native/icons/app-window';
+import type { JSX, PropsWithChildren, ReactNode } from 'react';
+import { useUniwind } from 'uniwind';
+
+import { NoticePage } from '@/components/layout/notice-page';
+import { Page, PageBody } from '@/components/layout/page';
+import { ScreenFrame } from '@/components/shell/screen-frame';
+import { UnreadablePage } from '@/components/shell/unreadable-page';
+import { TaskStatus } from '@/components/ui/task-status';
+import { TROUBLE_WORDS } from '@/constants/words/trouble';
+import { useAppliedPreferences } from '@/hooks/use-applied-preferences';
+import { useLaunch } from '@/hooks/use-launch';
+import { LockProvider } from '@/providers/lock';
+
+export function ThemedStatusBar(): JSX.Element {
+	return <StatusBar style={useUniwind().theme === 'dark' ? 'light' : 'dark'} />;
+}
+
+/** Shows its children only once the journal is open, so no empty state flashes first. */
+export function LaunchGate({ children }: PropsWithChildren): ReactNode {
+	const phase = useLaunch();
+	useAppliedPreferences();
+
+	switch (phase) {
+		case 'splash':
+			return null;
+		case 'opening':
+			return (
+				<Page>
+					<PageBody className="justify-center">
+						<TaskStatus progress={TROUBLE_WORDS.opening} failure={null} />
+					</PageBody>
+				</Page>
+			);
+		case 'elsewhere':
+			return (
+				<NoticePage
+					icon={AppWindow}
+					title={TROUBLE_WORDS.elsewhere}
+					line={TROUBLE_WORDS.elsewhereLine}
+				/>
+			);
+		case 'ready':
+			return <LockProvider>{children}</LockProvider>;
+		default:
+			return (
+				<LockProvider>
+					<ScreenFrame>
+						<UnreadablePage reason={phase} />
+					</ScreenFrame>
+				</LockProvider>
+			);
+	}
+}

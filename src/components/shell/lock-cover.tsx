@@ -1,0 +1,36 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { type JSX, type PropsWithChildren, useState } from 'react';
+import { View } from 'react-native';
+
+import { NoticePage } from '@/components/layout/notice-page';
+import { PillButton } from '@/components/ui/pill-button';
+import { LOCK_WORDS } from '@/constants/words/lock';
+import { useLock } from '@/providers/lock';
+
+/** Hides a screen without unmounting it, so half-typed text is there after unlocking. */
+export function LockCover({ children }: PropsWithChildren): JSX.Element {
+	const { isLocked, unlock } = useLock();
+	// A screen that a link opens behind the lock isn't built, so it can't raise the keyboard.
+	const [hasBeenSeen, setHasBeenSeen] = useState(!isLocked);
+	if (!isLocked && !hasBeenSeen) setHasBeenSeen(true);
+
+	return (
+		<>
+			<View
+				aria-hidden={isLocked}
+				collapsable={false}
+				pointerEvents={isLocked ? 'none' : 'auto'}
+				style={{ flex: 1, opacity: isLocked ? 0 : 1 }}
+			>
+				{hasBeenSeen && children}
+			</View>
+			{isLocked && (
+				<View className="absolute inset-0">
+					<NoticePage icon={LockKeyhole} title={LOCK_WORDS.title} line={LOCK_WORDS.line}>
+						<PillButton label={LOCK_WORDS.unlock} onPress={unlock} />
+					</NoticePage>
+				</View>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,26 @@
+import type { JSX, PropsWithChildren } from 'react';
+
+import { LockCover } from '@/components/shell/lock-cover';
+import { DialogBox } from '@/components/ui/dialog-box';
+import { ToastView } from '@/components/ui/toast-view';
+import { QuestionProvider, useOpenQuestion } from '@/providers/questions';
+
+function QuestionDialog(): JSX.Element | null {
+	const question = useOpenQuestion();
+	if (!question) return null;
+	const { answer, ...words } = question;
+	return <DialogBox {...words} onAgree={() => answer(true)} onClose={() => answer(false)} />;
+}
+
+/** Each screen has its own lock, dialog and toast, because iOS draws a modal above the app's root. */
+export function ScreenFrame({ children }: PropsWithChildren): JSX.Element {
+	return (
+		<LockCover>
+			<QuestionProvider>
+				{children}
+				<QuestionDialog />
+			</QuestionProvider>
+			<ToastView />
+		</LockCover>
+	);
+}

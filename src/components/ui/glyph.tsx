@@ -1,0 +1,19 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { JSX } from 'react';
+import { View } from 'react-native';
+
+import { type Colour, useColour } from '@/hooks/use-colour';
+
+interface GlyphProps {
+	readonly icon: LucideIcon;
+	readonly size?: number;
+	readonly colour?: Colour;
+}
+
+export function Glyph({ icon: Icon, size = 20, colour = 'muted' }: GlyphProps): JSX.Element {
+	return (
+		<View aria-hidden>
+			<Icon size={size} color={useColour(colour)} strokeWidth={size > 24 ? 1.5 : 2} />
+		</View>
+	);
+}

@@ -1,0 +1,34 @@
+import { Button } from 'heroui-native/button';
+import type { JSX, ReactNode } from 'react';
+
+import { classNames } from '@/utils/class-names';
+import { singleTap } from '@/utils/presses';
+
+interface PillButtonProps {
+	readonly label: string;
+	readonly onPress: () => void;
+	readonly variant?: 'primary' | 'tertiary' | 'outline' | 'ghost' | 'danger';
+	readonly size?: 'sm' | 'md';
+	readonly leading?: ReactNode;
+	readonly isDisabled?: boolean;
+	readonly className?: string;
+}
+
+export function PillButton({
+	label,
+	onPress,
+	leading,
+	className,
+	...props
+}: PillButtonProps): JSX.Element {
+	return (
+		<Button
+			className={classNames('h-auto min-h-12 max-w-full px-5 py-2', className)}
+			onPress={singleTap(onPress)}
+			{...props}
+		>
+			{leading}
+			<Button.Label className="min-w-0 shrink text-center">{label}</Button.Label>
+		</Button>
+	);
+}

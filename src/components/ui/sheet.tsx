@@ -1,0 +1,68 @@
+import X from 'lucide-react-native/icons/x';
+import type { JSX } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Heading } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { Backdrop, Overlay, type OverlayProps } from '@/components/ui/overlay';
+import { COMMON_WORDS } from '@/constants/words/common';
+import { classNames } from '@/utils/class-names';
+
+interface PanelProps extends OverlayProps {
+	/** Takes all the height there is, instead of its content's. */
+	readonly isTall?: boolean;
+}
+
+function Panel({ title, onClose, isTall, children }: PanelProps): JSX.Element {
+	const { bottom } = useSafeAreaInsets();
+	return (
+		<Backdrop onClose={onClose} className="justify-end pt-12">
+			<View
+				className={classNames(
+					'w-full max-w-150 shrink rounded-t-4xl bg-surface',
+					isTall && 'grow',
+				)}
+				style={{ paddingBottom: bottom }}
+			>
+				<View className="mt-3 h-1 w-9 self-center rounded-full bg-separator" />
+				<View className="flex-row items-center gap-2 pt-3 pr-3 pl-6">
+					<Heading kind="sheet" className="flex-1">
+						{title}
+					</Heading>
+					<IconButton icon={X} label={COMMON_WORDS.close} onPress={onClose} />
+				</View>
+				{children}
+			</View>
+		</Backdrop>
+	);
+}
+
+export function Sheet({ children, ...props }: OverlayProps): JSX.Element {
+	return (
+		<Overlay {...props}>
+			<Panel {...props}>
+				<ScrollView
+					tabIndex={Platform.OS === 'web' ? 0 : undefined}
+					className="grow-0"
+					contentContainerClassName="gap-5 px-6 pt-2 pb-6"
+					keyboardShouldPersistTaps="handled"
+				>
+					{children}
+				</ScrollView>
+			</Panel>
+		</Overlay>
+	);
+}
+
+/** A sheet that is a route. On a phone the route is a modal already. */
+export function RouteSheet(props: PanelProps): JSX.Element {
+	const panel = <Panel {...props} />;
+	return Platform.OS === 'web' ? (
+		<Overlay title={props.title} onClose={props.onClose}>
+			{panel}
+		</Overlay>
+	) : (
+		panel
+	);
+}

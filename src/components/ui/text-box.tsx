@@ -1,0 +1,55 @@
+import { Input, type InputProps } from 'heroui-native/input';
+import { type ComponentRef, type JSX, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { classNames } from '@/utils/class-names';
+import { isRightToLeft } from '@/utils/direction';
+
+export interface TextBoxProps extends Omit<InputProps, 'value' | 'defaultValue' | 'onChangeText'> {
+	readonly text: string;
+	readonly onEdit: (text: string) => void;
+	/** Each new object here brings the caret to this box. */
+	readonly summons?: object | null;
+}
+
+/**
+ * The input owns what is being typed, since a controlled one can double characters on a slow render.
+ * It starts afresh only when `text` changes in some other way than by typing.
+ */
+export function TextBox({ text, onEdit, summons, className, ...props }: TextBoxProps): JSX.Element {
+	const input = useRef<ComponentRef<typeof Input>>(null);
+	const [box, setBox] = useState({ key: 0, initial: text, typed: text });
+	if (text !== box.typed) setBox({ key: box.key + 1, initial: text, typed: text });
+
+	useEffect(() => {
+		if (summons) input.current?.focus();
+	}, [summons]);
+
+	function handleChange(typed: string): void {
+		setBox((current) => ({ ...current, typed }));
+		onEdit(typed);
+	}
+
+	return (
+		<Input
+			key={box.key}
+			ref={input}
+			defaultValue={box.initial}
+			onChangeText={handleChange}
+			// Autofill keeps what is typed, and a browser's spelling check may send it to a server.
+			autoComplete="off"
+			importantForAutofill="no"
+			spellCheck={Platform.OS === 'web' ? false : undefined}
+			className={classNames(
+				'py-3 text-base web:shadow-field',
+				isRightToLeft(text) && 'text-right',
+				className,
+			)}
+			{...(props.multiline && {
+				rows: Platform.OS === 'web' ? 1 : undefined,
+				textAlignVertical: 'top',
+			})}
+			{...props}
+		/>
+	);
+}

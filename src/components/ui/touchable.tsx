@@ -1,0 +1,33 @@
+import type { JSX } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+
+import { classNames } from '@/utils/class-names';
+import { singleTap, spaceKeyProps } from '@/utils/presses';
+
+export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
+	readonly onPress: () => void;
+	/** For controls that people tap in quick runs, such as paging. */
+	readonly isRepeatable?: boolean;
+}
+
+/** Any control that isn't a pill: a full-size target that dims when pressed. */
+export function Touchable({
+	role = 'button',
+	onPress,
+	isRepeatable,
+	className,
+	...props
+}: TouchableProps): JSX.Element {
+	return (
+		<Pressable
+			role={role}
+			className={classNames(
+				'min-h-12 min-w-12 rounded-3xl active:opacity-60 web:-outline-offset-2!',
+				className,
+			)}
+			onPress={isRepeatable ? onPress : singleTap(onPress)}
+			{...(role !== 'button' && spaceKeyProps(onPress))}
+			{...props}
+		/>
+	);
+}

@@ -1,0 +1,8 @@
+import { useCSSVariable } from 'uniwind';
+
+export type Colour = 'foreground' | 'muted' | 'danger' | 'accent-foreground' | 'background';
+
+/** A theme colour, for the props that can't take a class. */
+export function useColour(colour: Colour): string {
+	return String(useCSSVariable(`--color-${colour}`));
+}

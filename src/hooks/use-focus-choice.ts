@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+
+import { useAttempt } from '@/hooks/use-attempt';
+import { tick } from '@/services/feedback';
+import { useAppDispatch } from '@/state/store';
+import { setFocus } from '@/state/writes';
+
+/** Focuses on a matter, then closes the picker. */
+export function useFocusChoice(): (id: string) => Promise<void> {
+	const dispatch = useAppDispatch();
+	const attempt = useAttempt();
+
+	return async (id) => {
+		if (!(await attempt(() => dispatch(setFocus(id))))) return;
+		tick();
+		router.back();
+	};
+}

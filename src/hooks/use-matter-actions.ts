@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+
+import { ACTION_WORDS } from '@/constants/words/matters';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useAsk } from '@/providers/questions';
+import { ACTIONS_BY_STATUS } from '@/rules/status';
+import { tick } from '@/services/feedback';
+import { type AppThunk, useAppDispatch } from '@/state/store';
+import { deleteMatter, setFocus, setStatus } from '@/state/writes';
+import type { Matter, StatusAction } from '@/types/journal';
+
+export type MatterAction = StatusAction | 'focus' | 'unfocus' | 'delete';
+
+interface MatterActions {
+	readonly offered: readonly MatterAction[];
+	readonly perform: (action: MatterAction) => Promise<void>;
+}
+
+function writeFor(action: MatterAction, id: string): AppThunk<unknown> {
+	switch (action) {
+		case 'focus':
+			return setFocus(id);
+		case 'unfocus':
+			return setFocus(null);
+		case 'delete':
+			return deleteMatter(id);
+		default:
+			return setStatus(id, action);
+	}
+}
+
+export function useMatterActions({ id, status }: Matter, isInFocus: boolean): MatterActions {
+	const dispatch = useAppDispatch();
+	const attempt = useAttempt();
+	const ask = useAsk();
+	const focusing: MatterAction[] = status === 'active' ? [isInFocus ? 'unfocus' : 'focus'] : [];
+
+	async function perform(action: MatterAction): Promise<void> {
+		if (action === 'delete' && !(await ask(ACTION_WORDS.askDelete))) return;
+		if (!(await attempt(() => dispatch(writeFor(action, id)), ACTION_WORDS[action].result)))
+			return;
+		tick();
+		if (action === 'delete') router.dismissTo('/matters');
+	}
+
+	return { offered: [...focusing, ...ACTIONS_BY_STATUS[status], 'delete'], perform };
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+import { useAttempt } from '@/hooks/use-attempt';
+import { toMatterText, unfitField } from '@/rules/writing';
+import type { MatterField, Writing } from '@/types/journal';
+
+/** A new object at each refusal, so that the field takes the caret each time. */
+export interface Objection {
+	readonly field: MatterField;
+}
+
+interface MatterSubmission {
+	readonly objection: Objection | null;
+	readonly hasFailed: boolean;
+	readonly submit: (write: () => Promise<void>) => Promise<void>;
+}
+
+/** Checks that the text can be a matter before it is written. */
+export function useMatterSubmission(writing: Writing): MatterSubmission {
+	const attempt = useAttempt();
+	const [objection, setObjection] = useState<Objection | null>(null);
+	const [hasFailed, setHasFailed] = useState(false);
+
+	async function submit(write: () => Promise<void>): Promise<void> {
+		const field = unfitField(toMatterText(writing));
+		setObjection(field ? { field } : null);
+		if (field) return;
+		await attempt(() =>
+			write().catch((error: unknown) => {
+				setHasFailed(true);
+				throw error;
+			}),
+		);
+	}
+
+	return { objection, hasFailed, submit };
+}

@@ -1,0 +1,84 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { LIMITS } from '@/constants/limits';
+import { FOCUS_WORDS } from '@/constants/words/focus';
+import { useAppStateChange } from '@/hooks/use-app-state-change';
+import { useAttempt } from '@/hooks/use-attempt';
+import type { UnsavedNote } from '@/hooks/use-unsaved-notes';
+import { entryOn } from '@/rules/journal-state';
+import { announce, tick } from '@/services/feedback';
+import { useAppDispatch, useAppSelector } from '@/state/store';
+import { recordEntry, removeEntry } from '@/state/writes';
+import type { DailyEntry, Outcome } from '@/types/journal';
+import { countExcess } from '@/utils/characters';
+
+export interface TodaysAnswer {
+	readonly entry: DailyEntry | undefined;
+	readonly note: string;
+	readonly isNoteUnsaved: boolean;
+	readonly isChanging: boolean;
+	readonly toggleChanging: () => void;
+	readonly answer: (outcome: Outcome) => Promise<void>;
+	readonly editNote: (text: string) => void;
+	readonly saveNote: () => void;
+	readonly undo: () => Promise<void>;
+}
+
+export function useTodaysAnswer(matterId: string, unsaved: UnsavedNote): TodaysAnswer {
+	const dispatch = useAppDispatch();
+	const attempt = useAttempt();
+	const entry = useAppSelector((state) => entryOn(state.journal, matterId, state.clock.today));
+	const [changingId, setChangingId] = useState<string | null>(null);
+
+	const note = unsaved.text ?? entry?.note ?? '';
+	const isNoteUnsaved = note.trim() !== (entry?.note ?? '');
+	const isChanging = changingId === entry?.id;
+	const target = { matterId, shownDate: entry?.localDate };
+
+	function record(outcome: Outcome, result?: string): Promise<boolean> {
+		return attempt(
+			() =>
+				dispatch(recordEntry({ ...target, outcome, note: unsaved.text })).then(
+					unsaved.markSaved,
+				),
+			result,
+		);
+	}
+
+	async function answer(outcome: Outcome): Promise<void> {
+		if (!(await record(outcome))) return;
+		setChangingId(null);
+		tick();
+		announce(FOCUS_WORDS.results[outcome]);
+	}
+
+	function saveNote(): void {
+		if (entry && isNoteUnsaved) void record(entry.outcome, FOCUS_WORDS.noteSaved);
+	}
+
+	async function undo(): Promise<void> {
+		if (await attempt(() => dispatch(removeEntry(target)), FOCUS_WORDS.undone))
+			unsaved.set(note);
+	}
+
+	function saveOnLeaving(isPresent: boolean): void {
+		if (!isPresent && countExcess(note, LIMITS.entryNote) === 0) saveNote();
+	}
+	const handleScreenFocus = useEffectEvent(saveOnLeaving);
+	const isScreenFocused = useIsFocused();
+	useEffect(() => handleScreenFocus(isScreenFocused), [isScreenFocused]);
+	useAppStateChange(saveOnLeaving);
+
+	return {
+		entry,
+		note,
+		isNoteUnsaved,
+		isChanging,
+		answer,
+		saveNote,
+		undo,
+		editNote: unsaved.set,
+		toggleChanging: () => setChangingId(entry && !isChanging ? entry.id : null),
+	};
+}
