@@ -81,7 +81,7 @@ module.exports = defineConfig([
 	},
 	{ files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 	{
-		files: ['{src,dev,plugins}/**/*.{ts,tsx}'],
+		files: ['{src,dev,plugins,scripts}/**/*.{ts,tsx}'],
 		rules: {
 			'@typescript-eslint/consistent-type-imports': 'error',
 			'@typescript-eslint/explicit-function-return-type': [

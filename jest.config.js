@@ -4,6 +4,7 @@ const TRANSFORMED = [
 	'@react-native',
 	'@?expo',
 	'@reduxjs/toolkit',
+	'@scure/base',
 	'@shopify/flash-list',
 	'heroui-native',
 	'immer',

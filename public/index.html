@@ -40,6 +40,7 @@
 			/* A field grows with its text, as on a phone. */
 			textarea {
 				field-sizing: content;
+				resize: none;
 			}
 			body :focus-visible {
 				outline: 2px solid var(--foreground);

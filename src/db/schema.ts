@@ -8,6 +8,7 @@ const id = v.pipe(v.string(), v.uuid());
 export const instant = v.pipe(
 	v.string(),
 	v.isoTimestamp(),
+	v.check((text) => isRealDate(text.slice(0, 10))),
 	v.toDate(),
 	v.transform((date) => date.toISOString()),
 );

@@ -18,7 +18,7 @@ export function useAttempt(): Attempt {
 			isBusy.current = true;
 			try {
 				await work();
-				if (result) showToast(result);
+				showToast(result ?? null);
 				return true;
 			} catch (error) {
 				showToast(describeFailure(error));

@@ -33,7 +33,7 @@ export function useDraftEditor(draft: Draft): DraftEditor {
 		}
 		return submit(async () => {
 			const { matter } = await dispatch(promoteDraft({ ...form.writing, id: draft.id }));
-			form.leave(() => router.replace(`/matter/${matter?.id}`));
+			form.leave(() => router.replace(`/matter?id=${matter?.id}`));
 		});
 	}
 

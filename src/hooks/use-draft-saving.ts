@@ -38,6 +38,7 @@ export function useDraftSaving(draft: Submission): DraftSaving {
 		try {
 			await dispatch(saveDraft({ id: draft.id, ...fitting }));
 			setSaved(fitting);
+			if (hasFailed) showToast(null);
 			hasWarned.current = false;
 		} catch (error) {
 			if (!hasWarned.current) showToast(describeFailure(error));

@@ -14,7 +14,8 @@ const SHORTEST_MS = 2000;
 const MS_PER_CHARACTER = 80;
 
 interface Toaster {
-	readonly show: (text: string) => void;
+	/** Replaces the current toast. Null only takes it away. */
+	readonly show: (text: string | null) => void;
 	/** Offers a place to draw the toast, and returns the way to withdraw it. */
 	readonly addPlace: (place: number) => () => void;
 }
@@ -29,8 +30,8 @@ export function ToastProvider({ children }: PropsWithChildren): JSX.Element {
 	const [places, setPlaces] = useState<readonly number[]>([]);
 	const [toaster] = useState<Toaster>({
 		show(text) {
-			setToast({ text });
-			announce(text);
+			setToast(text === null ? null : { text });
+			if (text !== null) announce(text);
 		},
 		addPlace(place) {
 			setPlaces((current) => [...current, place]);

@@ -1,5 +1,5 @@
 /** What CommonMark and its usual extensions read as markup, anywhere in a line. */
-const INLINE_MARK = /[\\`*_[\]<>#&|~$^={}]|:(?=\S)/g;
+const INLINE_MARK = /[\\`*_[\]<>#&|~$^={}]|:(?=[a-z/+-])/gi;
 
 /** What starts a list or a rule, at the start of a line only. */
 const BLOCK_MARK = /^(\d*)([-+.):])/;

@@ -18,3 +18,8 @@ export function filledLines(text: string): string[] {
 export function toOneLine(text: string): string {
 	return filledLines(text).join(' ');
 }
+
+/** The same words, kept together on one line where they fit. */
+export function unbroken(text: string): string {
+	return text.replaceAll(' ', '\u00a0');
+}

@@ -25,7 +25,7 @@ export const DraftCard = memo(function DraftCard({ draft, query }: DraftCardProp
 		<SwipeCard
 			deleteLabel={DRAFT_WORDS.delete}
 			onDelete={confirmAndDelete}
-			onPress={() => router.navigate(`/draft/${draft.id}`)}
+			onPress={() => router.navigate(`/draft?id=${draft.id}`)}
 		>
 			<AppText
 				kind="bookRow"

@@ -28,9 +28,9 @@ export function AnswerPanel({ matterId, unsaved }: AnswerPanelProps): JSX.Elemen
 				{/* Always there, since a browser speaks only changes to a region that it already has. */}
 				<View role="status">
 					{result && (
-						<View className="flex-row items-center gap-3 px-1 pt-2 pb-4">
+						<View className="flex-row items-center gap-3 px-1 pb-3">
 							<DayDot outcome={result} />
-							<AppText kind="modest" className="flex-1">
+							<AppText className="flex-1 font-display text-2xl">
 								{FOCUS_WORDS.results[result]}
 							</AppText>
 						</View>
@@ -50,20 +50,21 @@ export function AnswerPanel({ matterId, unsaved }: AnswerPanelProps): JSX.Elemen
 						/>
 					</View>
 				) : (
-					<View className="gap-3">
+					<View className="flex-row flex-wrap gap-3">
 						{OUTCOMES.map((outcome) => (
 							<PillButton
 								key={outcome}
 								label={FOCUS_WORDS.answers[outcome]}
 								leading={<DayDot outcome={outcome} isOnAccent />}
 								onPress={() => day.answer(outcome)}
-								className="min-h-14 gap-3 rounded-4xl"
+								className="min-h-16 grow basis-[10.5rem] rounded-4xl px-3"
 							/>
 						))}
 						{day.isChanging && (
 							<PillButton
 								variant="ghost"
 								label={FOCUS_WORDS.keep}
+								className="w-full"
 								onPress={day.toggleChanging}
 							/>
 						)}

@@ -19,7 +19,7 @@ export function FocusCard({ matter }: FocusCardProps): JSX.Element {
 	return (
 		<RowCard>
 			<Touchable
-				onPress={() => router.navigate(`/matter/${matter.id}`)}
+				onPress={() => router.navigate(`/matter?id=${matter.id}`)}
 				className="gap-3 p-4"
 			>
 				<AppText kind="book" className="text-xl leading-[2rem]">

@@ -9,6 +9,7 @@ import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { ChangeEvent } from '@/types/journal';
 import { isolate } from '@/utils/direction';
+import { unbroken } from '@/utils/text';
 
 interface HistoryRowProps {
 	readonly event: ChangeEvent;
@@ -22,7 +23,10 @@ export const HistoryRow = memo(function HistoryRow({ event }: HistoryRowProps): 
 		<View className="gap-2 p-4">
 			<AppText className="text-sm">
 				{isLong ? HISTORY_WORDS.noteEdited : describeEvent(event, dates)}
-				<AppText kind="secondary"> · {isolate(dates.dayAndTime(event.at))}</AppText>
+				<AppText kind="secondary">
+					{' '}
+					· {isolate(unbroken(dates.dayAndTime(event.at)))}
+				</AppText>
 			</AppText>
 			{isLong && (
 				<NoteEdit key={event.id} before={event.before ?? ''} after={event.after ?? ''} />

@@ -26,7 +26,7 @@ export function RecentHistory({ matterId }: RecentHistoryProps): JSX.Element {
 				{events.length > SHOWN && (
 					<LinkRow
 						title={HISTORY_WORDS.all}
-						onPress={() => router.navigate(`/matter/${matterId}/history`)}
+						onPress={() => router.navigate(`/matter/history?id=${matterId}`)}
 					/>
 				)}
 			</RowCard>

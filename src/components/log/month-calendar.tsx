@@ -28,7 +28,7 @@ export function MonthCalendar({ entries }: MonthCalendarProps): JSX.Element {
 	const openEntry = days.get(openDate);
 
 	return (
-		<Surface className="p-0">
+		<Surface className="mb-1 p-0">
 			<View className="p-2">
 				<View className="flex-row items-center">
 					<IconButton

@@ -22,14 +22,14 @@ export function RecentLog({ matterId }: RecentLogProps): JSX.Element | null {
 	return (
 		<Labelled label={LOG_WORDS.title}>
 			<MonthCalendar entries={entries} />
-			<RowCard className="mt-1">
+			<RowCard>
 				{entries.slice(0, SHOWN).map((entry) => (
 					<LogRow key={entry.id} entry={entry} />
 				))}
 				{entries.length > SHOWN && (
 					<LinkRow
 						title={LOG_WORDS.all}
-						onPress={() => router.navigate(`/matter/${matterId}/log`)}
+						onPress={() => router.navigate(`/matter/log?id=${matterId}`)}
 					/>
 				)}
 			</RowCard>

@@ -23,7 +23,7 @@ export const MatterCard = memo(function MatterCard({
 	return (
 		<Surface className="mx-4 mb-3 p-0">
 			<Touchable
-				onPress={() => router.navigate(`/matter/${matter.id}`)}
+				onPress={() => router.navigate(`/matter?id=${matter.id}`)}
 				className="gap-3 p-4"
 			>
 				<View className="gap-1">

@@ -33,7 +33,7 @@ export function MatterDetail({ matter }: MatterProps): JSX.Element {
 				<IconButton
 					icon={Pencil}
 					label={MATTER_WORDS.edit}
-					onPress={() => router.navigate(`/matter/${matter.id}/edit`)}
+					onPress={() => router.navigate(`/matter/edit?id=${matter.id}`)}
 				/>
 			</TopBar>
 			<PageBody>

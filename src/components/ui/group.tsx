@@ -27,7 +27,7 @@ export function RowSeparator(): JSX.Element {
 /** One card of rows, with a line between each and the next. */
 export function RowCard({ children, ...props }: ViewProps): JSX.Element {
 	return (
-		<ListGroup {...props}>
+		<ListGroup className="p-0" {...props}>
 			{Children.toArray(children)
 				.filter(isValidElement)
 				.map((row, index) => (

@@ -33,7 +33,7 @@ export function SearchBox({ label, ...box }: SearchBoxProps): JSX.Element {
 					autoCapitalize="none"
 					autoCorrect={false}
 					summons={summons}
-					className="pr-12 pl-11"
+					className={box.text ? 'pr-12 pl-11' : 'pl-11'}
 					{...box}
 				/>
 				<View className="pointer-events-none absolute left-4">

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import type { JSX } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { type JSX, useMemo } from 'react';
+import { PanResponder, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Heading } from '@/components/ui/app-text';
@@ -9,6 +9,8 @@ import { Backdrop, Overlay, type OverlayProps } from '@/components/ui/overlay';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { classNames } from '@/utils/class-names';
 
+const PULL_TO_CLOSE = 40;
+
 interface PanelProps extends OverlayProps {
 	/** Takes all the height there is, instead of its content's. */
 	readonly isTall?: boolean;
@@ -16,6 +18,14 @@ interface PanelProps extends OverlayProps {
 
 function Panel({ title, onClose, isTall, children }: PanelProps): JSX.Element {
 	const { bottom } = useSafeAreaInsets();
+	const { panHandlers } = useMemo(
+		() =>
+			PanResponder.create({
+				onStartShouldSetPanResponder: () => true,
+				onPanResponderRelease: (_event, { dy }) => dy > PULL_TO_CLOSE && onClose(),
+			}),
+		[onClose],
+	);
 	return (
 		<Backdrop onClose={onClose} className="justify-end pt-12">
 			<View
@@ -25,11 +35,13 @@ function Panel({ title, onClose, isTall, children }: PanelProps): JSX.Element {
 				)}
 				style={{ paddingBottom: bottom }}
 			>
-				<View className="mt-3 h-1 w-9 self-center rounded-full bg-separator" />
-				<View className="flex-row items-center gap-2 pt-3 pr-3 pl-6">
-					<Heading kind="sheet" className="flex-1">
-						{title}
-					</Heading>
+				<View className="items-center py-3" {...panHandlers}>
+					<View className="h-1 w-9 rounded-full bg-separator" />
+				</View>
+				<View className="flex-row items-center gap-2 pr-3 pl-6">
+					<View className="flex-1 web:select-none" {...panHandlers}>
+						<Heading kind="sheet">{title}</Heading>
+					</View>
 					<IconButton icon={X} label={COMMON_WORDS.close} onPress={onClose} />
 				</View>
 				{children}

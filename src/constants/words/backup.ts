@@ -4,7 +4,7 @@ import type { BackupFault } from '@/errors/backup-error';
 
 export const BACKUP_WORDS = {
 	action: 'Back up',
-	actionLine: 'One file, to keep or to move to a new phone.',
+	actionLine: 'One file, to keep or move.',
 	introduction:
 		'Your whole journal goes into one file. It leaves this device only where you send it.',
 	encrypt: 'Encrypt the file',
@@ -33,7 +33,7 @@ export const KEY_WORDS = {
 
 export const RESTORE_WORDS = {
 	action: 'Restore from backup',
-	actionLine: 'Adds to what is here, and removes nothing.',
+	actionLine: 'Adds to what is here.',
 	checking: { working: 'Checking the file', failed: "Couldn't read that file." },
 	restoring: {
 		working: 'Restoring your journal',
@@ -86,7 +86,7 @@ export const BACKUP_FAULTS: Readonly<Record<BackupFault, string>> = {
 
 export const COPY_WORDS = {
 	action: 'Make a readable copy',
-	actionLine: 'To keep, or to bring to someone you trust.',
+	actionLine: 'To keep, or to show someone.',
 	title: 'A readable copy',
 	ofMatter:
 		"This matter's title, note, first step and daily log, as a Markdown text file. It isn't encrypted.",

@@ -11,14 +11,14 @@ export const TROUBLE_WORDS = {
 	stillUnreadable: "It still won't open.",
 	waysOut: 'Other things to try',
 	saveStored: 'Save what is stored',
-	saveStoredLine: "A file with your words as they are. It isn't encrypted.",
-	restoreLine: "Takes the place of what can't be read.",
+	saveStoredLine: 'As it is, in an unencrypted file.',
+	restoreLine: "Replaces what can't be read.",
 	elsewhere: 'Setdown is open elsewhere',
 	elsewhereLine: 'Close the other tab, and this one takes over.',
 	crashed: "This screen couldn't be shown",
 	crashedLine: 'What you have saved is safe.',
 	notFound: "There's nothing here",
-	notFoundLine: 'It may have been deleted, or the link may be wrong.',
+	notFoundLine: 'It may have been deleted.',
 	home: 'Back to Focus',
 } as const;
 

@@ -1,0 +1,42 @@
+import { readFileSync } from 'node:fs';
+
+import { launchChromium } from './chromium';
+
+const INK = '#18181b';
+const PAPER = '#f5f5f5';
+
+interface Picture {
+	readonly size?: number;
+	readonly ink?: string;
+	readonly ground?: string;
+	readonly radius?: string;
+	readonly scale?: number;
+}
+
+/** Android crops an adaptive icon to its middle two thirds. */
+const PICTURES: Readonly<Record<string, Picture>> = {
+	icon: { ground: PAPER },
+	favicon: { size: 96, ground: PAPER, radius: '22%', scale: 1.3 },
+	'android-foreground': { scale: 2 / 3 },
+	'android-monochrome': { scale: 2 / 3, ink: '#ffffff' },
+	'splash-light': {},
+	'splash-dark': { ink: '#fcfcfc' },
+};
+
+async function drawIcons(): Promise<void> {
+	const mark = readFileSync('assets/mark.svg', 'utf8');
+	const browser = await launchChromium();
+	for (const [name, picture] of Object.entries(PICTURES)) {
+		const { size = 1024, ink = INK, ground = 'none', radius = '0', scale = 1 } = picture;
+		const page = await browser.newPage({ viewport: { width: size, height: size } });
+		await page.setContent(`<style>
+			body { margin: 0 }
+			div { color: ${ink}; background: ${ground}; border-radius: ${radius}; overflow: hidden }
+			svg { display: block; scale: ${scale} }
+		</style><div>${mark}</div>`);
+		await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+	}
+	await browser.close();
+}
+
+void drawIcons();

@@ -1,0 +1,37 @@
+import { parseArgs } from 'node:util';
+
+import { launchChromium } from './chromium';
+import { SAMPLE_NOW, sampleJournal } from './journals/sample';
+import { EMPTY_SCENES, JOURNAL_SCENES, SETTINGS_SCENES, tour } from './scenes';
+import { PHONE, serveWebBuild, WebApp } from './web-app';
+
+const IN_THE_README = {
+	light: ['focus', 'capture', 'matters', 'matter'],
+	dark: ['recorded', 'calendar', 'history', 'settings'],
+};
+
+/** With `--all <folder>`, writes every scene there instead, for looking over a change. */
+async function takeScreenshots(): Promise<void> {
+	const { all } = parseArgs({ options: { all: { type: 'string' } } }).values;
+	const baseURL = await serveWebBuild();
+	const browser = await launchChromium();
+
+	for (const colorScheme of ['light', 'dark'] as const) {
+		for (const scenes of [EMPTY_SCENES, JOURNAL_SCENES, SETTINGS_SCENES]) {
+			const app = new WebApp(
+				await browser.newPage({ ...PHONE, baseURL, colorScheme, deviceScaleFactor: 2 }),
+			);
+			await app.page.clock.setSystemTime(SAMPLE_NOW);
+			if (scenes !== EMPTY_SCENES) await app.load(sampleJournal());
+			await tour(app, scenes, async (name) => {
+				if (!all && !IN_THE_README[colorScheme].includes(name)) return;
+				await app.page.screenshot({
+					path: `${all ?? 'docs/screenshots'}/${name}-${colorScheme}.png`,
+				});
+			});
+		}
+	}
+	await browser.close();
+}
+
+void takeScreenshots();

@@ -1,0 +1,74 @@
+import type { Locator, Page } from '@playwright/test';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import sirv from 'sirv';
+
+import { plainBackupText } from '@/rules/backup-file';
+import type { WholeJournal } from '@/types/journal';
+
+export const PHONE = {
+	viewport: { width: 390, height: 844 },
+	locale: 'en-GB',
+	timezoneId: 'Europe/London',
+};
+
+/** Serves the web build as plain files until the process ends, and resolves to its address. */
+export async function serveWebBuild(): Promise<string> {
+	const server = createServer(sirv('dist/web')).listen(0, '127.0.0.1').unref();
+	await once(server, 'listening');
+	return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+export function backupText(journal: WholeJournal): string {
+	return plainBackupText({
+		exportedAt: journal.events.at(-1)?.at ?? new Date().toISOString(),
+		journal,
+	});
+}
+
+/** Works the app as a person does, finding controls by role and name. */
+export class WebApp {
+	constructor(readonly page: Page) {}
+
+	button(name: string | RegExp): Locator {
+		return this.page.getByRole('button', { name, exact: true });
+	}
+
+	field(name: string): Locator {
+		return this.page.getByRole('textbox', { name, exact: true });
+	}
+
+	text(text: string | RegExp): Locator {
+		return this.page.getByText(text).filter({ visible: true });
+	}
+
+	async press(...names: readonly (string | RegExp)[]): Promise<void> {
+		for (const name of names) await this.button(name).click();
+	}
+
+	answer(name: string | RegExp): Promise<void> {
+		return this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+	}
+
+	async tab(...names: readonly string[]): Promise<void> {
+		for (const name of names) await this.page.getByRole('tab', { name, exact: true }).click();
+	}
+
+	async pickBackup(contents: string | Buffer, name = 'backup.json'): Promise<void> {
+		const chooser = this.page.waitForEvent('filechooser');
+		await this.press('Restore from backup');
+		await (
+			await chooser
+		).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(contents) });
+	}
+
+	/** Restores a journal, then launches afresh. */
+	async load(journal: WholeJournal): Promise<void> {
+		await this.page.goto('/settings');
+		await this.pickBackup(backupText(journal));
+		await this.answer('Restore');
+		await this.text('Your backup is restored').waitFor();
+		await this.page.goto('/');
+	}
+}

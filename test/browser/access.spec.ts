@@ -1,0 +1,135 @@
+import { expect } from '@playwright/test';
+
+import { sampleJournal } from '../../dev/journals/sample';
+import {
+	axeViolations,
+	keyboardGaps,
+	outOfReach,
+	overflows,
+	smallTargets,
+} from '../support/audits';
+import { test } from '../support/browser';
+
+async function tabTo(page, control) {
+	await control.waitFor();
+	const isFocused = () => control.evaluate((element) => element === document.activeElement);
+	for (let presses = 0; presses < 40 && !(await isFocused()); presses++)
+		await page.keyboard.press('Tab');
+	await expect(control).toBeFocused();
+}
+
+test('from a worry to a recorded day, by keyboard alone', async ({ app, page }) => {
+	const use = async (control, key = 'Enter') => {
+		await tabTo(page, control);
+		await expect(control).toHaveCSS('outline-style', 'solid');
+		await page.keyboard.press(key);
+	};
+	await app.launch();
+	await use(app.button('Set something down'));
+	await expect(app.field('Title')).toBeFocused();
+	await page.keyboard.type('Rent');
+	await use(app.button('Keep as draft'), 'Space');
+	await use(page.getByRole('tab', { name: 'Drafts' }), 'Space');
+	for (const name of [/^Rent/, 'Save as matter', 'Back']) await use(app.button(name));
+	await use(page.getByRole('tab', { name: 'Focus' }));
+	for (const name of ['Choose a matter', 'Rent', 'I took a step']) await use(app.button(name));
+	await app.stores({ matters: [{ title: 'Rent' }], entries: [{ outcome: 'stepped' }] });
+	await expect(page.getByRole('status')).toHaveText('You took a step today');
+});
+
+for (const [path, opener] of [
+	['/', 'Choose a different matter'],
+	['/settings', 'Back up'],
+	['/settings', 'Erase all data'],
+]) {
+	test(`"${opener}" takes focus, holds it, and gives it back on Escape`, async ({
+		app,
+		page,
+	}) => {
+		await app.load(sampleJournal());
+		await page.goto(path);
+		await app.button(opener).press('Enter');
+		for (const key of [...Array(8).fill('Tab'), ...Array(8).fill('Shift+Tab'), 'Escape']) {
+			await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+			await page.keyboard.press(key);
+		}
+		await expect(page.getByRole('dialog')).toHaveCount(0);
+		await expect(app.button(opener)).toBeFocused();
+	});
+}
+
+test('a sheet closes on a tap outside it, and on a pull down', async ({ app, page }) => {
+	await page.goto('/settings');
+	await app.press('Back up');
+	await page.mouse.click(200, 100);
+	await expect(page.getByRole('dialog')).toHaveCount(0);
+
+	await app.press('Back up');
+	await page.getByRole('heading', { name: 'Back up' }).hover();
+	await page.mouse.down();
+	await page.mouse.move(200, 830, { steps: 5 });
+	await page.mouse.up();
+	await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('with text at 200%, in the room that a keyboard leaves, the caret and the button are in view', async ({
+	app,
+	page,
+	context,
+}) => {
+	await (
+		await context.newCDPSession(page)
+	).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+	await page.setViewportSize({ width: 320, height: 300 });
+	await page.goto('/capture');
+	await app.field('Note').pressSequentially('One more line\n'.repeat(6) + 'End');
+	await expect(app.field('Note')).toHaveCSS('font-size', '32px');
+	await expect(app.button('Keep as draft')).toBeInViewport({ ratio: 1 });
+	const [note, button] = [
+		await app.field('Note').boundingBox(),
+		await app.button('Keep as draft').boundingBox(),
+	];
+	expect(note.y + note.height - 30).toBeLessThan(button.y);
+});
+
+for (const [reducedMotion, isMoving] of [
+	['no-preference', true],
+	['reduce', false],
+]) {
+	test(`with motion set to ${reducedMotion}, a pressed button ${isMoving ? 'eases' : 'does not ease'}`, async ({
+		app,
+		page,
+	}) => {
+		await page.emulateMedia({ reducedMotion });
+		await app.launch();
+		const button = app.button('Set something down');
+		const sizes = await button.evaluateHandle((element) => {
+			const seen = new Set();
+			new MutationObserver(() => seen.add(element.style.transform)).observe(element, {
+				attributes: true,
+			});
+			return seen;
+		});
+		await button.hover();
+		await page.mouse.down();
+		await page.waitForTimeout(800);
+		expect(await sizes.evaluate((seen) => seen.size > 2)).toBe(isMoving);
+	});
+}
+
+test('each audit finds the fault that it is for', async ({ app, page }) => {
+	await app.launch();
+	await app
+		.button('Settings')
+		.evaluate((button) => Object.assign(button, { ariaLabel: null, tabIndex: -1 }));
+	await app
+		.button('Set something down')
+		.evaluate(
+			(button) =>
+				(button.style.cssText =
+					'min-height: 0; height: 9px; padding: 0; pointer-events: none'),
+		);
+	for (const audit of [axeViolations, smallTargets, overflows, outOfReach, keyboardGaps]) {
+		expect(await audit(page), audit.name).not.toEqual([]);
+	}
+});

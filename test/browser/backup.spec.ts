@@ -1,0 +1,42 @@
+import { expect } from '@playwright/test';
+
+import { generateJournal } from '../../dev/journals/generate';
+import { test } from '../support/browser';
+
+test('back up, erase and restore with the key: every record and the focus are as they were', async ({
+	app,
+	page,
+	context,
+}) => {
+	const journal = generateJournal({ seed: 7, days: 400, language: 'chinese' });
+	await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+	await app.load(journal);
+
+	await app.press('Settings', 'Back up', 'Save backup', 'Copy key', "I've kept it");
+	await app.field('Recovery key').press('ControlOrMeta+V');
+	const key = await app.field('Recovery key').inputValue();
+	const backup = await app.download(app.button('Save backup'));
+	expect(backup.name).toBe('setdown-backup-2027-04-03.json');
+	expect(backup.text).not.toContain('房');
+
+	await app.press('Erase all data', 'Continue');
+	await app.type('Type ERASE', 'ERASE');
+	await app.answer('Erase');
+	await app.sees('Nothing set down yet');
+	expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/房|recovery-key/);
+
+	await app.press('Settings');
+	const resaved = `\ufeff${JSON.stringify(JSON.parse(backup.text), null, 4).replaceAll('\n', '\r\n')}`;
+	await app.pickBackup(resaved, 'Copy of backup (1).txt');
+	await app.type('Recovery key', key.toLowerCase());
+	await app.answer('Continue');
+	await app.sees('400 daily entries');
+	await app.answer('Restore');
+	await app.sees('Your backup is restored');
+
+	await page.reload();
+	await app.press('Back up');
+	await page.getByRole('switch', { name: 'Encrypt the file' }).click();
+	const { text } = await app.download(app.button('Save unencrypted backup'));
+	expect(JSON.parse(text).journal).toEqual(journal);
+});

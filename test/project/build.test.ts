@@ -1,0 +1,35 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+
+import { dependencies } from '../../package.json';
+import licences from '../../src/constants/licences.json';
+
+// These read what `npm run build` wrote.
+function bundle(platform) {
+	const folder = `dist/${platform === 'web' ? 'web' : 'phones'}/_expo/static/js/${platform}`;
+	return Buffer.concat(readdirSync(folder).map((name) => readFileSync(`${folder}/${name}`)));
+}
+
+test('the Android bytecode is at most 6.5 MB', () => {
+	expect(bundle('android').length).toBeLessThanOrEqual(6_500_000);
+});
+
+test('the gzipped web script is at most 850 KB', () => {
+	expect(gzipSync(bundle('web')).length).toBeLessThanOrEqual(850_000);
+});
+
+test.each(['web', 'android', 'ios'])(
+	'the %s bundle holds the app, and nothing from dev/ or test/',
+	(platform) => {
+		const found = ['Nothing set down yet', 'shoebox', 'boiler', 'Told to fail'].filter((text) =>
+			bundle(platform).includes(text),
+		);
+		expect(found).toEqual(['Nothing set down yet']);
+	},
+);
+
+test('every dependency has its licence in the app', () => {
+	expect(licences.packages.map(({ id }) => id)).toEqual(
+		expect.arrayContaining(Object.keys(dependencies)),
+	);
+});

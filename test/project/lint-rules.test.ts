@@ -1,0 +1,49 @@
+import { spawnSync } from 'node:child_process';
+
+function brokenRules(file, lines) {
+	const { stdout } = spawnSync(`npx eslint --stdin --stdin-filename ${file} --format json`, {
+		input: lines.join('\n'),
+		shell: true,
+		encoding: 'utf8',
+	});
+	return JSON.parse(stdout)[0].messages.filter(({ ruleId }) =>
+		/restricted|no-console/.test(ruleId),
+	);
+}
+
+test.each([
+	[
+		'network calls and logs',
+		'src/services/clock.ts',
+		[
+			'fetch("");',
+			'new XMLHttpRequest();',
+			'new WebSocket("");',
+			'globalThis.fetch("");',
+			'navigator.sendBeacon("");',
+			'import "expo/fetch";',
+			'console.log("");',
+		],
+	],
+	[
+		'what Hermes lacks',
+		'src/utils/text.ts',
+		['new Intl.Segmenter();', 'new Intl.PluralRules();'],
+	],
+	[
+		'imports that run upward',
+		'src/rules/focus.ts',
+		[
+			'import "@/services/clock";',
+			'import "../../dev/chromium";',
+			'import "@react-native-async-storage/async-storage";',
+		],
+	],
+	[
+		'shared parts that know of the journal',
+		'src/components/ui/glyph.tsx',
+		['import "@/state/store";', 'import "@/components/log/day-dot";'],
+	],
+])('the linter bans %s', (_what, file, lines) => {
+	expect(brokenRules(file, lines).map(({ line }) => lines[line - 1])).toEqual(lines);
+});

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { Uniwind } from 'uniwind';
+
+import { files } from '../support/device/files';
+import { device } from '../support/device/lock';
+import { launchWithFocus, phone } from '../support/phone';
+
+beforeEach(() => launchWithFocus({ title: 'Rent' }, '/settings'));
+
+test('says where the data lives, and that removing the app removes it', () => {
+	phone.sees(/stored only on this device\. It is never synced or collected/);
+	phone.sees(/removing the app removes it/);
+});
+
+test('the appearance is applied and kept', async () => {
+	const setTheme = jest.spyOn(Uniwind, 'setTheme');
+	await phone.tap(screen.getByRole('radio', { name: 'Dark' }));
+	await phone.launch('/settings');
+	expect(setTheme.mock.calls).toEqual([['dark'], ['dark']]);
+	expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+test('the app is hidden in the switcher until that is turned off', async () => {
+	expect(device).toMatchObject({
+		isHiddenInSwitcher: true,
+		areScreenshotsBlocked: Platform.OS === 'android',
+	});
+	phone.sees('On Android this also blocks screenshots.');
+	await phone.flip('Hide in the app switcher');
+	await phone.launch();
+	expect(device).toMatchObject({ isHiddenInSwitcher: false, areScreenshotsBlocked: false });
+});
+
+describe('erasing', () => {
+	beforeEach(async () => {
+		await phone.press('Erase all data');
+		await phone.answer('Continue');
+	});
+
+	test.each(['', 'erase', 'ERASE IT'])('%j does not confirm it', async (typed) => {
+		await phone.type('Type ERASE', typed);
+		await phone.answer('Erase');
+		await phone.stores({ matters: [{ title: 'Rent' }] });
+	});
+
+	test('says so if the clean-up fails', async () => {
+		files.cache.set('file:///cache/outgoing/copy.md', Buffer.from('Rent'));
+		files.failing = 'delete';
+		await phone.type('Type ERASE', 'ERASE');
+		await phone.answer('Erase');
+		phone.sees(/couldn't be cleared from storage/);
+		phone.sees('Nothing set down yet');
+
+		files.failing = null;
+		await phone.launch();
+		expect(files.cache.size).toBe(0);
+	});
+});

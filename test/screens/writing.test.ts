@@ -1,0 +1,163 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { storage } from '../support/device/storage';
+import { launchIntoDraft, launchWithFocus, phone } from '../support/phone';
+
+const FAMILY = '👨‍👩‍👧‍👦';
+
+const DRAFT_FORMS = [
+	['Capture', () => phone.launch('/capture'), 'Close'],
+	['the Draft Editor', () => launchIntoDraft({ title: 'Rent' }), 'Back'],
+];
+
+describe.each(DRAFT_FORMS)('%s', (_name, open, closeButton) => {
+	beforeEach(open);
+
+	test('autosaves one second after the last keystroke, under one id', async () => {
+		const { writes } = storage();
+		await phone.type('Note', 'The boiler');
+		await phone.wait(900);
+		await phone.type('Note', 'The boiler knocks');
+		await phone.wait(999);
+		expect(storage().writes).toBe(writes);
+		await phone.wait(1);
+		await phone.stores({ drafts: [{ note: 'The boiler knocks' }] });
+
+		await phone.type('Note', 'It stopped');
+		await phone.wait(1000);
+		await phone.stores({ drafts: [{ note: 'It stopped' }] });
+	});
+
+	test.each([
+		['closing', () => phone.press(closeButton)],
+		["the system's back, or a swipe", () => phone.systemBack()],
+		['a link', () => phone.do(() => router.dismissTo('/matters'))],
+		['going to the background', () => phone.leave()],
+	])('writes pending text at once on %s', async (_way, leave) => {
+		await phone.type('Note', `Долг 忧 ${FAMILY}`);
+		await leave();
+		await phone.kill();
+		await phone.stores({ drafts: [{ note: `Долг 忧 ${FAMILY}` }] });
+	});
+
+	test('counts near the limit, and has no native limit', async () => {
+		expect(screen.getByLabelText('Note').props.maxLength).toBeUndefined();
+		await phone.type('Note', FAMILY.repeat(1000));
+		phone.sees(/ of 2000/, 0);
+		await phone.type('Note', FAMILY.repeat(1990));
+		phone.sees('1990 of 2000');
+	});
+
+	test('past the limit, saves what fits, says so, and asks before leaving', async () => {
+		await phone.type('Note', FAMILY.repeat(2003));
+		await phone.wait(1000);
+		phone.sees('3 characters over the limit of 2000. The part past the limit is not saved.');
+		await phone.stores({ drafts: [{ note: FAMILY.repeat(2000) }] });
+
+		await phone.systemBack();
+		await phone.answer('Cancel');
+		phone.holds('Note', FAMILY.repeat(2003));
+		await phone.press(closeButton);
+		await phone.answer('Discard');
+		phone.sees('Nothing set down yet');
+	});
+});
+
+describe('Capture', () => {
+	test('is one tap from launch, with the caret ready, and creates nothing while blank', async () => {
+		await launchWithFocus();
+		await phone.press('Set something down');
+		expect(screen.getByLabelText('Title').props.autoFocus).toBe(true);
+		await phone.type('Title', ' \n');
+		await phone.press('Keep as draft');
+		phone.sees('I took a step');
+		await phone.stores({ drafts: [] });
+	});
+
+	test('moves the end of a long title to the note, and says so', async () => {
+		await phone.launch('/capture');
+		await phone.type('Note', 'Already here');
+		await phone.type('Title', `${'worry '.repeat(20)}and more`);
+		phone.sees(/the rest goes to the start of the note/);
+		await phone.press('Keep as draft');
+		await phone.stores({
+			drafts: [{ title: 'worry '.repeat(20).trim(), note: 'and more\nAlready here' }],
+		});
+	});
+});
+
+describe('the Draft Editor', () => {
+	test("offers the note's first line as the title, and waits for a second press", async () => {
+		await launchIntoDraft({ note: '\n The boiler \nIt knocks' });
+		await phone.press('Save as matter');
+		phone.holds('Title', 'The boiler');
+		await phone.stores({ matters: [] });
+		await phone.press('Save as matter');
+		await phone.stores({ drafts: [], matters: [{ title: 'The boiler' }] });
+	});
+
+	test('two quick presses make one matter of the text on screen, and no draft comes back', async () => {
+		await launchIntoDraft({ title: 'Rent' });
+		await phone.type('Title', 'a'.repeat(119) + FAMILY);
+		const { onClick } = screen.getByRole('button', { name: 'Save as matter' }).props;
+		await phone.do(() => [onClick({ nativeEvent: {} }), onClick({ nativeEvent: {} })]);
+		await phone.wait(2000);
+		await phone.stores({ drafts: [], matters: [{ title: 'a'.repeat(119) + FAMILY }] });
+		phone.sees(/isn't here|Couldn't save/, 0);
+	});
+
+	test('deletes after asking, even with text pending', async () => {
+		await launchIntoDraft({ title: 'Rent' });
+		await phone.type('Note', 'Pending');
+		await phone.press('Delete draft');
+		await phone.answer('Delete');
+		await phone.wait(2000);
+		await phone.stores({ drafts: [] });
+		phone.sees('Draft deleted');
+	});
+});
+
+describe('the Matter Editor', () => {
+	beforeEach(async () => {
+		await launchWithFocus({ title: 'Rent' }, '/matter');
+		await phone.press('Edit');
+	});
+
+	test.each([
+		[' ', 'A matter needs a title.'],
+		['a'.repeat(121), '1 character over the limit of 120.'],
+	])('refuses the title %j beside its field', async (title, message) => {
+		await phone.type('Title', title);
+		await phone.press('Save');
+		phone.sees(message);
+		await phone.stores({ matters: [{ title: 'Rent' }] });
+	});
+
+	test('Cancel discards at once, and back asks only if something changed', async () => {
+		await phone.type('Title', 'Changed');
+		await phone.press('Cancel', 'Edit');
+		await phone.type('Title', ' Rent ');
+		await phone.press('Back', 'Edit');
+		await phone.type('Title', 'Changed');
+		await phone.systemBack();
+		await phone.answer('Discard');
+		phone.sees('Remove from Focus');
+		await phone.stores({ matters: [{ title: 'Rent' }] });
+	});
+});
+
+test('the second half of a double tap does not press the control that took its place', async () => {
+	await launchWithFocus({ title: 'Rent' }, '/matter');
+	const tapAt = async (name, timestamp) => {
+		await fireEvent.press(screen.getByRole('button', { name }), {
+			nativeEvent: { timestamp, pageX: 90, pageY: 400 },
+		});
+		await phone.wait();
+	};
+	await tapAt('Complete', Date.now());
+	await tapAt('Archive', Date.now() + 100);
+	await phone.stores({ matters: [{ status: 'completed' }] });
+	await tapAt('Archive', Date.now() + 1000);
+	await phone.stores({ matters: [{ status: 'archived' }] });
+});

@@ -1,0 +1,67 @@
+import { test as base, expect } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+
+import { ROOT_KEY } from '@/db/keys';
+
+import { PHONE, serveWebBuild, WebApp } from '../../dev/web-app';
+
+class TestedApp extends WebApp {
+	async launch() {
+		await this.page.goto('/');
+		await this.page.getByRole('heading', { name: 'Focus', exact: true }).waitFor();
+	}
+
+	type(name, text) {
+		return this.field(name).fill(text);
+	}
+
+	sees(text, count = 1) {
+		return expect(
+			this.page.getByText(text, { exact: true }).filter({ visible: true }),
+		).toHaveCount(count);
+	}
+
+	stores(rows) {
+		const read = () =>
+			this.page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.recent, ROOT_KEY);
+		return expect.poll(read).toMatchObject(rows);
+	}
+
+	async offline(work) {
+		await this.page.waitForLoadState('networkidle');
+		const requests = [];
+		this.page.on('request', (request) => requests.push(request.url()));
+		await this.page.context().setOffline(true);
+		await work();
+		expect(requests).toEqual([]);
+		await this.page.context().setOffline(false);
+	}
+
+	async download(button) {
+		const downloading = this.page.waitForEvent('download');
+		await button.click();
+		const download = await downloading;
+		return {
+			name: download.suggestedFilename(),
+			text: await readFile(await download.path(), 'utf8'),
+		};
+	}
+}
+
+/** Every test runs on the exported build, at a phone's size, and fails on any console error. */
+export const test = base.extend({
+	...PHONE,
+	server: [
+		async ({ browserName: _ }, provide) => provide(await serveWebBuild()),
+		{ scope: 'worker' },
+	],
+	baseURL: ({ server }, provide) => provide(server),
+	async app({ page }, provide) {
+		const errors = [];
+		page.on('pageerror', (error) => errors.push(error.message));
+		page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+		await page.clock.setSystemTime(new Date('2027-04-03T08:12:00Z'));
+		await provide(new TestedApp(page));
+		expect(errors).toEqual([]);
+	},
+});
