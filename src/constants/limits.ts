@@ -7,3 +7,6 @@ export const MOST_EXCESS_COUNTED = 10_000;
 export const LONGEST_QUERY = 200;
 
 export const LARGEST_BACKUP_MB = 200;
+
+/** In UTF-16 units. Laying out more than this freezes a field, so such a paste is turned away. */
+export const LONGEST_PASTE = 50_000;

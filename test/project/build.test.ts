@@ -21,8 +21,8 @@ test('the gzipped web script is at most 850 KB', () => {
 test.each(['web', 'android', 'ios'])(
 	'the %s bundle holds the app, and nothing from dev/ or test/',
 	(platform) => {
-		const found = ['Nothing set down yet', 'shoebox', 'boiler', 'Told to fail'].filter((text) =>
-			bundle(platform).includes(text),
+		const found = ['Nothing set down yet', 'shoebox', 'dentist', 'Told to fail'].filter(
+			(text) => bundle(platform).includes(text),
 		);
 		expect(found).toEqual(['Nothing set down yet']);
 	},

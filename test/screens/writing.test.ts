@@ -49,6 +49,13 @@ describe.each(DRAFT_FORMS)('%s', (_name, open, closeButton) => {
 		phone.sees('1990 of 2000');
 	});
 
+	test('turns a megabyte away, and keeps what was there', async () => {
+		await phone.type('Note', 'Kept');
+		await phone.type('Note', `Kept${'worry '.repeat(175_000)}`);
+		phone.sees(/far over the limit, so it wasn't added/);
+		phone.holds('Note', 'Kept');
+	});
+
 	test('past the limit, saves what fits, says so, and asks before leaving', async () => {
 		await phone.type('Note', FAMILY.repeat(2003));
 		await phone.wait(1000);

@@ -7,9 +7,9 @@ import { setAppState } from './device/views';
 import { addMatter, draftOf, openStore, storedJournal } from './journals';
 
 // The router's test library forces Reanimated's mock, whose shared values take no listeners.
-Object.assign(jest.requireMock('react-native-reanimated'), {
-	useSharedValue: jest.requireActual('react-native-reanimated').useSharedValue,
-});
+const { useSharedValue, configureReanimatedLogger } = jest.requireActual('react-native-reanimated');
+Object.assign(jest.requireMock('react-native-reanimated'), { useSharedValue });
+configureReanimatedLogger({ strict: false });
 
 let now;
 let isRunning;

@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { type JSX, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -14,7 +14,7 @@ const NEAR_LIMIT = 0.85;
 const BARE =
 	'rounded-none bg-transparent px-1 py-2 web:shadow-none web:outline-none! ios:shadow-none ios:focus:outline-transparent android:border-0 android:[elevation:0]';
 
-interface FieldProps extends TextBoxProps {
+interface FieldProps extends Omit<TextBoxProps, 'onRefusal'> {
 	readonly label: string;
 	/** Written straight on the page, with its label for screen readers only. */
 	readonly isBare?: boolean;
@@ -39,6 +39,7 @@ export function Field({
 	className,
 	...props
 }: FieldProps): JSX.Element {
+	const [isRefused, setIsRefused] = useState(false);
 	const text = counted ?? props.text;
 	const most = limit ?? Infinity;
 	const count =
@@ -59,8 +60,10 @@ export function Field({
 				isInvalid={Boolean(complaint) && !isBare}
 				// A box past its limit scrolls, so that its message stays in view.
 				className={classNames(isBare && BARE, count > most && 'max-h-56', className)}
+				onRefusal={setIsRefused}
 				{...props}
 			/>
+			{isRefused && <Message isProblem text={WRITING_WORDS.pasteRefused} className="px-1" />}
 			{complaint ? <Message isProblem text={complaint} className="px-1" /> : null}
 			{!complaint && hint ? <Message text={hint} className="px-1" /> : null}
 			{!complaint && count >= most * NEAR_LIMIT && (

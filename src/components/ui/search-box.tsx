@@ -15,6 +15,7 @@ interface SearchBoxProps extends Pick<TextBoxProps, 'text' | 'onEdit' | 'variant
 }
 
 export function SearchBox({ label, ...box }: SearchBoxProps): JSX.Element {
+	const [isRefused, setIsRefused] = useState(false);
 	const [summons, setSummons] = useState<object | null>(null);
 
 	function handleClear(): void {
@@ -33,6 +34,7 @@ export function SearchBox({ label, ...box }: SearchBoxProps): JSX.Element {
 					autoCapitalize="none"
 					autoCorrect={false}
 					summons={summons}
+					onRefusal={setIsRefused}
 					className={box.text ? 'pr-12 pl-11' : 'pl-11'}
 					{...box}
 				/>
@@ -48,7 +50,7 @@ export function SearchBox({ label, ...box }: SearchBoxProps): JSX.Element {
 					/>
 				)}
 			</View>
-			{box.text.length > LONGEST_QUERY && (
+			{(isRefused || box.text.length > LONGEST_QUERY) && (
 				<Message isProblem text={SEARCH_WORDS.tooLong(LONGEST_QUERY)} />
 			)}
 		</View>

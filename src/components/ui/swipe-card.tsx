@@ -44,8 +44,7 @@ export function SwipeCard({
 			<Surface className="mx-4 mb-3 p-0">
 				<Touchable
 					accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
-					onAccessibilityAction={onDelete}
-					onPressIn={() => (isSwiped.current = false)}
+					onAccessibilityAction={() => void onDelete()}
 					onPress={() => isSwiped.current || onPress()}
 					className="gap-1 p-4"
 				>

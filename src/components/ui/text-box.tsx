@@ -2,12 +2,16 @@ import { Input, type InputProps } from 'heroui-native/input';
 import { type ComponentRef, type JSX, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { LONGEST_PASTE } from '@/constants/limits';
+import { usePasteGuard } from '@/hooks/use-paste-guard';
 import { classNames } from '@/utils/class-names';
 import { isRightToLeft } from '@/utils/direction';
 
 export interface TextBoxProps extends Omit<InputProps, 'value' | 'defaultValue' | 'onChangeText'> {
 	readonly text: string;
 	readonly onEdit: (text: string) => void;
+	/** Says whether the latest edit was a paste too long to take. The box then stays as it was. */
+	readonly onRefusal: (isRefused: boolean) => void;
 	/** Each new object here brings the caret to this box. */
 	readonly summons?: object | null;
 }
@@ -16,16 +20,29 @@ export interface TextBoxProps extends Omit<InputProps, 'value' | 'defaultValue' 
  * The input owns what is being typed, since a controlled one can double characters on a slow render.
  * It starts afresh only when `text` changes in some other way than by typing.
  */
-export function TextBox({ text, onEdit, summons, className, ...props }: TextBoxProps): JSX.Element {
+export function TextBox({
+	text,
+	onEdit,
+	onRefusal,
+	summons,
+	className,
+	...props
+}: TextBoxProps): JSX.Element {
 	const input = useRef<ComponentRef<typeof Input>>(null);
 	const [box, setBox] = useState({ key: 0, initial: text, typed: text });
-	if (text !== box.typed) setBox({ key: box.key + 1, initial: text, typed: text });
+	const startAfresh = (): void => setBox({ key: box.key + 1, initial: text, typed: text });
+	if (text !== box.typed) startAfresh();
 
 	useEffect(() => {
 		if (summons) input.current?.focus();
 	}, [summons]);
 
+	usePasteGuard(input, () => onRefusal(true));
+
 	function handleChange(typed: string): void {
+		const isRefused = typed.length - text.length > LONGEST_PASTE;
+		onRefusal(isRefused);
+		if (isRefused) return startAfresh();
 		setBox((current) => ({ ...current, typed }));
 		onEdit(typed);
 	}

@@ -13,6 +13,8 @@ export const WRITING_WORDS = {
 	count: (count: number, limit: number): string => `${count} of ${limit}`,
 	over: (excess: number, limit: number): string =>
 		`${excess < MOST_EXCESS_COUNTED ? '' : 'At least '}${counted(excess, 'character')} over the limit of ${limit}.`,
+	pasteRefused:
+		"That text is far over the limit, so it wasn't added. What was here is unchanged.",
 	restUnsaved: 'The part past the limit is not saved.',
 	titleNeeded: 'A matter needs a title.',
 	titleOffered: 'This title comes from your note. Change it if you like, then save again.',
