@@ -9,7 +9,6 @@ type Way = (app: WebApp) => Promise<unknown>;
 export type Scene = readonly [name: string, way: Way, sign: string | RegExp];
 
 const SEALED_BACKUP = '{"format":"setdown-backup-encrypted","version":1,"keyId":"0","data":""}';
-const KEY = /^([A-Z0-9]{4} ){7}[A-Z0-9]{4}$/;
 
 const go =
 	(path: string): Way =>
@@ -51,12 +50,6 @@ const via =
 	async (app) => {
 		for (const way of ways) await way(app);
 	};
-
-const checkKey: Way = async (app) => {
-	const key = await app.text(KEY).innerText();
-	await app.answer("I've kept it");
-	await app.field('Recovery key').fill(key);
-};
 
 /** From a new install. */
 export const EMPTY_SCENES: readonly Scene[] = [
@@ -136,7 +129,7 @@ export const SETTINGS_SCENES: readonly Scene[] = [
 	['erase-last', via(answer('Continue'), type('Type ERASE', 'ERASE')), "This can't be undone"],
 	['backup', via(answer('Cancel'), press('Back up')), 'Encrypt the file'],
 	['new-key', answer('Save backup'), 'Copy key'],
-	['check-key', checkKey, 'Check your key'],
+	['check-key', (app) => app.confirmNewKey(), 'Check your key'],
 	['kept-key', via(answer('Save backup'), press('Show recovery key')), 'Copy key'],
 	['readable-copy', via(answer('Close'), press('Make a readable copy')), 'Include History'],
 	['restore-refused', via(answer('Close'), pick('Shopping list')), "isn't a Setdown backup"],

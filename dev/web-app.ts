@@ -63,6 +63,22 @@ export class WebApp {
 		).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(contents) });
 	}
 
+	shownKey(): Promise<string> {
+		return this.text(/^(\w{4} ){7}\w{4}$/).innerText();
+	}
+
+	async confirmNewKey(): Promise<void> {
+		const key = await this.shownKey();
+		await this.answer("I've kept it");
+		await this.field('Recovery key').fill(key);
+	}
+
+	async erase(): Promise<void> {
+		await this.press('Erase all data', 'Continue');
+		await this.field('Type ERASE').fill('ERASE');
+		await this.answer('Erase');
+	}
+
 	/** Restores a journal, then launches afresh. */
 	async load(journal: WholeJournal): Promise<void> {
 		await this.page.goto('/settings');

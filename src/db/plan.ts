@@ -1,13 +1,12 @@
-import compact from 'lodash/compact';
-
 import { type Page, PAGE_NAME_LENGTH } from '@/db/pages';
 import { createRoot, type Root, type RootContents } from '@/db/root';
 import { ROOT_SIZE, VOLUME_SIZE } from '@/db/sizes';
-import { joinTables, NO_ROWS, splitTables, tablesWithout } from '@/db/tables';
+import { applyToTables, holdsRow, NO_ROWS, splitTables } from '@/db/tables';
 import {
 	bindVolume,
 	copyWithoutMatters,
 	copyWithoutRow,
+	mentions,
 	swapVolume,
 	type Volume,
 } from '@/db/volumes';
@@ -24,7 +23,7 @@ export interface Plan {
 const LISTING_SIZE = 2 * PAGE_NAME_LENGTH + '["",""],'.length;
 
 function stillMentioned(matterIds: readonly string[], volumes: readonly Volume[]): string[] {
-	return matterIds.filter((id) => volumes.some((volume) => volume.mentions(id)));
+	return matterIds.filter((id) => volumes.some((volume) => mentions(volume, id)));
 }
 
 async function spillIfFull(contents: RootContents, pages: readonly Page[]): Promise<Plan> {
@@ -55,7 +54,8 @@ export async function planChange(root: RootContents, change: ChangeSet): Promise
 	let { volumes } = root;
 
 	for (const id of removal.rowIds) {
-		const home = volumes.find((volume) => volume.holdsRow(id));
+		const home =
+			!holdsRow(root.recent, id) && volumes.findLast(({ rows }) => holdsRow(rows, id));
 		if (!home) continue;
 		const copy = await copyWithoutRow(home, id);
 		volumes = swapVolume(volumes, home, copy);
@@ -68,25 +68,22 @@ export async function planChange(root: RootContents, change: ChangeSet): Promise
 		volumes,
 	);
 
-	const recent = joinTables([
-		tablesWithout(root.recent, removal),
-		{
-			drafts: compact([change.draft]),
-			matters: compact([change.matter]),
-			entries: compact([change.entry]),
-			events: change.events,
-		},
-	]);
+	const recent = applyToTables(root.recent, change);
 	return spillIfFull(
 		{ appState: { ...root.appState, ...change.focus }, deletedMatterIds, volumes, recent },
 		pages,
 	);
 }
 
-/** Clears the deleted matters out of one volume, and forgets those that no volume mentions now. */
-export async function planPurge(root: Root, old: Volume): Promise<Plan> {
-	const copy = await copyWithoutMatters(old, root.deletedMatterIds);
-	const volumes = swapVolume(root.volumes, old, copy);
+/** Clears the deleted matters out of these volumes, and forgets those that none mentions now. */
+export async function planPurge(root: Root, stale: readonly Volume[]): Promise<Plan> {
+	const pages: Page[] = [];
+	let { volumes } = root;
+	for (const old of stale) {
+		const copy = await copyWithoutMatters(old, root.deletedMatterIds);
+		volumes = swapVolume(volumes, old, copy);
+		pages.push(...copy.pages);
+	}
 	const deletedMatterIds = stillMentioned(root.deletedMatterIds, volumes);
-	return { root: createRoot({ ...root, volumes, deletedMatterIds }), pages: copy.pages };
+	return { root: createRoot({ ...root, volumes, deletedMatterIds }), pages };
 }

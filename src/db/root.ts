@@ -52,10 +52,15 @@ function parseStored<Output>(schema: v.GenericSchema<unknown, Output>, input: un
 	return result.output;
 }
 
+/** The list of volumes is the one part of the root that grows, and most writes leave it alone. */
+const listings = new WeakMap<readonly Volume[], string>();
+
 export function createRoot({ appState, deletedMatterIds, volumes, recent }: RootContents): Root {
-	const contents = { appState, deletedMatterIds, volumes, recent };
-	const text = JSON.stringify({ ...contents, volumes: volumes.map(({ name }) => name) });
-	return { ...contents, text: text.padEnd(SHORTEST_ROOT) };
+	const listing = listings.get(volumes) ?? JSON.stringify(volumes.map(({ name }) => name));
+	listings.set(volumes, listing);
+	const head = JSON.stringify({ appState, deletedMatterIds, recent }).slice(0, -1);
+	const text = `${head},"volumes":${listing}}`.padEnd(SHORTEST_ROOT);
+	return { appState, deletedMatterIds, volumes, recent, text };
 }
 
 function listedKeys(volumes: readonly Volume[]): string[] {

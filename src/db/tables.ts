@@ -1,5 +1,8 @@
+import compact from 'lodash/compact';
+
+import type { ChangeSet } from '@/types/change-set';
 import type { WholeJournal } from '@/types/journal';
-import { type Removal, type Row, without } from '@/utils/rows';
+import { type Removal, removalOf, type Row, without } from '@/utils/rows';
 
 export type Tables = Omit<WholeJournal, 'focusMatterId'>;
 
@@ -17,6 +20,24 @@ export function joinTables(parts: readonly Partial<Tables>[]): Tables {
 
 export function tablesWithout(tables: Partial<Tables>, removal: Removal): Tables {
 	return buildTables((name) => without<Row>(tables[name] ?? [], removal));
+}
+
+export function holdsRow(
+	{ drafts, matters, entries }: Omit<Tables, 'events'>,
+	id: string,
+): boolean {
+	return [drafts, matters, entries].some((rows) => rows.some((row) => row.id === id));
+}
+
+export function applyToTables(tables: Tables, change: ChangeSet): Tables {
+	const { draft, matter, entry, events } = change;
+	const added = {
+		drafts: compact([draft]),
+		matters: compact([matter]),
+		entries: compact([entry]),
+		events,
+	};
+	return joinTables([tablesWithout(tables, removalOf(change)), added]);
 }
 
 /** Cuts the rows, in order, into runs of at most `size` characters. A larger row stands alone. */

@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import once from 'lodash/once';
 
 import { createPage, type Page, readPages } from '@/db/pages';
 import { type Tables, tablesWithout } from '@/db/tables';
@@ -17,9 +16,6 @@ interface RowsPage extends Omit<Tables, 'events'> {
 export interface Volume {
 	readonly name: VolumeName;
 	readonly rows: RowsPage;
-	readonly holdsRow: (id: string) => boolean;
-	/** Whether it holds the matter's row, or any of its entries or History. */
-	readonly mentions: (matterId: string) => boolean;
 }
 
 /** Volumes, and the pages that must be stored before a root may list them. */
@@ -28,16 +24,13 @@ export interface Binding {
 	readonly pages: readonly Page[];
 }
 
-function toVolume(name: VolumeName, rows: RowsPage): Volume {
-	// Built on first use, to keep it out of the launch.
-	const rowIds = once(
-		() => new Set([...rows.drafts, ...rows.matters, ...rows.entries].map((row) => row.id)),
+/** Whether the volume holds the matter's row, or any of its entries or History. */
+export function mentions({ rows }: Volume, matterId: string): boolean {
+	return (
+		rows.historyOf.includes(matterId) ||
+		rows.matters.some((matter) => matter.id === matterId) ||
+		rows.entries.some((entry) => entry.matterId === matterId)
 	);
-	const owners = once(
-		() => new Set(rows.entries.map((entry) => entry.matterId).concat(rows.historyOf)),
-	);
-	const holdsRow = (id: string): boolean => rowIds().has(id);
-	return { name, rows, holdsRow, mentions: (id) => holdsRow(id) || owners().has(id) };
 }
 
 async function bindRows(
@@ -48,7 +41,7 @@ async function bindRows(
 	const rows = { drafts, matters, entries, historyOf };
 	if (Object.values(rows).every((list) => list.length === 0)) return { volumes: [], pages: [] };
 	const page = await createPage(rows);
-	return { volumes: [toVolume([page.name, historyPage], rows)], pages: [page] };
+	return { volumes: [{ name: [page.name, historyPage], rows }], pages: [page] };
 }
 
 export async function bindVolume(tables: Tables): Promise<Binding> {
@@ -79,7 +72,7 @@ export function swapVolume(volumes: readonly Volume[], old: Volume, copy: Bindin
 
 export async function readVolumes(names: readonly VolumeName[]): Promise<Volume[]> {
 	const pages = await readPages<RowsPage>(names.map(([rowsPage]) => rowsPage));
-	return pages.map((rows, index) => toVolume(names[index] as VolumeName, rows));
+	return pages.map((rows, index) => ({ name: names[index] as VolumeName, rows }));
 }
 
 export async function readHistory(volumes: readonly Volume[]): Promise<ChangeEvent[]> {

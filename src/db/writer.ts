@@ -6,6 +6,7 @@ import { type Plan, planPurge } from '@/db/plan';
 import { Reserve } from '@/db/reserve';
 import { type Root, strayKeys } from '@/db/root';
 import { readKeys, writeNewValues } from '@/db/values';
+import { mentions, type Volume } from '@/db/volumes';
 import { succeeds } from '@/utils/async';
 
 /**
@@ -89,17 +90,23 @@ export class Writer {
 		this.mayHaveStrays = false;
 	}
 
-	/** Takes one volume at a time, so that the reserve's room is enough. */
+	/** Where the volumes can't all be copied at once, the reserve has room for one at a time. */
 	private async purge(root: Root): Promise<boolean> {
-		const sweep = (): Promise<void> => this.reserve.lendTo(() => this.sweep());
-		let isClean = await succeeds(sweep());
-		for (const volume of root.volumes) {
-			if (!root.deletedMatterIds.some(volume.mentions)) continue;
-			const step = planPurge(this.root ?? root, volume)
-				.then((plan) => this.reserve.lendTo(() => this.commit(plan)))
-				.then(sweep);
-			isClean = (await succeeds(step)) && isClean;
-		}
+		const sweep = (): Promise<boolean> => succeeds(this.reserve.lendTo(() => this.sweep()));
+		const clear = (volumes: readonly Volume[]): Promise<boolean> =>
+			succeeds(
+				planPurge(this.root ?? root, volumes).then((plan) =>
+					this.reserve.lendTo(() => this.commit(plan)),
+				),
+			);
+
+		const stale = root.volumes.filter((volume) =>
+			root.deletedMatterIds.some((id) => mentions(volume, id)),
+		);
+		if (stale.length === 0 || (await clear(stale))) return sweep();
+
+		let isClean = true;
+		for (const volume of stale) isClean = (await clear([volume])) && (await sweep()) && isClean;
 		return isClean;
 	}
 

@@ -24,6 +24,7 @@ export function saveDraft(
 
 	return {
 		draft: { id, title, note, firstStep, createdAt: existing?.createdAt ?? at, updatedAt: at },
+		replacedId: existing?.id,
 	};
 }
 

@@ -56,6 +56,7 @@ export function recordEntry(
 	const details = { before: existing ? answerText(existing) : null, after: answerText(entry) };
 	return {
 		entry,
+		replacedId: existing?.id,
 		events: [newEvent(stamp, matterId, existing ? 'entry_changed' : 'entry_recorded', details)],
 	};
 }

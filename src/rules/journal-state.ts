@@ -23,7 +23,7 @@ export function toView({
 }
 
 export function requireMatter(journal: JournalState, id: string): Matter {
-	const matter = journal.matters.find((candidate) => candidate.id === id);
+	const matter = journal.matters.findLast((candidate) => candidate.id === id);
 	if (!matter) throw new RefusalError('gone');
 	return matter;
 }

@@ -15,7 +15,9 @@ export function saveMatter(journal: JournalState, submission: Submission, stamp:
 			after: text[field],
 		}),
 	);
-	return events.length > 0 ? { matter: { ...matter, ...text, updatedAt: stamp.at }, events } : {};
+	return events.length > 0
+		? { matter: { ...matter, ...text, updatedAt: stamp.at }, replacedId: matter.id, events }
+		: {};
 }
 
 export function deleteMatter(journal: JournalState, id: string): ChangeSet {

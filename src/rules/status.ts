@@ -52,6 +52,7 @@ export function setStatus(
 	const [kind, fields] = transition(matter, action, stamp.at);
 	return {
 		matter: { ...matter, ...fields, updatedAt: stamp.at },
+		replacedId: id,
 		events: [newEvent(stamp, id, kind)],
 		...releaseFocus(journal, id),
 	};

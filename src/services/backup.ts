@@ -31,7 +31,7 @@ export async function createBackupFile(
 
 /** The backup in a file. It comes back sealed where it needs another key than this one. */
 export async function readBackupFile(
-	file: PickedFile,
+	file: Omit<PickedFile, 'release'>,
 	key: string | null,
 ): Promise<Backup | SealedBackup> {
 	if (file.size > LARGEST_BACKUP_MB * 1_000_000) throw new BackupError('too-large');

@@ -2,10 +2,11 @@ import type { ChangeEvent, DailyEntry, Draft, Matter, WholeJournal } from '@/typ
 
 /** All that one command changes. Storage commits it whole, then Redux applies it. */
 export interface ChangeSet {
-	/** Each of these three adds a row, or replaces the one with its id. */
 	readonly draft?: Draft;
 	readonly matter?: Matter;
 	readonly entry?: DailyEntry;
+	/** Set where one of those three is not new, so that a new row costs no search for an old one. */
+	readonly replacedId?: string;
 	readonly events?: readonly ChangeEvent[];
 	readonly removedDraftId?: string;
 	readonly removedEntry?: DailyEntry;

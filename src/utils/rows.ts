@@ -16,9 +16,9 @@ export interface Removal {
 
 /** The rows that a change removes, or replaces with newer ones. */
 export function removalOf(change: ChangeSet): Required<Removal> {
-	const { draft, matter, entry, removedDraftId, removedEntry, removedMatterId } = change;
+	const { replacedId, removedDraftId, removedEntry, removedMatterId } = change;
 	return {
-		rowIds: compact([draft?.id, matter?.id, entry?.id, removedDraftId, removedEntry?.id]),
+		rowIds: compact([replacedId, removedDraftId, removedEntry?.id]),
 		matterIds: compact([removedMatterId]),
 	};
 }

@@ -19,9 +19,7 @@ test('back up, erase and restore with the key: every record and the focus are as
 	expect(backup.name).toBe('setdown-backup-2027-04-03.json');
 	expect(backup.text).not.toContain('房');
 
-	await app.press('Erase all data', 'Continue');
-	await app.type('Type ERASE', 'ERASE');
-	await app.answer('Erase');
+	await app.erase();
 	await app.sees('Nothing set down yet');
 	expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/房|recovery-key/);
 

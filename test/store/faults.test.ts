@@ -11,7 +11,7 @@ import { draftOf, newStore, openStore, storedJournal, storeJournal } from '../su
 // Small pages give a small journal many volumes, so each operation meets spills and copies.
 jest.mock('@/db/sizes', () => ({ ROOT_SIZE: 1500, VOLUME_SIZE: 2000, RESERVE_SIZE: 8000 }));
 
-const SEEDS = { ios: 14, android: 18, web: 2 };
+const SEEDS = { ios: 15, android: 22, web: 2 };
 const NOW = new Date('2026-12-31T22:00:00Z');
 const NEW_DRAFT = draftOf({ title: 'New', note: 'long '.repeat(300) });
 const LATER_DRAFT = draftOf({ title: 'Written after the fault' });
