@@ -9,6 +9,7 @@ import {
 
 import { BackupError } from '@/errors/backup-error';
 import { type Backup, parseBackup, plainBackupText, type SealedBackup } from '@/rules/backup-file';
+import { toBase64 } from '@/services/sealed-text';
 
 const KEY_ID_LENGTH = 8;
 
@@ -32,7 +33,7 @@ export async function isSealedWith(sealed: SealedBackup, recoveryKey: string): P
 export async function sealBackup(backup: Backup, recoveryKey: string): Promise<SealedBackup> {
 	const bytes = new TextEncoder().encode(plainBackupText(backup));
 	const sealed = await aesEncryptAsync(bytes, await cipherKey(recoveryKey));
-	return { keyId: await keyIdOf(recoveryKey), data: await sealed.combined('base64') };
+	return { keyId: await keyIdOf(recoveryKey), data: await toBase64(sealed) };
 }
 
 async function decrypt({ data }: SealedBackup, key: AESEncryptionKey): Promise<Uint8Array> {

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { generateJournal } from '../../dev/journals/generate';
 import { version } from '../../package.json';
 import { capture } from '../support/acceptance-checks';
 import { axeViolations } from '../support/audits';
@@ -41,6 +42,31 @@ test('the system appearance is followed again once chosen', async ({ page }) => 
 		await page.getByRole('radio', { name }).click();
 		await expect(page.getByRole('main').last()).toHaveCSS('background-color', colour);
 	}
+});
+
+test('a long list stays virtual under another screen, and keeps its place', async ({
+	app,
+	page,
+}) => {
+	await app.load(generateJournal({ seed: 1, days: 1500 }));
+	await app.tab('Matters', 'Done');
+	await page.mouse.wheel(0, 5000);
+	await expect(page.getByRole('searchbox')).not.toBeInViewport();
+	const rowInView = async () => {
+		await page.waitForTimeout(1000);
+		return page.evaluate(
+			() => document.elementFromPoint(200, 400).closest('[style*="absolute"]').textContent,
+		);
+	};
+	const row = await rowInView();
+	await page.getByRole('button').filter({ hasText: row }).click();
+	await app.sees('Reopen');
+	expect(await page.getByText(/^(Completed|Ended)$/).count()).toBeLessThan(60);
+	await app.press('Back');
+	expect(await rowInView()).toBe(row);
+	await page.mouse.move(200, 400);
+	await page.mouse.wheel(0, 5000);
+	expect(await rowInView()).not.toBe(row);
 });
 
 test("Settings shows the package's version", async ({ app, page }) => {

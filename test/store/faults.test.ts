@@ -123,6 +123,6 @@ describe.each([Platform.OS, 'web'])('on %s storage', (platform) => {
 	);
 
 	test('the fault points tried are as many as docs/testing.md says', () => {
-		expect(points).toBe({ ios: 6081, android: 4338, web: 864 }[platform]);
+		expect(points).toBe({ ios: 5871, android: 4377, web: 819 }[platform]);
 	});
 });

@@ -4,8 +4,8 @@ import Layers from 'lucide-react-native/icons/layers';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { JSX } from 'react';
 
+import { Scene } from '@/components/layout/scene';
 import { type Tab, TabBar } from '@/components/layout/tab-bar';
-import { TabScene } from '@/components/layout/tab-scene';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { FOCUS_WORDS } from '@/constants/words/focus';
 import { MATTER_WORDS } from '@/constants/words/matters';
@@ -20,9 +20,7 @@ export default function SectionTabs(): JSX.Element {
 	return (
 		<Tabs
 			screenOptions={{ headerShown: false }}
-			screenLayout={({ route, children }) => (
-				<TabScene routeKey={route.key}>{children}</TabScene>
-			)}
+			screenLayout={({ route, children }) => <Scene routeKey={route.key}>{children}</Scene>}
 			tabBar={(props) => <TabBar tabs={SECTIONS} {...props} />}
 		>
 			{SECTIONS.map(({ name }) => (

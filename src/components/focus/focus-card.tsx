@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import type { JSX } from 'react';
+import { type JSX, memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -15,7 +15,7 @@ interface FocusCardProps {
 	readonly matter: Matter;
 }
 
-export function FocusCard({ matter }: FocusCardProps): JSX.Element {
+export const FocusCard = memo(function FocusCard({ matter }: FocusCardProps): JSX.Element {
 	return (
 		<RowCard>
 			<Touchable
@@ -43,4 +43,4 @@ export function FocusCard({ matter }: FocusCardProps): JSX.Element {
 			</Touchable>
 		</RowCard>
 	);
-}
+});

@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { type JSX, memo } from 'react';
 import { View } from 'react-native';
 
 import { DayDot, GridText } from '@/components/log/day-dot';
@@ -13,7 +13,7 @@ interface RecentDaysProps {
 	readonly matterId: string;
 }
 
-export function RecentDays({ matterId }: RecentDaysProps): JSX.Element {
+export const RecentDays = memo(function RecentDays({ matterId }: RecentDaysProps): JSX.Element {
 	const days = useAppSelector((state) => selectRecentDays(state, matterId));
 	const dates = useAppSelector(selectDateFormats);
 
@@ -41,4 +41,4 @@ export function RecentDays({ matterId }: RecentDaysProps): JSX.Element {
 			</View>
 		</Labelled>
 	);
-}
+});

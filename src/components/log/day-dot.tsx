@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { type JSX, memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -14,7 +14,7 @@ interface DayDotProps {
 }
 
 /** Filled for a step, hollow for a skip, and blank for no entry. */
-export function DayDot({ outcome, isOnAccent }: DayDotProps): JSX.Element {
+export const DayDot = memo(function DayDot({ outcome, isOnAccent }: DayDotProps): JSX.Element {
 	const fills = isOnAccent ? ON_ACCENT : ON_PAGE;
 	return (
 		<View
@@ -24,7 +24,7 @@ export function DayDot({ outcome, isOnAccent }: DayDotProps): JSX.Element {
 			)}
 		/>
 	);
-}
+});
 
 interface GridTextProps {
 	readonly text: string;
@@ -32,7 +32,7 @@ interface GridTextProps {
 }
 
 /** A day's initial or number. Its column can't widen, so it grows only a little with the text size. */
-export function GridText({ text, isStrong }: GridTextProps): JSX.Element {
+export const GridText = memo(function GridText({ text, isStrong }: GridTextProps): JSX.Element {
 	return (
 		<AppText
 			kind="caption"
@@ -45,4 +45,4 @@ export function GridText({ text, isStrong }: GridTextProps): JSX.Element {
 			{text}
 		</AppText>
 	);
-}
+});

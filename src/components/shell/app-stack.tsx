@@ -1,9 +1,17 @@
 import { Stack } from 'expo-router';
 import type { JSX } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { Scene } from '@/components/layout/scene';
 import { ScreenFrame } from '@/components/shell/screen-frame';
 import { useColour } from '@/hooks/use-colour';
+
+/**
+ * Keeps the screens beneath laid out. Any other presentation collapses them in a browser, and a long
+ * list whose rows measure as nothing draws every one of them.
+ */
+const IN_BROWSER = Platform.OS === 'web' ? 'transparentModal' : undefined;
 
 export function AppStack(): JSX.Element {
 	const backgroundColor = useColour('background');
@@ -13,13 +21,18 @@ export function AppStack(): JSX.Element {
 		<Stack
 			screenOptions={{
 				headerShown: false,
+				presentation: IN_BROWSER,
 				animation: isStill ? 'none' : 'default',
 				contentStyle: { backgroundColor },
 			}}
-			screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+			screenLayout={({ route, children }) => (
+				<Scene routeKey={route.key} seeThrough="picker">
+					<ScreenFrame>{children}</ScreenFrame>
+				</Scene>
+			)}
 		>
 			<Stack.Screen name="(tabs)" />
-			<Stack.Screen name="capture" options={{ presentation: 'modal' }} />
+			<Stack.Screen name="capture" options={{ presentation: IN_BROWSER ?? 'modal' }} />
 			<Stack.Screen
 				name="picker"
 				options={{

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { JSX } from 'react';
+import { type JSX, memo } from 'react';
 import { View } from 'react-native';
 
 import { type Colour, useColour } from '@/hooks/use-colour';
@@ -10,10 +10,14 @@ interface GlyphProps {
 	readonly colour?: Colour;
 }
 
-export function Glyph({ icon: Icon, size = 20, colour = 'muted' }: GlyphProps): JSX.Element {
+export const Glyph = memo(function Glyph({
+	icon: Icon,
+	size = 20,
+	colour = 'muted',
+}: GlyphProps): JSX.Element {
 	return (
 		<View aria-hidden>
 			<Icon size={size} color={useColour(colour)} strokeWidth={size > 24 ? 1.5 : 2} />
 		</View>
 	);
-}
+});

@@ -1,0 +1,30 @@
+import { useNavigationState } from 'expo-router/react-navigation';
+import type { JSX, PropsWithChildren } from 'react';
+import { Platform, View } from 'react-native';
+
+import { classNames } from '@/utils/class-names';
+
+interface SceneProps extends PropsWithChildren {
+	readonly routeKey: string | undefined;
+	/** The route, if any, that leaves the screen beneath it in view. */
+	readonly seeThrough?: string;
+}
+
+/** A phone hides a covered screen itself. In a browser it would stay within a keyboard's reach. */
+export function Scene({ routeKey, seeThrough, children }: SceneProps): JSX.Element {
+	const isCovered = useNavigationState(({ routes, index }) => {
+		const inView = routes.slice(
+			routes[index]?.name === seeThrough ? index - 1 : index,
+			index + 1,
+		);
+		return Platform.OS === 'web' && !inView.some(({ key }) => key === routeKey);
+	});
+	return (
+		<View
+			aria-hidden={isCovered}
+			className={classNames('flex-1', isCovered && 'web:invisible')}
+		>
+			{children}
+		</View>
+	);
+}
