@@ -1,7 +1,8 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import { launchChromium } from './chromium';
 
+const WEB_PAGE = 'public/index.html';
 const INK = '#18181b';
 const PAPER = '#f5f5f5';
 
@@ -16,7 +17,7 @@ interface Picture {
 /** Android crops an adaptive icon to its middle two thirds. */
 const PICTURES: Readonly<Record<string, Picture>> = {
 	icon: { ground: PAPER },
-	favicon: { size: 96, ground: PAPER, radius: '22%', scale: 1.3 },
+	favicon: { size: 48, ground: PAPER, radius: '22%', scale: 1.3 },
 	'android-foreground': { scale: 2 / 3 },
 	'android-monochrome': { scale: 2 / 3, ink: '#ffffff' },
 	'splash-light': {},
@@ -37,6 +38,12 @@ async function drawIcons(): Promise<void> {
 		await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
 	}
 	await browser.close();
+
+	const favicon = readFileSync('assets/favicon.png', 'base64');
+	writeFileSync(
+		WEB_PAGE,
+		readFileSync(WEB_PAGE, 'utf8').replace(/(?<=png;base64,)[^"]*/, favicon),
+	);
 }
 
 void drawIcons();

@@ -48,7 +48,7 @@ export default function CaptureRoute(): JSX.Element {
 					label={FIELD_NAMES.title}
 					placeholder={FIELD_PROMPTS.title}
 					text={typed.title}
-					counted={writing.title}
+
 					limit={isSpilling ? undefined : LIMITS.title}
 					hint={isSpilling && WRITING_WORDS.titleSpills}
 					onEdit={(text) => form.edit('title', text)}

@@ -48,7 +48,8 @@ function parseJson(text: string): unknown {
 	try {
 		return JSON.parse(text);
 	} catch {
-		throw new BackupError(text.startsWith('{') ? 'cut-short' : 'foreign');
+		const mayBeOurs = text.startsWith('{') || text.includes(`"${PLAIN_FORMAT}`);
+		throw new BackupError(mayBeOurs ? 'cut-short' : 'foreign');
 	}
 }
 

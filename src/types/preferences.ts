@@ -1,4 +1,4 @@
-export type Appearance = 'system' | 'light' | 'dark';
+type Appearance = 'system' | 'light' | 'dark';
 
 export interface Preferences {
 	readonly appearance: Appearance;

@@ -114,6 +114,7 @@ test.each([
 	['', 'empty'],
 	['# Setdown journal', 'foreign'],
 	['{"entries":[],"metadata":{"version":"1.0"}}', 'foreign'],
+	['// Mine\n{"format":"setdown-backup"}', 'cut-short'],
 	['null', 'foreign'],
 	['[]', 'foreign'],
 ])('%j is refused as %s', refused);

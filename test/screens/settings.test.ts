@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Uniwind } from 'uniwind';
 
@@ -42,6 +42,11 @@ describe('erasing', () => {
 		await phone.type('Type ERASE', typed);
 		await phone.answer('Erase');
 		await phone.stores({ matters: [{ title: 'Rent' }] });
+	});
+
+	test("Android's back closes the dialog", async () => {
+		await fireEvent(screen.getByLabelText("This can't be undone"), 'requestClose');
+		phone.sees("This can't be undone", 0);
 	});
 
 	test('says so if the clean-up fails', async () => {

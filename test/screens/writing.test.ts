@@ -41,6 +41,11 @@ describe.each(DRAFT_FORMS)('%s', (_name, open, closeButton) => {
 		await phone.stores({ drafts: [{ note: `Долг 忧 ${FAMILY}` }] });
 	});
 
+	test('gives iOS no stale text to go back to when the theme changes', async () => {
+		await phone.type('Note', 'Typed at dusk');
+		expect(screen.getByLabelText('Note').props.defaultValue).toBe('Typed at dusk');
+	});
+
 	test('counts near the limit, and has no native limit', async () => {
 		expect(screen.getByLabelText('Note').props.maxLength).toBeUndefined();
 		await phone.type('Note', FAMILY.repeat(1000));

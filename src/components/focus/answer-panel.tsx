@@ -57,7 +57,7 @@ export function AnswerPanel({ matterId, unsaved }: AnswerPanelProps): JSX.Elemen
 								label={FOCUS_WORDS.answers[outcome]}
 								leading={<DayDot outcome={outcome} isOnAccent />}
 								onPress={() => day.answer(outcome)}
-								className="min-h-16 grow basis-[10.5rem] rounded-4xl px-3"
+								className="min-h-16 grow basis-[10.25rem] rounded-4xl px-3"
 							/>
 						))}
 						{day.isChanging && (

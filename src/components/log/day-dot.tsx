@@ -20,7 +20,7 @@ export const DayDot = memo(function DayDot({ outcome, isOnAccent }: DayDotProps)
 		<View
 			className={classNames(
 				'size-3.5 rounded-full',
-				outcome ? fills[outcome] : 'scale-30 bg-separator',
+				outcome ? fills[outcome] : 'm-1.25 size-1 bg-separator',
 			)}
 		/>
 	);

@@ -13,8 +13,8 @@ export function CrashPage({ retry }: ErrorBoundaryProps): JSX.Element {
 	useEffect(() => hideSplash(), []);
 
 	function handleHome(): void {
-		router.dismissTo('/');
 		void retry();
+		router.dismissTo('/');
 	}
 
 	return (

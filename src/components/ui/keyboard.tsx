@@ -8,8 +8,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Room under the caret for a field's message. */
-const CARET_CLEARANCE = 56;
+/** Room under the caret for a field's message or button. */
+const CARET_CLEARANCE = 80;
 
 export function KeyboardRoot({ children }: PropsWithChildren): JSX.Element {
 	return <KeyboardProvider>{children}</KeyboardProvider>;

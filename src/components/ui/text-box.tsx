@@ -29,8 +29,8 @@ export function TextBox({
 	...props
 }: TextBoxProps): JSX.Element {
 	const input = useRef<ComponentRef<typeof Input>>(null);
-	const [box, setBox] = useState({ key: 0, initial: text, typed: text });
-	const startAfresh = (): void => setBox({ key: box.key + 1, initial: text, typed: text });
+	const [box, setBox] = useState({ key: 0, typed: text });
+	const startAfresh = (): void => setBox({ key: box.key + 1, typed: text });
 	if (text !== box.typed) startAfresh();
 
 	useEffect(() => {
@@ -51,7 +51,8 @@ export function TextBox({
 		<Input
 			key={box.key}
 			ref={input}
-			defaultValue={box.initial}
+			// Kept up to date, because iOS goes back to it when the text's colour or size changes.
+			defaultValue={text}
 			onChangeText={handleChange}
 			// Autofill keeps what is typed, and a browser's spelling check may send it to a server.
 			autoComplete="off"
