@@ -75,40 +75,71 @@ async function tryEveryFault(platform, seed, { isFresh, migrations, run }) {
 	const after = await reopen();
 	if (!migrations) expect(after).not.toBe(before);
 
-	const checks = {
-		async kill() {
-			const reopened = await reopen();
-			expect([before, after]).toContain(reopened);
-			// The launch finishes any clearing up that the kill cut short.
-			if (!isFresh && !reopened.includes(journal.focusMatterId)) {
-				expect(storedText()).not.toContain(journal.focusMatterId);
-			}
-		},
-		async 'fail-on'(_store, isDone) {
-			// Opening again without a relaunch is where iOS serves a failed write from its cache.
-			await succeeds(openStore(migrations));
-			expect(await reopen()).toBe(isDone ? after : before);
-		},
-		async fail(store, isDone) {
-			countIdsFrom(0);
-			if (!isDone && !migrations) expect(JSON.stringify(await store.readAll())).toBe(before);
-			if (!isDone) await run(store, journal);
-			expect(JSON.stringify(await store.readAll())).toBe(after);
-			await store.saveDraft(LATER_DRAFT);
-			const inMemory = JSON.stringify(await store.readAll());
-			expect(await reopen()).toBe(inMemory);
-		},
-	};
+	async function thenRelaunch() {
+		const reopened = await reopen();
+		expect([before, after]).toContain(reopened);
+		// The launch finishes any clearing up that the kill cut short.
+		if (!isFresh && !reopened.includes(journal.focusMatterId)) {
+			expect(storedText()).not.toContain(journal.focusMatterId);
+		}
+	}
 
-	for (const [kind, check] of Object.entries(checks)) {
+	// Opening again without a relaunch is where iOS serves a failed write from its cache.
+	async function thenOpenAgain(_store, isDone) {
+		expect(JSON.stringify(await storedJournal(migrations))).toBe(isDone ? after : before);
+		expect(await reopen()).toBe(isDone ? after : before);
+	}
+
+	async function thenRetry(store, isDone) {
+		countIdsFrom(0);
+		if (!isDone && !migrations) expect(JSON.stringify(await store.readAll())).toBe(before);
+		if (!isDone) await run(store, journal);
+		expect(JSON.stringify(await store.readAll())).toBe(after);
+		await store.saveDraft(LATER_DRAFT);
+		const inMemory = JSON.stringify(await store.readAll());
+		expect(await reopen()).toBe(inMemory);
+	}
+
+	const trials = [
+		['kill', thenRelaunch],
+		['fail', thenRetry],
+		['fail-on', thenRetry],
+		['fail-on', thenOpenAgain],
+	];
+	for (const [kind, check] of trials) {
 		for (let step = 0; step < steps; step++) {
 			const store = await start();
 			storage().injectFault(kind, step);
-			await check(store, await succeeds(run(store, journal)));
+			const isDone = await succeeds(run(store, journal));
+			storage().fault = null;
+			await check(store, isDone);
 		}
 	}
-	return steps * Object.keys(checks).length;
+	return steps * trials.length;
 }
+
+test('on iOS, a write that fails and is tried again survives a kill straight after its commit', async () => {
+	const backup = generateJournal({ seed: 1, days: 3 });
+	installStorage('ios');
+	await (await openStore()).saveDraft(LATER_DRAFT);
+	const { disk } = storage();
+
+	for (let failing = 0; failing < 12; failing++) {
+		for (let killing = 0; killing < 12; killing++) {
+			installStorage('ios', disk);
+			const store = await openStore();
+			for (const fault of [
+				['fail-on', failing],
+				['kill', killing],
+			]) {
+				storage().injectFault(...fault);
+				await succeeds(store.restore(backup));
+			}
+			storage().relaunch();
+			expect([0, backup.events.length]).toContain((await storedJournal()).events.length);
+		}
+	}
+});
 
 describe.each([Platform.OS, 'web'])('on %s storage', (platform) => {
 	let points = 0;
@@ -123,6 +154,6 @@ describe.each([Platform.OS, 'web'])('on %s storage', (platform) => {
 	);
 
 	test('the fault points tried are as many as docs/testing.md says', () => {
-		expect(points).toBe({ ios: 5871, android: 4377, web: 819 }[platform]);
+		expect(points).toBe({ ios: 7828, android: 5836, web: 1092 }[platform]);
 	});
 });
