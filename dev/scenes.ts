@@ -51,6 +51,9 @@ const via =
 		for (const way of ways) await way(app);
 	};
 
+const breakStorage: Way = (app) =>
+	app.page.evaluate('void (Storage.prototype.setItem = () => { throw new Error("Full"); })');
+
 /** From a new install. */
 export const EMPTY_SCENES: readonly Scene[] = [
 	['first-launch', go('/'), 'Nothing set down yet'],
@@ -63,6 +66,11 @@ export const EMPTY_SCENES: readonly Scene[] = [
 		'only-drafts',
 		via(type('Title', 'Rent'), press('Keep as draft'), tab('Focus')),
 		'See your draft',
+	],
+	[
+		'not-saved',
+		via(breakStorage, press('Set something down'), type('Title', 'Tax'), press('Close')),
+		'Not saved',
 	],
 	['empty-picker', go('/picker'), 'No active matters.'],
 	['not-found', go('/matter?id=gone'), "There's nothing here"],

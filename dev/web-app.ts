@@ -64,7 +64,7 @@ export class WebApp {
 	}
 
 	shownKey(): Promise<string> {
-		return this.text(/^(\w{4} ){7}\w{4}$/).innerText();
+		return this.text(/^(\w{4}\s){7}\w{4}$/).innerText();
 	}
 
 	async confirmNewKey(): Promise<void> {

@@ -27,7 +27,7 @@ export function useMatterEditor(matter: Matter): MatterEditor {
 	const leave = useLeaveGuard(editedFields(matter, writing).length > 0, () =>
 		ask(MATTER_WORDS.askDiscard),
 	);
-	const close = (): void => leave(router.back);
+	const close = (): void => leave(() => router.dismissTo(`/matter?id=${matter.id}`));
 
 	return {
 		writing,

@@ -15,7 +15,7 @@ import { phone } from '../support/phone';
 
 const journal = sampleJournal();
 const PLAIN = plainBackupText({ exportedAt: '2027-03-18T20:00:00.000Z', journal });
-const shownKey = () => screen.getByText(/^(\w{4} ){7}\w{4}$/).props.children;
+const shownKey = () => screen.getByText(/^(\w{4} ){7}\w{4}$/).props.children.replace('\n', ' ');
 
 /** Encryption runs off the main thread, in real time. */
 async function answer(name) {

@@ -31,7 +31,9 @@ export default function DraftsRoute(): JSX.Element {
 		drafts.length > 0 ? (
 			<NoMatch />
 		) : (
-			<QuietNotice icon={PenLine} title={DRAFT_WORDS.none} line={DRAFT_WORDS.noneLine} />
+			<View className="pt-30">
+				<QuietNotice icon={PenLine} title={DRAFT_WORDS.none} line={DRAFT_WORDS.noneLine} />
+			</View>
 		);
 
 	return (

@@ -27,7 +27,7 @@ export default function FocusRoute(): JSX.Element {
 
 	return (
 		<TabPage hasPlus={hasActive}>
-			<PageBody className={`gap-4 ${CLEAR_OF_PLUS}`}>
+			<PageBody className={`gap-5 ${CLEAR_OF_PLUS}`}>
 				<TabTitle title={FOCUS_WORDS.title} line={dates.day(today, 'full')} />
 				{matter && (
 					<>

@@ -19,6 +19,7 @@ interface RecoveryKeyProps {
 export function ShownKey({ recoveryKey }: RecoveryKeyProps): JSX.Element {
 	const [isCopied, setIsCopied] = useState<boolean | null>(null);
 	const grouped = groupRecoveryKey(recoveryKey);
+	const twoLines = grouped.replace(/^(.{19}) /, '$1\n');
 
 	return (
 		<>
@@ -27,9 +28,9 @@ export function ShownKey({ recoveryKey }: RecoveryKeyProps): JSX.Element {
 				<AppText
 					selectable
 					kind="lead"
-					className="max-w-72 text-center leading-[2rem] tracking-[1px]"
+					className="text-center leading-[2rem] tracking-[1px]"
 				>
-					{grouped}
+					{twoLines}
 				</AppText>
 				<PillButton
 					variant="tertiary"

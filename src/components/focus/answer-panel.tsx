@@ -30,7 +30,7 @@ export function AnswerPanel({ matterId, unsaved }: AnswerPanelProps): JSX.Elemen
 					{result && (
 						<View className="flex-row items-center gap-3 px-1 pb-3">
 							<DayDot outcome={result} />
-							<AppText className="flex-1 font-display text-2xl">
+							<AppText kind="result" className="flex-1">
 								{FOCUS_WORDS.results[result]}
 							</AppText>
 						</View>

@@ -15,6 +15,7 @@ const TITLE_GROWTH = 1.2;
 
 const STYLES = {
 	...TITLES,
+	result: 'font-display text-2xl',
 	lead: 'font-medium text-xl',
 	strong: 'font-medium text-base',
 	body: 'font-normal text-base',

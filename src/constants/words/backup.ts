@@ -21,7 +21,7 @@ export const KEY_WORDS = {
 	show: 'Show recovery key',
 	title: 'Your recovery key',
 	explanation:
-		'This key opens your backups on a new phone. Keep it somewhere else, such as on paper or in a password manager. Nobody can recover it for you.',
+		'This key opens your backups on a new phone. Keep it somewhere else, such as on paper or in a password manager. Nobody can replace it.',
 	copy: 'Copy key',
 	copied: 'Copied.',
 	copyFailed: "Couldn't copy it. You can select it, or write it down.",

@@ -5,7 +5,7 @@ export const DRAFT_WORDS = {
 	editorTitle: 'Draft',
 	search: 'Search drafts',
 	none: 'No drafts.',
-	noneLine: 'Half-formed is fine. What you set down waits here.',
+	noneLine: 'Half-formed is fine. It can wait here.',
 	empty: 'Empty draft',
 	edited: (when: string): string => `Edited ${when}`,
 	keep: 'Keep as draft',

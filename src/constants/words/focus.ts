@@ -5,7 +5,7 @@ export const FOCUS_WORDS = {
 	nothingYet: 'Nothing set down yet',
 	introduction: "Set down what you're carrying.\nThen take one matter, a day at a time.",
 	allFinished: 'Choose one matter to focus on once you have set one down',
-	hasDrafts: 'A draft becomes a matter when you save it as one.',
+	hasDrafts: 'Save a draft as a matter to focus on it.',
 	seeDrafts: (count: number): string =>
 		count === 1 ? 'See your draft' : `See your ${counted(count, 'draft')}`,
 	choosePrompt: 'Choose one matter to focus on',
