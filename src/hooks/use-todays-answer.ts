@@ -54,7 +54,9 @@ export function useTodaysAnswer(matterId: string, unsaved: UnsavedNote): TodaysA
 	}
 
 	function saveNote(): void {
-		if (entry && isNoteUnsaved) void record(entry.outcome, FOCUS_WORDS.noteSaved);
+		// Text that only repeats the entry's note must not be carried into another day.
+		if (!isNoteUnsaved) unsaved.markSaved();
+		else if (entry) void record(entry.outcome, FOCUS_WORDS.noteSaved);
 	}
 
 	async function undo(): Promise<void> {

@@ -17,7 +17,9 @@ export function useUnsavedNotes(): (matterId: string) => UnsavedNote {
 		set: (text) => setNotes((current) => ({ ...current, [id]: text })),
 		markSaved: () =>
 			setNotes((current) =>
-				current[id] === notes[id] ? { ...current, [id]: undefined } : current,
+				current[id] !== undefined && current[id] === notes[id]
+					? { ...current, [id]: undefined }
+					: current,
 			),
 	});
 }

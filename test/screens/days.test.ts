@@ -72,6 +72,16 @@ describe('at midnight', () => {
 		},
 	);
 
+	test("a saved note that was touched but not changed doesn't start the next day", async () => {
+		await phone.type('Note for today', 'Rang');
+		await phone.press('I took a step');
+		await phone.type('Note for today', 'Rang ');
+		await phone.leave();
+		at('2027-04-04T08:00:00Z');
+		await phone.comeBack();
+		phone.holds('Note for today', '');
+	});
+
 	test('a first answer goes to the day of the tap', async () => {
 		at('2027-04-03T23:01:00Z');
 		await phone.press('I took a step');
