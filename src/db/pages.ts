@@ -1,8 +1,7 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-
 import { PAGE_PREFIX } from '@/db/keys';
 import { readValues } from '@/db/values';
 import { UnreadableError } from '@/errors/unreadable-error';
+import { sha256 } from '@/utils/sha256';
 
 /** An immutable value, named by its checksum. */
 export interface Page {
@@ -17,8 +16,7 @@ export function pageKey(name: string): string {
 }
 
 async function nameOf(text: string): Promise<string> {
-	const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
-	return digest.slice(0, PAGE_NAME_LENGTH);
+	return (await sha256(text)).slice(0, PAGE_NAME_LENGTH);
 }
 
 export async function createPage(content: unknown): Promise<Page> {

@@ -1,7 +1,7 @@
 import { PREFERENCE_PREFIX, RECOVERY_KEY_KEY, RESERVE_KEY } from '@/db/keys';
 import type { Root } from '@/db/root';
 import { joinTables, tablesWithout } from '@/db/tables';
-import { readKeys, readValues } from '@/db/values';
+import { readKeys, readValue } from '@/db/values';
 import { readHistory } from '@/db/volumes';
 import type { ChangeEvent, JournalView } from '@/types/journal';
 import { without } from '@/utils/rows';
@@ -45,7 +45,7 @@ export async function dump(): Promise<Record<string, string | null>> {
 	for (const key of await readKeys()) {
 		if (NOT_THE_JOURNAL.some((other) => key.startsWith(other))) continue;
 		// One value that can't be read must not cost the others.
-		values[key] = (await readValues([key]).catch(() => []))[0]?.[1] ?? null;
+		values[key] = await readValue(key).catch(() => null);
 	}
 	return values;
 }

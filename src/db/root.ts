@@ -5,7 +5,7 @@ import { PAGE_PREFIX, ROOT_KEY, STARTED_KEY } from '@/db/keys';
 import { pageKey } from '@/db/pages';
 import { rowsSchema } from '@/db/schema';
 import type { Tables } from '@/db/tables';
-import { readValues } from '@/db/values';
+import { readValue } from '@/db/values';
 import { readVolumes, type Volume } from '@/db/volumes';
 import { UnreadableError } from '@/errors/unreadable-error';
 import type { AppState } from '@/types/journal';
@@ -75,7 +75,7 @@ export function strayKeys(root: Root, keys: readonly string[]): string[] {
 
 /** Null on a new install. The rows of an older version are checked once they are migrated. */
 export async function readRoot(keys: readonly string[], version: number): Promise<Root | null> {
-	const text = (await readValues([ROOT_KEY]))[0]?.[1] ?? null;
+	const text = await readValue(ROOT_KEY);
 	if (text === null) {
 		if (keys.some((key) => key === STARTED_KEY || key.startsWith(PAGE_PREFIX))) {
 			throw new UnreadableError('missing');

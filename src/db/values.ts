@@ -26,6 +26,10 @@ export async function readValues(keys: readonly string[]): Promise<[string, stri
 	return values;
 }
 
+export async function readValue(key: string): Promise<string | null> {
+	return (await readValues([key]))[0]?.[1] ?? null;
+}
+
 /**
  * Writes values under keys that may be new. Each batch also holds the short "started" value, which
  * makes iOS save its list of keys: after one failed save, it would skip that for a retried key.

@@ -12,12 +12,11 @@ export interface Task {
 	/** What is under way. */
 	readonly progress: string | null;
 	readonly failure: string | null;
-	/** Resolves to whether the work succeeded. */
-	readonly run: (words: TaskWords, work: () => Promise<unknown>) => Promise<boolean>;
+	readonly run: (words: TaskWords, work: () => Promise<unknown>) => Promise<void>;
 	readonly forgetFailure: () => void;
 }
 
-/** Longer work whose progress and failure stay in view, as a toast behind a sheet would not. */
+/** Longer work whose progress and failure stay in view, where a toast would pass. */
 export function useTask(): Task {
 	const [progress, setProgress] = useState<string | null>(null);
 	const [failure, setFailure] = useState<string | null>(null);
@@ -26,18 +25,16 @@ export function useTask(): Task {
 	async function run(
 		{ working, failed }: TaskWords,
 		work: () => Promise<unknown>,
-	): Promise<boolean> {
-		if (isBusy.current) return false;
+	): Promise<void> {
+		if (isBusy.current) return;
 		isBusy.current = true;
 		setFailure(null);
 		setProgress(working);
 		try {
 			await afterPaint();
 			await work();
-			return true;
 		} catch (error) {
 			setFailure(describeFailure(error, failed));
-			return false;
 		} finally {
 			isBusy.current = false;
 			setProgress(null);

@@ -66,6 +66,6 @@ export function describeEvent(
 
 /** Such an edit reads better as the words added and removed than as two long quotations. */
 export function isLongNoteEdit({ kind, field, before, after }: ChangeEvent): boolean {
-	const isLong = [before, after].some((text) => countExcess(text ?? '', LONGEST_QUOTED_NOTE) > 0);
-	return kind === 'field_edited' && field === 'note' && isLong;
+	if (kind !== 'field_edited' || field !== 'note') return false;
+	return [before, after].some((text) => countExcess(text ?? '', LONGEST_QUOTED_NOTE) > 0);
 }

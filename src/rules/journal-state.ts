@@ -1,15 +1,17 @@
+import groupBy from 'lodash/groupBy';
+
 import { RefusalError } from '@/errors/refusal-error';
 import type { ChangeSet } from '@/types/change-set';
 import type { DailyEntry, JournalState, JournalView, LocalDate, Matter } from '@/types/journal';
 import { yearOf } from '@/utils/local-date';
-import { groupRows, removalOf, type Row, without } from '@/utils/rows';
+import { removalOf, type Row, without } from '@/utils/rows';
 
 export function toState({ drafts, matters, entries, focusMatterId }: JournalView): JournalState {
 	return {
 		drafts,
 		matters,
 		focusMatterId,
-		entriesByYear: groupRows(entries, (entry) => yearOf(entry.localDate)),
+		entriesByYear: groupBy(entries, (entry) => yearOf(entry.localDate)),
 	};
 }
 
@@ -22,8 +24,12 @@ export function toView({
 	return { drafts, matters, entries: Object.values(entriesByYear).flat(), focusMatterId };
 }
 
+export function findMatter(matters: readonly Matter[], id: string | null): Matter | undefined {
+	return matters.findLast((matter) => matter.id === id);
+}
+
 export function requireMatter(journal: JournalState, id: string): Matter {
-	const matter = journal.matters.findLast((candidate) => candidate.id === id);
+	const matter = findMatter(journal.matters, id);
 	if (!matter) throw new RefusalError('gone');
 	return matter;
 }

@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy';
+
 import { COPY_WORDS } from '@/constants/words/backup';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { HISTORY_WORDS } from '@/constants/words/history';
@@ -9,7 +11,6 @@ import { mattersIn, orderDrafts, orderEntries, SEGMENTS } from '@/rules/lists';
 import type { ChangeEvent, DailyEntry, Draft, Matter, WholeJournal } from '@/types/journal';
 import type { DateFormats } from '@/utils/date-format';
 import { escapeMarkdown } from '@/utils/markdown';
-import { groupRows } from '@/utils/rows';
 import { toOneLine } from '@/utils/text';
 
 function line(text: string): string {
@@ -72,8 +73,8 @@ export function matterCopy(
 }
 
 export function journalCopy(journal: WholeJournal, dates: DateFormats): string {
-	const entries = groupRows(journal.entries, (entry) => entry.matterId);
-	const events = groupRows(journal.events, (event) => event.matterId);
+	const entries = groupBy(journal.entries, (entry) => entry.matterId);
+	const events = groupBy(journal.events, (event) => event.matterId);
 	const matters = SEGMENTS.flatMap((segment) =>
 		mattersIn(journal.matters, segment, journal.focusMatterId),
 	);

@@ -1,21 +1,11 @@
-import {
-	aesDecryptAsync,
-	aesEncryptAsync,
-	AESEncryptionKey,
-	AESSealedData,
-	CryptoDigestAlgorithm,
-	digestStringAsync,
-} from 'expo-crypto';
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
 import { BackupError } from '@/errors/backup-error';
 import { type Backup, parseBackup, plainBackupText, type SealedBackup } from '@/rules/backup-file';
 import { toBase64 } from '@/services/sealed-text';
+import { sha256 } from '@/utils/sha256';
 
 const KEY_ID_LENGTH = 8;
-
-function sha256(text: string): Promise<string> {
-	return digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
-}
 
 /** A recovery key is random, unlike a password, so it needs hashing but no stretching. */
 async function cipherKey(recoveryKey: string): Promise<AESEncryptionKey> {

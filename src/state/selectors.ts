@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { entryOn } from '@/rules/journal-state';
+import { entryOn, findMatter } from '@/rules/journal-state';
 import { mattersIn, orderDrafts, orderEntries } from '@/rules/lists';
 import type { RootState } from '@/state/store';
 import type { Matter, Segment } from '@/types/journal';
@@ -19,11 +19,15 @@ export const selectDrafts = select([(state) => state.journal.drafts], orderDraft
 
 export const selectMatter = select(
 	[(state) => state.journal.matters, (_state, id: string | null) => id],
-	(matters, id) => matters.findLast((matter) => matter.id === id),
+	findMatter,
 );
 
 export function selectFocusedMatter(state: RootState): Matter | undefined {
 	return selectMatter(state, state.journal.focusMatterId);
+}
+
+export function selectIsInFocus(state: RootState, matterId: string): boolean {
+	return state.journal.focusMatterId === matterId;
 }
 
 export const selectSegment = select(

@@ -32,12 +32,3 @@ export function without<Kind extends Row>(
 	for (const id of matterIds) kept = kept.filter((row) => (row.matterId ?? row.id) !== id);
 	return kept;
 }
-
-export function groupRows<Kind>(
-	rows: readonly Kind[],
-	keyOf: (row: Kind) => string,
-): Record<string, Kind[]> {
-	const groups: Record<string, Kind[]> = {};
-	for (const row of rows) (groups[keyOf(row)] ??= []).push(row);
-	return groups;
-}

@@ -8,6 +8,7 @@ import { RowSeparator } from '@/components/ui/group';
 import { Touchable } from '@/components/ui/touchable';
 import { NoteExcerpt } from '@/components/writing/note-excerpt';
 import { MATTER_WORDS } from '@/constants/words/matters';
+import { selectIsInFocus } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { Matter } from '@/types/journal';
 
@@ -19,7 +20,7 @@ interface PickerRowProps {
 }
 
 export function PickerRow({ matter, query, isFirst, onPress }: PickerRowProps): JSX.Element {
-	const isInFocus = useAppSelector((state) => state.journal.focusMatterId === matter.id);
+	const isInFocus = useAppSelector((state) => selectIsInFocus(state, matter.id));
 	return (
 		<View className="px-2">
 			{!isFirst && <RowSeparator />}

@@ -7,6 +7,7 @@ import { StatusMarks } from '@/components/matter/status-marks';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { NoteExcerpt } from '@/components/writing/note-excerpt';
+import { selectIsInFocus } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { Matter } from '@/types/journal';
 
@@ -19,7 +20,7 @@ export const MatterCard = memo(function MatterCard({
 	matter,
 	query,
 }: MatterCardProps): JSX.Element {
-	const isInFocus = useAppSelector((state) => state.journal.focusMatterId === matter.id);
+	const isInFocus = useAppSelector((state) => selectIsInFocus(state, matter.id));
 	return (
 		<Surface className="mx-4 mb-3 p-0">
 			<Touchable

@@ -15,7 +15,7 @@ import { Labelled, RowCard } from '@/components/ui/group';
 import { IconButton } from '@/components/ui/icon-button';
 import { MATTER_WORDS } from '@/constants/words/matters';
 import { FIELD_NAMES } from '@/constants/words/writing';
-import { selectDateFormats } from '@/state/selectors';
+import { selectDateFormats, selectIsInFocus } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 
 function titleKind({ length }: string): 'detail' | 'sheet' | 'modest' {
@@ -25,7 +25,7 @@ function titleKind({ length }: string): 'detail' | 'sheet' | 'modest' {
 
 export function MatterDetail({ matter }: MatterProps): JSX.Element {
 	const dates = useAppSelector(selectDateFormats);
-	const isInFocus = useAppSelector((state) => state.journal.focusMatterId === matter.id);
+	const isInFocus = useAppSelector((state) => selectIsInFocus(state, matter.id));
 
 	return (
 		<Page>
