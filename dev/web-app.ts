@@ -52,7 +52,11 @@ export class WebApp {
 	}
 
 	async tab(...names: readonly string[]): Promise<void> {
-		for (const name of names) await this.page.getByRole('tab', { name, exact: true }).click();
+		for (const name of names) {
+			await this.page.getByRole('tab', { name, exact: true }).click();
+			// Until then, a control's name could match its twin on the tab being left.
+			await this.page.getByRole('tab', { name, exact: true, selected: true }).waitFor();
+		}
 	}
 
 	async pickBackup(contents: string | Buffer, name = 'backup.json'): Promise<void> {

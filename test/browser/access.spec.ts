@@ -30,7 +30,9 @@ test('from a worry to a recorded day, by keyboard alone', async ({ app, page }) 
 	await page.keyboard.type('Rent');
 	await use(app.button('Keep as draft'), 'Space');
 	await use(page.getByRole('tab', { name: 'Drafts' }), 'Space');
-	for (const name of [/^Rent/, 'Save as matter', 'Back']) await use(app.button(name));
+	for (const name of [/^Rent/, 'Save as matter']) await use(app.button(name));
+	await app.sees('Set as Focus');
+	await use(app.button('Back'));
 	await use(page.getByRole('tab', { name: 'Focus' }));
 	for (const name of ['Choose a matter', 'Rent', 'I took a step']) await use(app.button(name));
 	await app.stores({ matters: [{ title: 'Rent' }], entries: [{ outcome: 'stepped' }] });

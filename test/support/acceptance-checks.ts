@@ -22,6 +22,7 @@ async function createFocus(app, title) {
 	await app.press('Back');
 	await app.tab('Focus');
 	await app.press('Choose a matter', title);
+	await app.sees('Choose a matter', 0);
 	await app.sees('I took a step');
 }
 
