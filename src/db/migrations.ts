@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { journalSchema } from '@/db/schema';
+import { journalSchema } from '@/types/schema';
 import { UnreadableError } from '@/errors/unreadable-error';
 import type { WholeJournal } from '@/types/journal';
 

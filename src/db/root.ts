@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { PAGE_PREFIX, ROOT_KEY, STARTED_KEY } from '@/db/keys';
 import { pageKey } from '@/db/pages';
-import { rowsSchema } from '@/db/schema';
+import { rowsSchema } from '@/types/schema';
 import type { Tables } from '@/db/tables';
 import { readValue } from '@/db/values';
 import { readVolumes, type Volume } from '@/db/volumes';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { instant, journalSchema } from '@/db/schema';
+import { instant, journalSchema } from '@/types/schema';
 import { BackupError } from '@/errors/backup-error';
 import { brokenRule } from '@/rules/invariants';
 import type { Instant, WholeJournal } from '@/types/journal';

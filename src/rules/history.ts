@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { HISTORY_WORDS as WORDS } from '@/constants/words/history';
 import { FIELD_NAMES } from '@/constants/words/writing';
-import { answerTextSchema } from '@/db/schema';
+import { answerTextSchema } from '@/types/schema';
 import type { ChangeEvent, DayAnswer } from '@/types/journal';
 import { countExcess } from '@/utils/characters';
 import type { DateFormats } from '@/utils/date-format';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
-import { answerTextSchema } from '@/db/schema';
+import { answerTextSchema } from '@/types/schema';
 import type { BackupFault } from '@/errors/backup-error';
 import { dayKey } from '@/rules/merge';
 import { overlongField, unfitField } from '@/rules/writing';

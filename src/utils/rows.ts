@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
 import type { ChangeSet } from '@/types/change-set';
+import type { DailyEntry } from '@/types/journal';
 
 export interface Row {
 	readonly id: string;
@@ -31,4 +32,9 @@ export function without<Kind extends Row>(
 	for (const id of rowIds) kept = kept.filter((row) => row.id !== id);
 	for (const id of matterIds) kept = kept.filter((row) => (row.matterId ?? row.id) !== id);
 	return kept;
+}
+
+/** A matter has at most one entry a day. */
+export function dayKey({ matterId, localDate }: Pick<DailyEntry, 'matterId' | 'localDate'>): string {
+	return `${matterId} ${localDate}`;
 }

@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 
-import type { DayAnswer, WholeJournal } from '@/types/journal';
 import { isRealDate } from '@/utils/local-date';
+
+/** Of stored journals and backups alike. */
+export const FORMAT_VERSION = 2;
 
 const id = v.pipe(v.string(), v.uuid());
 
@@ -70,25 +72,27 @@ const event = v.object({
 	after: v.nullable(v.string()),
 });
 
+function listOf<Row>(
+	row: v.GenericSchema<unknown, Row>,
+): v.GenericSchema<unknown, readonly Readonly<Row>[]> {
+	return v.array(row);
+}
+
 /**
- * The shape of the rows. Lengths are left to the rules: a later Unicode version may count a stored
- * text differently, and that must not keep a journal from opening.
+ * The shape of the rows. Limits on lengths and dates are left to the rules: a later Unicode version
+ * may count a stored text differently, and that must not keep a journal from opening.
  */
 export const rowsSchema = v.object({
-	drafts: v.array(draft),
-	matters: v.array(matter),
-	entries: v.array(entry),
-	events: v.array(event),
+	drafts: listOf(draft),
+	matters: listOf(matter),
+	entries: listOf(entry),
+	events: listOf(event),
 });
 
-export const journalSchema: v.GenericSchema<unknown, WholeJournal> = v.object({
+export const journalSchema = v.object({
 	...rowsSchema.entries,
 	focusMatterId: v.nullable(id),
 });
 
 /** What `before` and `after` hold in an `entry_*` event. */
-export const answerTextSchema: v.GenericSchema<string, DayAnswer> = v.pipe(
-	v.string(),
-	v.parseJson(),
-	v.object(answerFields),
-);
+export const answerTextSchema = v.pipe(v.string(), v.parseJson(), v.object(answerFields));
