@@ -18,6 +18,15 @@ export function groupRecoveryKey(key: string): string {
 	return key.replace(/.{4}(?!$)/g, '$& ');
 }
 
+/** Whether this is a key exactly as it was made. In small letters it would seal differently. */
+export function isSoundKey(key: string): boolean {
+	return (
+		key.length === KEY_LENGTH &&
+		/^[A-Z0-9]+$/.test(key) &&
+		Boolean(bech32m.decodeUnsafe(`${PREFIX}1${key.toLowerCase()}`))
+	);
+}
+
 /** The key that a person meant. O and B are not in its alphabet, so they can only be 0 and 8. */
 export function parseRecoveryKey(typed: string): string {
 	const key = typed
@@ -27,6 +36,6 @@ export function parseRecoveryKey(typed: string): string {
 		.replaceAll('O', '0')
 		.replaceAll('B', '8');
 	if (key.length !== KEY_LENGTH) throw new BackupError('key-length');
-	if (!bech32m.decodeUnsafe(`${PREFIX}1${key.toLowerCase()}`)) throw new BackupError('key-slip');
+	if (!isSoundKey(key)) throw new BackupError('key-slip');
 	return key;
 }
