@@ -12,6 +12,7 @@ const TRANSFORMED = [
 	'react-redux',
 	'standard-navigation',
 	'uniwind',
+	'uuid',
 ];
 
 const phone = (platform) => {

@@ -1,0 +1,41 @@
+import { type History, weave } from '@/rules/merge/event-order';
+import type { MatterRows } from '@/rules/merge/matter-rows';
+import { mergeDays } from '@/rules/merge/merge-days';
+import { mergeParts } from '@/rules/merge/merge-parts';
+import type { Side } from '@/rules/merge/part';
+import { areSameRows, isSameRow, reuseIfSame } from '@/rules/merge/same-rows';
+import { ARCHIVED_PART, CLOSING_PART, toStatusFields } from '@/rules/merge/status-parts';
+import { textPart } from '@/rules/merge/text-part';
+import type { Matter } from '@/types/journal';
+
+const MATTER_PARTS = {
+	title: textPart('title', (text) => text ?? ''),
+	note: textPart('note', (text) => text ?? ''),
+	firstStep: textPart('firstStep', (text) => text),
+	// Two parts, so that a matter completed here and then archived there is archived as completed.
+	closing: CLOSING_PART,
+	isArchived: ARCHIVED_PART,
+};
+
+function mergeRecord(ours: MatterRows, theirs: MatterRows, woven: History): Side<Matter> {
+	const base = ours.matter ?? theirs.matter;
+	if (!base) return { row: undefined, history: woven };
+
+	const sides = [ours, theirs].map(({ matter, events }) => ({ row: matter, history: events }));
+	const { values, updatedAt, history } = mergeParts(MATTER_PARTS, base, sides, woven);
+	const { closing, isArchived, ...text } = values;
+	const matter = { ...base, ...text, ...toStatusFields(closing, isArchived), updatedAt };
+	return { row: reuseIfSame(base, matter), history };
+}
+
+/** Looks at no other matter, so deleting one never changes how another merges. */
+export function mergeMatter(ours: MatterRows, theirs: MatterRows): MatterRows {
+	const isAlreadyHere =
+		isSameRow(ours.matter, theirs.matter) &&
+		areSameRows(ours.events, theirs.events) &&
+		areSameRows(ours.entries, theirs.entries);
+	if (isAlreadyHere) return ours;
+
+	const { row, history } = mergeRecord(ours, theirs, weave(ours.events, theirs.events));
+	return { matter: row, ...mergeDays(ours, theirs, history) };
+}

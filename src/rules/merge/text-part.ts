@@ -1,0 +1,35 @@
+import type { Part } from '@/rules/merge/part';
+import { NO_WRITING, unfitField } from '@/rules/writing';
+import type { Matter, MatterField } from '@/types/journal';
+
+/** A line edited by hand may hold what no matter can, such as a blank title. */
+function canHold(field: MatterField, text: string | null): boolean {
+	return !unfitField({ ...NO_WRITING, title: 'Any', [field]: text ?? '' });
+}
+
+export function textPart<Field extends MatterField>(
+	field: Field,
+	fromLine: (text: string | null) => Matter[Field],
+): Part<Matter, Matter[Field]> {
+	return {
+		valueIn: (matter) => matter[field],
+		firstValue: (matter) => matter[field],
+		changesIn: (history) =>
+			history
+				.filter((event) => event.kind === 'field_edited' && event.field === field)
+				.filter((event) => canHold(field, event.after))
+				.map((event) => ({
+					event,
+					before: fromLine(event.before),
+					after: fromLine(event.after),
+				})),
+		lineFor: ({ id, updatedAt, [field]: after }, before) => ({
+			matterId: id,
+			at: updatedAt,
+			kind: 'field_edited',
+			field,
+			before,
+			after,
+		}),
+	};
+}
