@@ -8,5 +8,20 @@ export const LONGEST_QUERY = 200;
 
 export const LARGEST_BACKUP_MB = 200;
 
+/** How far a backup's brackets may nest. Those that the app writes go four deep. */
+export const DEEPEST_NESTING = 16;
+
+/**
+ * Parsing costs memory for each value, however small. Past its first values, a backup may hold one
+ * for every so many characters. The emptiest records take over 20 for each.
+ */
+export const VALUE_DENSITY = { freeValues: 10_000, charactersEach: 16 } as const;
+
+/**
+ * The years of a backup's dates. A wrong clock stays inside them, whether it was reset (to 1601,
+ * 1900 or 1970), ran decades ahead, or was given the Buddhist year.
+ */
+export const YEARS = { first: 1600, last: 2999 } as const;
+
 /** In UTF-16 units. Laying out more than this freezes a field, so such a paste is turned away. */
 export const LONGEST_PASTE = 50_000;

@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 
 import type { Instant, LocalDate } from '@/types/journal';
 import type { Region } from '@/types/region';
-import { toUtcDate, yearOf } from '@/utils/local-date';
+import { isFarDate, toUtcDate, utcDayOf, yearOf } from '@/utils/local-date';
 
 type Options = Intl.DateTimeFormatOptions;
 
@@ -14,6 +14,9 @@ const formatter = memoize(
 );
 
 export function localDateOf(instant: Date, timeZone: string | undefined): LocalDate {
+	const utcDay = utcDayOf(instant);
+	if (isFarDate(utcDay)) return utcDay;
+
 	const [month, day, year] = formatter('en-US', {
 		timeZone,
 		year: 'numeric',
@@ -45,7 +48,12 @@ export interface DateFormats {
 	readonly dayAndTime: (at: Instant) => string;
 }
 
-/** Without `today`, as in a file that is read later, every date has its year. */
+/**
+ * Without `today`, as in a file that is read later, every date has its year.
+ *
+ * A far date is shown as it is stored, in UTC: "0027-04-03". `Intl` would write "3 Apr 27", which
+ * reads as 2027, and west of Greenwich it would move the first hours of the year 1 to its last day.
+ */
 export function createDateFormats(
 	{ locale, timeZone, hourCycle }: Region,
 	today: LocalDate = '',
@@ -53,17 +61,27 @@ export function createDateFormats(
 	const format = (date: LocalDate, options: Options): string =>
 		formatter(locale, { ...options, timeZone: 'UTC' }).format(toUtcDate(date));
 	const day: DateFormats['day'] = (date, style) =>
-		format(date, {
-			...DAY_STYLES[style],
-			year: yearOf(date) === yearOf(today) ? undefined : 'numeric',
-		});
+		isFarDate(date)
+			? date
+			: format(date, {
+					...DAY_STYLES[style],
+					year: yearOf(date) === yearOf(today) ? undefined : 'numeric',
+				});
 	const dayOf: DateFormats['dayOf'] = (at) => day(localDateOf(new Date(at), timeZone), 'short');
+	const timeOf = (at: Instant): string =>
+		formatter(locale, {
+			timeStyle: 'short',
+			timeZone: isFarDate(at) ? 'UTC' : timeZone,
+			hourCycle,
+		}).format(new Date(at));
 
 	return {
 		day,
 		dayOf,
-		part: (date, part) => format(date, DAY_PARTS[part]),
-		dayAndTime: (at) =>
-			`${dayOf(at)}, ${formatter(locale, { timeStyle: 'short', timeZone, hourCycle }).format(new Date(at))}`,
+		part: (date, part) =>
+			part === 'month' && isFarDate(date)
+				? date.slice(0, -'-01'.length)
+				: format(date, DAY_PARTS[part]),
+		dayAndTime: (at) => `${dayOf(at)}, ${timeOf(at)}`,
 	};
 }

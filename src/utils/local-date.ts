@@ -3,35 +3,43 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
-import type { LocalDate } from '@/types/journal';
+import { YEARS } from '@/constants/limits';
+import type { Instant, LocalDate } from '@/types/journal';
 
 /** Days are reckoned in UTC, where no change of clocks can skip or repeat one. */
 export function toUtcDate(date: LocalDate): Date {
 	return new UTCDateMini(date);
 }
 
-function toLocalDate(date: Date): LocalDate {
-	return date.toISOString().slice(0, 10);
+/** Dates are cut from the end, here and below, since a year past 9999 is written longer. */
+export function utcDayOf(date: Date): LocalDate {
+	return date.toISOString().slice(0, -'T00:00:00.000Z'.length);
 }
 
 export function isRealDate(date: string): boolean {
 	return new Date(date).toJSON()?.startsWith(date) ?? false;
 }
 
+/** Whether it is outside the years that any real clock gives. */
+export function isFarDate(date: LocalDate | Instant): boolean {
+	const year = parseInt(date, 10);
+	return year < YEARS.first || year > YEARS.last;
+}
+
 export function yearOf(date: LocalDate): string {
-	return date.slice(0, 4);
+	return date.slice(0, -'-01-01'.length);
 }
 
 export function firstOfMonth(date: LocalDate): LocalDate {
-	return `${date.slice(0, 7)}-01`;
+	return `${date.slice(0, -'-01'.length)}-01`;
 }
 
 export function shiftDays(date: LocalDate, days: number): LocalDate {
-	return toLocalDate(addDays(toUtcDate(date), days));
+	return utcDayOf(addDays(toUtcDate(date), days));
 }
 
 export function shiftMonths(date: LocalDate, months: number): LocalDate {
-	return toLocalDate(addMonths(toUtcDate(date), months));
+	return utcDayOf(addMonths(toUtcDate(date), months));
 }
 
 export function daysFrom(first: LocalDate, length: number): LocalDate[] {
