@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useAppSelector } from '@/state/store';
 import type { DailyEntry, LocalDate } from '@/types/journal';
-import { firstOfMonth, shiftMonths, weeksOfMonth } from '@/utils/local-date';
+import { firstOfMonth, shiftMonths, weeksOfMonth, yearOf } from '@/utils/local-date';
 
 interface Calendar {
 	readonly month: LocalDate;
@@ -11,7 +11,22 @@ interface Calendar {
 	readonly days: ReadonlyMap<LocalDate | null, DailyEntry>;
 	readonly hasEarlier: boolean;
 	readonly hasLater: boolean;
-	readonly turn: (months: number) => void;
+	readonly turn: (direction: 1 | -1) => void;
+}
+
+/** Skips whole years with no entry. One made under a wrong clock can be centuries from the rest. */
+function monthBeside(
+	month: LocalDate,
+	direction: 1 | -1,
+	entries: readonly DailyEntry[],
+): LocalDate {
+	const months = entries.map(({ localDate }) => firstOfMonth(localDate));
+	const nearest =
+		direction > 0
+			? months.findLast((other) => other > month)
+			: months.find((other) => other < month);
+	const isYearsAway = nearest && Math.abs(Number(yearOf(nearest)) - Number(yearOf(month))) > 1;
+	return isYearsAway ? nearest : shiftMonths(month, direction);
 }
 
 /** Pages from the month of the newest entry back to that of the first. `entries` are newest first. */
@@ -21,8 +36,7 @@ export function useCalendar(entries: readonly DailyEntry[]): Calendar {
 
 	const latest = firstOfMonth(entries[0]?.localDate ?? today);
 	const month = turnedTo ?? latest;
-	const next = shiftMonths(month, 1);
-	const inMonth = entries.filter(({ localDate }) => localDate >= month && localDate < next);
+	const inMonth = entries.filter(({ localDate }) => firstOfMonth(localDate) === month);
 
 	return {
 		month,
@@ -30,6 +44,6 @@ export function useCalendar(entries: readonly DailyEntry[]): Calendar {
 		days: new Map(inMonth.map((entry) => [entry.localDate, entry])),
 		hasEarlier: month > (entries.at(-1)?.localDate ?? today),
 		hasLater: month < latest,
-		turn: (months) => setTurnedTo(shiftMonths(month, months)),
+		turn: (direction) => setTurnedTo(monthBeside(month, direction, entries)),
 	};
 }
