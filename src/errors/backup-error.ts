@@ -1,16 +1,9 @@
-export type BackupFault =
-	| 'too-large'
-	| 'not-utf8'
-	| 'empty'
-	| 'cut-short'
-	| 'foreign'
-	| 'newer'
-	| 'altered'
-	| 'other-key'
-	| 'key-length'
-	| 'key-slip'
-	| 'key-differs'
+import type { Place, RecordName } from '@/types/backup-place';
+
+/** What can be wrong with a journal itself, on its way into a file or out of one. */
+export type JournalFault =
 	| 'malformed'
+	| 'far-date'
 	| 'unfit-text'
 	| 'repeated-id'
 	| 'repeated-day'
@@ -19,12 +12,46 @@ export type BackupFault =
 	| 'wrong-status'
 	| 'wrong-event';
 
-/** A file or key can't be used to restore. `place` names a field, and never quotes its value. */
+export type UnmadeFault = JournalFault | 'too-large' | 'key-damaged' | 'far-clock';
+
+export type BackupFault =
+	| JournalFault
+	| 'too-large'
+	| 'too-deep'
+	| 'too-many-values'
+	| 'not-utf8'
+	| 'empty'
+	| 'cut-short'
+	| 'comment'
+	| 'trailing-comma'
+	| 'extra-text'
+	| 'not-json'
+	| 'foreign'
+	| 'stored-values'
+	| 'readable-copy'
+	| 'newer'
+	| 'altered'
+	| 'other-key'
+	| 'key-length'
+	| 'key-slip'
+	| 'key-differs';
+
+/** A file or key can't be used to restore. `place` says where, and never quotes a value. */
 export class BackupError extends Error {
 	constructor(
 		readonly fault: BackupFault,
-		readonly place?: string,
+		readonly place?: Place,
 	) {
 		super(`Unusable backup: ${fault}`);
+	}
+}
+
+/** No file was made, since restoring would refuse it. `record` is for the screen alone. */
+export class UnmadeBackupError extends Error {
+	constructor(
+		readonly fault: UnmadeFault,
+		readonly record?: RecordName,
+	) {
+		super(`No backup made: ${fault}`);
 	}
 }

@@ -1,50 +1,67 @@
-import * as v from 'valibot';
+import type { JournalFault } from '@/errors/backup-error';
+import { draftFault, entryFault, eventFault, matterFault, type RowFault } from '@/rules/row-faults';
+import type { Place, RowList, RowPlace } from '@/types/backup-place';
+import type { DailyEntry, WholeJournal } from '@/types/journal';
+import { dayKey, type Row } from '@/utils/rows';
 
-import { LIMITS } from '@/constants/limits';
-import { answerTextSchema } from '@/types/schema';
-import type { BackupFault } from '@/errors/backup-error';
-import { dayKey } from '@/rules/merge';
-import { overlongField, unfitField } from '@/rules/writing';
-import type { ChangeEvent, Matter, WholeJournal } from '@/types/journal';
-import { countExcess } from '@/utils/characters';
+export type WaitingRows = Pick<WholeJournal, 'entries' | 'events'>;
 
-function hasRepeats(keys: readonly string[]): boolean {
-	return new Set(keys).size < keys.length;
+export interface BrokenRule {
+	readonly fault: JournalFault;
+	readonly place: Place;
 }
 
-function hasSoundStatus({ status, statusBeforeArchive, closedAt }: Matter): boolean {
-	const isOpen = (statusBeforeArchive ?? status) === 'active';
-	return (
-		(status === 'archived') === (statusBeforeArchive !== null) && isOpen === (closedAt === null)
-	);
+/** Makes a test that holds for any key that it has been given before. */
+function watchForRepeats(): (key: string) => boolean {
+	const seen = new Set<string>();
+	return (key) => seen.size === seen.add(key).size;
 }
 
-function isSoundEvent({ kind, field, before, after }: ChangeEvent): boolean {
-	if (countExcess(before ?? '', LIMITS.note) + countExcess(after ?? '', LIMITS.note) > 0)
-		return false;
-	if (kind === 'field_edited') return field !== null;
-	if (!kind.startsWith('entry_')) return true;
-	return (
-		(kind === 'entry_recorded' || v.is(answerTextSchema, before)) &&
-		(kind === 'entry_removed' || v.is(answerTextSchema, after))
-	);
-}
-
-/** The first rule that a journal from outside the app breaks. */
-export function brokenRule(journal: WholeJournal): BackupFault | null {
-	const { drafts, matters, entries, events, focusMatterId } = journal;
+/** The first rule that a journal breaks. Rows in `waiting` keep all but that of having a matter. */
+export function brokenRule(
+	{ drafts, matters, entries, events, focusMatterId }: WholeJournal,
+	waiting: WaitingRows = { entries: [], events: [] },
+): BrokenRule | null {
 	const statuses = new Map(matters.map((matter) => [matter.id, matter.status]));
+	const isRepeatedId = watchForRepeats();
+	const isRepeatedDay = watchForRepeats();
 
-	if (hasRepeats([...drafts, ...matters, ...entries, ...events].map((row) => row.id)))
-		return 'repeated-id';
-	if (hasRepeats(entries.map(dayKey))) return 'repeated-day';
-	if ([...entries, ...events].some((row) => !statuses.has(row.matterId))) return 'orphan';
-	if (focusMatterId !== null && statuses.get(focusMatterId) !== 'active') return 'wrong-focus';
-	if (!matters.every(hasSoundStatus)) return 'wrong-status';
-	if (!events.every(isSoundEvent)) return 'wrong-event';
+	function idFault({ id, matterId }: Row, section: RowPlace['section']): RowFault | null {
+		if (isRepeatedId(id)) return { fault: 'repeated-id', field: 'id' };
+		const isOrphan = section === 'journal' && matterId !== undefined && !statuses.has(matterId);
+		return isOrphan ? { fault: 'orphan' } : null;
+	}
 
-	const hasLongNote = entries.some((entry) => countExcess(entry.note, LIMITS.entryNote) > 0);
-	return hasLongNote || drafts.some(overlongField) || matters.some(unfitField)
-		? 'unfit-text'
-		: null;
+	function dayFault(entry: DailyEntry): RowFault | null {
+		return isRepeatedDay(dayKey(entry))
+			? { fault: 'repeated-day', field: 'localDate' }
+			: entryFault(entry);
+	}
+
+	function firstIn<Kind extends Row>(
+		section: RowPlace['section'],
+		list: RowList,
+		rows: readonly Kind[],
+		faultOf: (row: Kind) => RowFault | null,
+	): BrokenRule | null {
+		let index = 0;
+		for (const row of rows) {
+			const found = idFault(row, section) ?? faultOf(row);
+			if (found)
+				return { fault: found.fault, place: { section, list, index, field: found.field } };
+			index++;
+		}
+		return null;
+	}
+
+	const isFocusSound = focusMatterId === null || statuses.get(focusMatterId) === 'active';
+	return (
+		firstIn('journal', 'drafts', drafts, draftFault) ??
+		firstIn('journal', 'matters', matters, matterFault) ??
+		firstIn('journal', 'entries', entries, dayFault) ??
+		firstIn('journal', 'events', events, eventFault) ??
+		firstIn('waiting', 'entries', waiting.entries, dayFault) ??
+		firstIn('waiting', 'events', waiting.events, eventFault) ??
+		(isFocusSound ? null : { fault: 'wrong-focus', place: { part: 'focusMatterId' } })
+	);
 }

@@ -1,9 +1,25 @@
-import { BACKUP_FAULTS, RESTORE_WORDS } from '@/constants/words/backup';
+import { BACKUP_FAULTS, UNMADE_FAULTS } from '@/constants/words/backup-faults';
+import { PLACE_WORDS, RECORD_WORDS } from '@/constants/words/backup-places';
 import { REFUSALS, TROUBLE_WORDS, UNREADABLE_CAUSES } from '@/constants/words/trouble';
-import { BackupError } from '@/errors/backup-error';
+import { BackupError, UnmadeBackupError } from '@/errors/backup-error';
 import { CleanupError } from '@/errors/cleanup-error';
 import { RefusalError } from '@/errors/refusal-error';
 import { UnreadableError } from '@/errors/unreadable-error';
+import type { Place, RecordName } from '@/types/backup-place';
+import { isolate } from '@/utils/direction';
+
+function describePlace(place: Place): string {
+	if ('line' in place) return PLACE_WORDS.line(place.line);
+	return 'part' in place ? PLACE_WORDS.parts[place.part] : PLACE_WORDS.row(place);
+}
+
+function describeRecord({ list, title, day }: RecordName): string {
+	return RECORD_WORDS[list](isolate(title || RECORD_WORDS.untitled), day);
+}
+
+function sentences(first: string, second?: string): string {
+	return second ? `${first} ${second}` : first;
+}
 
 /** What to tell the person. An error that isn't ours gets `otherwise`, never its own message. */
 export function describeFailure(
@@ -13,6 +29,9 @@ export function describeFailure(
 	if (error instanceof RefusalError) return REFUSALS[error.reason];
 	if (error instanceof UnreadableError) return UNREADABLE_CAUSES[error.reason];
 	if (error instanceof CleanupError) return TROUBLE_WORDS.leftovers;
-	if (!(error instanceof BackupError)) return otherwise;
-	return BACKUP_FAULTS[error.fault] + (error.place ? ` ${RESTORE_WORDS.place(error.place)}` : '');
+	if (error instanceof BackupError)
+		return sentences(BACKUP_FAULTS[error.fault], error.place && describePlace(error.place));
+	if (error instanceof UnmadeBackupError)
+		return sentences(UNMADE_FAULTS[error.fault], error.record && describeRecord(error.record));
+	return otherwise;
 }
