@@ -1,16 +1,19 @@
 import * as v from 'valibot';
 
-import { instant, journalSchema } from '@/types/schema';
+import { LARGEST_BACKUP_MB } from '@/constants/limits';
 import { BackupError } from '@/errors/backup-error';
-import { brokenRule } from '@/rules/invariants';
+import { type BackupContents, placeOf } from '@/rules/backup-contents';
+import { readBackupJson } from '@/rules/backup-json';
 import type { Instant, WholeJournal } from '@/types/journal';
+import { FORMAT_VERSION } from '@/types/schema';
+import { splitWaiting } from '@/utils/waiting';
 
 const PLAIN_FORMAT = 'setdown-backup';
 const SEALED_FORMAT = 'setdown-backup-encrypted';
-const VERSION = 1;
 
 export interface Backup {
 	readonly exportedAt: Instant;
+	/** With any entries and History that wait for their matter. */
 	readonly journal: WholeJournal;
 }
 
@@ -21,54 +24,58 @@ export interface SealedBackup {
 	readonly data: string;
 }
 
-const headerSchema = v.looseObject({ format: v.picklist([PLAIN_FORMAT, SEALED_FORMAT]) });
-const version = v.literal(VERSION);
-const plainSchema = v.object({ version, exportedAt: instant, journal: journalSchema });
+const headerSchema = v.object({
+	format: v.picklist([PLAIN_FORMAT, SEALED_FORMAT]),
+	version: v.optional(v.unknown()),
+});
+const version = v.pipe(v.number(), v.integer(), v.minValue(1));
+const anyObject = v.looseObject({});
 const sealedSchema = v.object({ version, keyId: v.string(), data: v.string() });
+const plainSchema = v.object({
+	version,
+	exportedAt: v.unknown(),
+	journal: anyObject,
+	waiting: v.nullish(anyObject, { entries: [], events: [] }),
+});
+
+/** A plain backup of this format or an earlier one, whose contents are yet to be checked. */
+export type UncheckedBackup = v.InferOutput<typeof plainSchema>;
+
+export function isTooLarge(bytes: number): boolean {
+	return bytes > LARGEST_BACKUP_MB * 1_000_000;
+}
+
+export function contentsText({ exportedAt, journal, waiting }: BackupContents): string {
+	return JSON.stringify({
+		format: PLAIN_FORMAT,
+		version: FORMAT_VERSION,
+		exportedAt,
+		journal,
+		waiting: waiting.entries.length + waiting.events.length > 0 ? waiting : undefined,
+	});
+}
 
 export function plainBackupText({ exportedAt, journal }: Backup): string {
-	return JSON.stringify({ format: PLAIN_FORMAT, version: VERSION, exportedAt, journal });
+	return contentsText({ exportedAt, ...splitWaiting(journal) });
 }
 
 export function sealedBackupText({ keyId, data }: SealedBackup): string {
-	return JSON.stringify({ format: SEALED_FORMAT, version: VERSION, keyId, data });
-}
-
-function decode(bytes: Uint8Array): string {
-	try {
-		// `stream` lets a file that stops inside a character through, to be reported as cut short.
-		return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
-	} catch {
-		throw new BackupError('not-utf8');
-	}
-}
-
-function parseJson(text: string): unknown {
-	if (text === '') throw new BackupError('empty');
-	try {
-		return JSON.parse(text);
-	} catch {
-		const mayBeOurs = text.startsWith('{') || text.includes(`"${PLAIN_FORMAT}`);
-		throw new BackupError(mayBeOurs ? 'cut-short' : 'foreign');
-	}
+	return JSON.stringify({ format: SEALED_FORMAT, version: FORMAT_VERSION, keyId, data });
 }
 
 function parseFields<Output>(schema: v.GenericSchema<unknown, Output>, json: unknown): Output {
 	const result = v.safeParse(schema, json, { abortEarly: true });
-	if (!result.success)
-		throw new BackupError('malformed', v.getDotPath(result.issues[0]) ?? undefined);
+	if (!result.success) throw new BackupError('malformed', placeOf(result.issues[0]));
 	return result.output;
 }
 
-/** Checks all that can be checked without a key, or throws a `BackupError`. */
-export function parseBackup(bytes: Uint8Array): Backup | SealedBackup {
-	const json = parseJson(decode(bytes).trim());
+/** Reads what surrounds the journal in a file, or throws a `BackupError`. */
+export function parseBackup(bytes: Uint8Array): UncheckedBackup | SealedBackup {
+	const json = readBackupJson(bytes);
 	if (!v.is(headerSchema, json)) throw new BackupError('foreign');
-	if (Number(json.version) > VERSION) throw new BackupError('newer');
-	if (json.format === SEALED_FORMAT) return parseFields(sealedSchema, json);
-
-	const { exportedAt, journal } = parseFields(plainSchema, json);
-	const fault = brokenRule(journal);
-	if (fault) throw new BackupError(fault);
-	return { exportedAt, journal };
+	if (typeof json.version === 'number' && json.version > FORMAT_VERSION)
+		throw new BackupError('newer');
+	return json.format === SEALED_FORMAT
+		? parseFields(sealedSchema, json)
+		: parseFields(plainSchema, json);
 }

@@ -1,11 +1,13 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
 import { BackupError } from '@/errors/backup-error';
-import { type Backup, parseBackup, plainBackupText, type SealedBackup } from '@/rules/backup-file';
+import { type Backup, parseBackup, type SealedBackup, sealedBackupText } from '@/rules/backup-file';
+import { openBackup } from '@/services/backup-opening';
 import { toBase64 } from '@/services/sealed-text';
 import { sha256 } from '@/utils/sha256';
 
 const KEY_ID_LENGTH = 8;
+const NONCE_AND_TAG_BYTES = 12 + 16;
 
 /** A recovery key is random, unlike a password, so it needs hashing but no stretching. */
 async function cipherKey(recoveryKey: string): Promise<AESEncryptionKey> {
@@ -20,23 +22,29 @@ export async function isSealedWith(sealed: SealedBackup, recoveryKey: string): P
 	return sealed.keyId === (await keyIdOf(recoveryKey));
 }
 
-export async function sealBackup(backup: Backup, recoveryKey: string): Promise<SealedBackup> {
-	const bytes = new TextEncoder().encode(plainBackupText(backup));
-	const sealed = await aesEncryptAsync(bytes, await cipherKey(recoveryKey));
+/** Known beforehand, so that a phone isn't asked to encrypt a file that is then thrown away. */
+export function sealedFileSize(plainBytes: number): number {
+	const base64Length = 4 * Math.ceil((plainBytes + NONCE_AND_TAG_BYTES) / 3);
+	return sealedBackupText({ keyId: '', data: '' }).length + KEY_ID_LENGTH + base64Length;
+}
+
+export async function sealBackup(plain: Uint8Array, recoveryKey: string): Promise<SealedBackup> {
+	const sealed = await aesEncryptAsync(plain, await cipherKey(recoveryKey));
 	return { keyId: await keyIdOf(recoveryKey), data: await toBase64(sealed) };
 }
 
-async function decrypt({ data }: SealedBackup, key: AESEncryptionKey): Promise<Uint8Array> {
+/** The key's id only explains a failure, so damage to the id alone shuts nobody out. */
+async function decrypt(sealed: SealedBackup, recoveryKey: string): Promise<Uint8Array> {
+	const key = await cipherKey(recoveryKey);
 	try {
-		return await aesDecryptAsync(AESSealedData.fromCombined(data), key);
+		return await aesDecryptAsync(AESSealedData.fromCombined(sealed.data), key);
 	} catch {
-		throw new BackupError('altered');
+		throw new BackupError((await isSealedWith(sealed, recoveryKey)) ? 'altered' : 'other-key');
 	}
 }
 
 export async function unsealBackup(sealed: SealedBackup, recoveryKey: string): Promise<Backup> {
-	if (!(await isSealedWith(sealed, recoveryKey))) throw new BackupError('other-key');
-	const inner = parseBackup(await decrypt(sealed, await cipherKey(recoveryKey)));
+	const inner = parseBackup(await decrypt(sealed, recoveryKey));
 	if (!('journal' in inner)) throw new BackupError('altered');
-	return inner;
+	return openBackup(inner);
 }

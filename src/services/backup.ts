@@ -1,31 +1,46 @@
-import { LARGEST_BACKUP_MB } from '@/constants/limits';
-import { BackupError } from '@/errors/backup-error';
+import { BackupError, UnmadeBackupError } from '@/errors/backup-error';
 import {
 	type Backup,
+	contentsText,
+	isTooLarge,
 	parseBackup,
-	plainBackupText,
 	type SealedBackup,
 	sealedBackupText,
 } from '@/rules/backup-file';
-import { isSealedWith, sealBackup, unsealBackup } from '@/services/backup-cipher';
+import { restorableContents } from '@/rules/backup-making';
+import { isSealedWith, sealBackup, sealedFileSize, unsealBackup } from '@/services/backup-cipher';
+import { openBackup } from '@/services/backup-opening';
 import { readClock } from '@/services/clock';
+import { isSoundKey } from '@/services/recovery-key';
 import type { OutgoingFile, PickedFile } from '@/types/files';
 import type { WholeJournal } from '@/types/journal';
 
-/** Encrypted under the recovery key, or plain where that is null. */
+async function fileText(plainText: string, recoveryKey: string | null): Promise<string> {
+	const bytes = new TextEncoder().encode(plainText);
+	if (isTooLarge(recoveryKey === null ? bytes.length : sealedFileSize(bytes.length)))
+		throw new UnmadeBackupError('too-large');
+	return recoveryKey === null
+		? plainText
+		: sealedBackupText(await sealBackup(bytes, recoveryKey));
+}
+
+/**
+ * Encrypted under the recovery key, or plain where that is null. Throws an `UnmadeBackupError`
+ * rather than make a file that couldn't be restored.
+ */
 export async function createBackupFile(
 	journal: WholeJournal,
 	recoveryKey: string | null,
 ): Promise<OutgoingFile> {
+	if (recoveryKey !== null && !isSoundKey(recoveryKey))
+		throw new UnmadeBackupError('key-damaged');
+
 	const { at, localDate } = readClock();
-	const backup = { exportedAt: at, journal };
+	const plainText = contentsText(restorableContents({ exportedAt: at, journal }));
 	return {
 		name: `setdown-backup-${localDate}${recoveryKey === null ? '-unencrypted' : ''}.json`,
 		mimeType: 'application/json',
-		text:
-			recoveryKey === null
-				? plainBackupText(backup)
-				: sealedBackupText(await sealBackup(backup, recoveryKey)),
+		text: await fileText(plainText, recoveryKey),
 	};
 }
 
@@ -34,9 +49,9 @@ export async function readBackupFile(
 	file: Omit<PickedFile, 'release'>,
 	key: string | null,
 ): Promise<Backup | SealedBackup> {
-	if (file.size > LARGEST_BACKUP_MB * 1_000_000) throw new BackupError('too-large');
+	if (isTooLarge(file.size)) throw new BackupError('too-large');
 	const parsed = parseBackup(await file.readBytes());
-	if ('journal' in parsed) return parsed;
+	if ('journal' in parsed) return openBackup(parsed);
 
 	return key && (await isSealedWith(parsed, key)) ? unsealBackup(parsed, key) : parsed;
 }

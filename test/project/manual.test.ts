@@ -1,16 +1,13 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
-const FIXTURES = 'test/fixtures/version-1';
-const readJson = (name) => JSON.parse(readFileSync(`${FIXTURES}/${name}`, 'utf8'));
+import { decryptAsManualSays } from '../support/manual';
 
-test('the lines in docs/formats.md decrypt a backup that the app wrote', () => {
-	const [, script] = /```js\n([^]*?)```\n/.exec(readFileSync('docs/formats.md', 'utf8'));
-	const typed = readJson('storage.json')
-		['setdown/recovery-key'].toLowerCase()
-		.replace(/.{4}/g, '$& ');
-	const output = execFileSync(process.execPath, ['-', `${FIXTURES}/backup.json`, typed], {
-		input: script,
-	});
-	expect(JSON.parse(output)).toEqual(readJson('backup-unencrypted.json'));
+const fixture = (name) => readFileSync(`test/fixtures/version-1/${name}`, 'utf8');
+
+test('the lines in docs/formats.md decrypt a format 1 backup', () => {
+	const key = JSON.parse(fixture('storage.json'))['setdown/recovery-key'];
+	const typed = key.toLowerCase().replace(/.{4}/g, '$& ');
+	expect(decryptAsManualSays(fixture('backup.json'), typed)).toEqual(
+		JSON.parse(fixture('backup-unencrypted.json')),
+	);
 });
