@@ -1,6 +1,11 @@
+import type { BackupState } from '@/types/backup-state';
+
 export const APP_PREFIX = 'setdown/';
 
 export const ROOT_KEY = 'setdown/v1/journal';
+
+/** A copy of the root, which stands in where the root is damaged. */
+export const SPARE_KEY = 'setdown/v1/spare';
 
 export const PAGE_PREFIX = 'setdown/v1/page/';
 
@@ -12,4 +17,8 @@ export const RESERVE_KEY = 'setdown/reserve';
 
 export const PREFERENCE_PREFIX = 'setdown/preference/';
 
-export const RECOVERY_KEY_KEY = 'setdown/recovery-key';
+export const BACKUP_KEYS: Readonly<Record<keyof BackupState, string>> = {
+	recoveryKey: 'setdown/recovery-key',
+	unconfirmedKey: 'setdown/unconfirmed-key',
+	lastBackupAt: 'setdown/last-backup',
+};

@@ -1,23 +1,13 @@
-import * as v from 'valibot';
-
-import { journalSchema } from '@/types/schema';
-import { UnreadableError } from '@/errors/unreadable-error';
-import type { WholeJournal } from '@/types/journal';
-
-/** Turns a whole journal of one version into the next version's. */
+/** Turns a whole journal of one format into the next format's. */
 export type Migration = (journal: unknown) => unknown;
 
-/** The first leads from version 1 to 2, and so on. The current version is one past their number. */
-export const MIGRATIONS: readonly Migration[] = [];
+/** Format 2 changes what surrounds the rows, in storage and in a backup, and none of the rows. */
+const toFormat2: Migration = (journal) => journal;
 
-export function migrate(journal: unknown, steps: readonly Migration[]): WholeJournal {
-	try {
-		return v.parse(
-			journalSchema,
-			steps.reduce((older, step) => step(older), journal),
-		);
-	} catch {
-		// The step's own error may quote what a person wrote.
-		throw new UnreadableError('migration');
-	}
+/** The first leads from format 1 to 2, and so on, up to `FORMAT_VERSION`. */
+export const MIGRATIONS: readonly Migration[] = [toFormat2];
+
+/** Serves stored journals and backups. What it returns has yet to be checked. */
+export function upgrade(journal: unknown, fromVersion: number, steps = MIGRATIONS): unknown {
+	return steps.slice(fromVersion - 1).reduce((older, step) => step(older), journal);
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { PREFERENCE_PREFIX } from '@/db/keys';
+import { readValues } from '@/db/values';
 import type { Preferences } from '@/types/preferences';
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -9,27 +10,20 @@ export const DEFAULT_PREFERENCES: Preferences = {
 	isHiddenInSwitcher: true,
 };
 
-function readPreference(name: keyof Preferences): Promise<string | null> {
-	return AsyncStorage.getItem(PREFERENCE_PREFIX + name);
-}
-
 /** Both switches protect the person, so a value that makes no sense reads as on. */
-async function readSwitch(name: 'isLockOn' | 'isHiddenInSwitcher'): Promise<boolean> {
-	const stored = await readPreference(name);
-	return stored === null ? DEFAULT_PREFERENCES[name] : stored !== 'false';
+function toSwitch(stored: string | null | undefined, otherwise: boolean): boolean {
+	return stored === null ? otherwise : stored !== 'false';
 }
 
 export async function readPreferences(): Promise<Preferences> {
-	const [appearance, isLockOn, isHiddenInSwitcher] = await Promise.all([
-		readPreference('appearance'),
-		readSwitch('isLockOn'),
-		readSwitch('isHiddenInSwitcher'),
-	]);
+	const [appearance, lock, switcher] = await readValues(
+		['appearance', 'isLockOn', 'isHiddenInSwitcher'].map((name) => PREFERENCE_PREFIX + name),
+	);
 	const isChosen = appearance === 'light' || appearance === 'dark';
 	return {
 		appearance: isChosen ? appearance : DEFAULT_PREFERENCES.appearance,
-		isLockOn,
-		isHiddenInSwitcher,
+		isLockOn: toSwitch(lock, DEFAULT_PREFERENCES.isLockOn),
+		isHiddenInSwitcher: toSwitch(switcher, DEFAULT_PREFERENCES.isHiddenInSwitcher),
 	};
 }
 

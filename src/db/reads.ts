@@ -1,25 +1,40 @@
-import { PREFERENCE_PREFIX, RECOVERY_KEY_KEY, RESERVE_KEY } from '@/db/keys';
+import compact from 'lodash/compact';
+
+import { damageToHistory, withDamage } from '@/db/damage';
+import { PAGE_PREFIX, ROOT_KEY, SPARE_KEY } from '@/db/keys';
+import { readPages } from '@/db/pages';
 import type { Root } from '@/db/root';
 import { joinTables, tablesWithout } from '@/db/tables';
-import { readKeys, readValue } from '@/db/values';
-import { readHistory } from '@/db/volumes';
-import type { ChangeEvent, JournalView } from '@/types/journal';
-import { without } from '@/utils/rows';
+import { readKeys, readValues } from '@/db/values';
+import type { Volume } from '@/db/volumes';
+import type { ChangeEvent, WholeJournal } from '@/types/journal';
 
-const NOT_THE_JOURNAL = [RESERVE_KEY, RECOVERY_KEY_KEY, PREFERENCE_PREFIX];
+/** What was read, and the root with any damage that reading came upon. */
+export type Reading<Value> = readonly [value: Value, root: Root];
 
-export function viewOf({ volumes, recent, deletedMatterIds, appState }: Root): JournalView {
-	const rows = joinTables([...volumes.map((volume) => volume.rows), recent]);
-	const { drafts, matters, entries } = tablesWithout(rows, { matterIds: deletedMatterIds });
-	return { drafts, matters, entries, focusMatterId: appState.focusMatterId };
+/** The events of each volume. One whose History page can't be read has none. */
+export async function readHistory(
+	root: Root,
+	volumes: readonly Volume[],
+): Promise<Reading<ChangeEvent[][]>> {
+	const pages = await readPages<ChangeEvent[]>(compact(volumes.map(({ listing }) => listing[1])));
+	const eventsOf = ({ listing }: Volume): ChangeEvent[] => pages.get(listing[1] ?? '') ?? [];
+	const unread = volumes.filter((volume) => eventsOf(volume).length === 0);
+	return [volumes.map(eventsOf), withDamage(root, unread.flatMap(damageToHistory))];
 }
 
-export async function readAllEvents(
-	root: Root,
-	read = readHistory,
-): Promise<readonly ChangeEvent[]> {
-	const events = (await read(root.volumes)).concat(root.recent.events);
-	return without(events, { matterIds: root.deletedMatterIds });
+/** The root's rows and its volumes', with as much of their History as is given. */
+export function journalOf(root: Root, history: readonly ChangeEvent[][] = []): WholeJournal {
+	const parts = root.volumes.map(({ rows }, index) => ({ ...rows, events: history[index] }));
+	return {
+		...tablesWithout(joinTables([...parts, root.recent]), { matterIds: root.deletedMatterIds }),
+		focusMatterId: root.appState.focusMatterId,
+	};
+}
+
+export async function readAll(root: Root): Promise<Reading<WholeJournal>> {
+	const [history, checked] = await readHistory(root, root.volumes);
+	return [journalOf(root, history), checked];
 }
 
 /** Reads from the newest page back, and stops once it has enough. */
@@ -27,25 +42,30 @@ export async function readEventsOf(
 	root: Root,
 	matterId: string,
 	latest: number,
-): Promise<ChangeEvent[]> {
-	if (root.deletedMatterIds.includes(matterId)) return [];
+): Promise<Reading<ChangeEvent[]>> {
+	if (root.deletedMatterIds.includes(matterId)) return [[], root];
 	const isWanted = (event: ChangeEvent): boolean => event.matterId === matterId;
 	const unread = root.volumes.filter(({ rows }) => rows.historyOf.includes(matterId));
 
 	let events = root.recent.events.filter(isWanted);
+	let checked = root;
 	while (events.length < latest && unread.length > 0) {
-		const next = unread.splice(latest === Infinity ? 0 : -1);
-		events = (await readHistory(next)).filter(isWanted).concat(events);
+		let history;
+		[history, checked] = await readHistory(
+			checked,
+			unread.splice(latest === Infinity ? 0 : -1),
+		);
+		events = history.flat().filter(isWanted).concat(events);
 	}
-	return events.slice(-latest);
+	return [events.slice(-latest), checked];
 }
 
 export async function dump(): Promise<Record<string, string | null>> {
 	const values: Record<string, string | null> = {};
 	for (const key of await readKeys()) {
-		if (NOT_THE_JOURNAL.some((other) => key.startsWith(other))) continue;
+		if (![ROOT_KEY, SPARE_KEY, PAGE_PREFIX].some((start) => key.startsWith(start))) continue;
 		// One value that can't be read must not cost the others.
-		values[key] = await readValue(key).catch(() => null);
+		[values[key] = null] = await readValues([key]).catch(() => []);
 	}
 	return values;
 }

@@ -8,16 +8,21 @@ import { succeeds } from '@/utils/async';
 export class Reserve {
 	constructor(private isHeld: boolean) {}
 
-	/** Where there is no room for it, the next write tries again. */
+	/** Half will do where there is no room for it all. Failing that, the next write tries again. */
 	async hold(): Promise<void> {
-		this.isHeld ||= await succeeds(AsyncStorage.setItem(RESERVE_KEY, '.'.repeat(RESERVE_SIZE)));
+		for (const size of [RESERVE_SIZE, RESERVE_SIZE / 2])
+			this.isHeld ||= await succeeds(AsyncStorage.setItem(RESERVE_KEY, '.'.repeat(size)));
+	}
+
+	release(): Promise<void> {
+		this.isHeld = false;
+		return AsyncStorage.removeItem(RESERVE_KEY);
 	}
 
 	/** Runs `work`, and if that fails, runs it once more in the reserve's room. */
-	async lendTo(work: () => Promise<void>): Promise<void> {
+	async retryWithRoom(work: () => Promise<void>): Promise<void> {
 		if (await succeeds(work())) return;
-		this.isHeld = false;
-		await AsyncStorage.removeItem(RESERVE_KEY);
+		await this.release();
 		await work();
 	}
 }

@@ -1,98 +1,99 @@
-import compact from 'lodash/compact';
 import * as v from 'valibot';
 
-import { PAGE_PREFIX, ROOT_KEY, STARTED_KEY } from '@/db/keys';
-import { pageKey } from '@/db/pages';
-import { rowsSchema } from '@/types/schema';
-import type { Tables } from '@/db/tables';
-import { readValue } from '@/db/values';
-import { readVolumes, type Volume } from '@/db/volumes';
-import { UnreadableError } from '@/errors/unreadable-error';
-import type { AppState } from '@/types/journal';
+import { type Listing, pagesOf } from '@/db/listing';
+import { CHECKSUM_LENGTH, checksumOf, pageKey, pageNamesIn } from '@/db/pages';
+import { NO_ROWS, type Tables } from '@/db/tables';
+import type { Volume } from '@/db/volumes';
+import type { DamagedValue } from '@/types/damage';
+import type { LocalDate } from '@/types/journal';
+import { journalSchema, rowsSchema } from '@/types/schema';
 
-export interface RootContents {
-	readonly appState: AppState;
-	/** Matters that are deleted, but not yet cleared out of every volume. */
-	readonly deletedMatterIds: readonly string[];
-	/** Oldest first. */
-	readonly volumes: readonly Volume[];
-	readonly recent: Tables;
+export interface AppState {
+	readonly focusMatterId: string | null;
+	readonly schemaVersion: number;
+	readonly lastOpenedLocalDate: LocalDate;
 }
 
 /** The root document, with the volumes that it lists. */
-export interface Root extends RootContents {
-	readonly text: string;
+export interface Root {
+	readonly appState: AppState;
+	/** Matters that are deleted, but not yet cleared out of every volume. */
+	readonly deletedMatterIds: readonly string[];
+	/** The journal is erased, but the values beside it may not be yet. */
+	readonly isErasing: boolean;
+	/** Kept in storage, whether or not a volume still lists them. */
+	readonly damaged: readonly DamagedValue[];
+	readonly recent: Tables;
+	/** Oldest first. */
+	readonly volumes: readonly Volume[];
+}
+
+export interface StoredRoot extends Omit<Root, 'volumes'> {
+	readonly volumes: readonly Listing[];
 }
 
 /** iOS can lose a value that shrinks to 1,024 characters or fewer. */
 const SHORTEST_ROOT = 1025;
 
-const versionedSchema = v.pipe(
-	v.string(),
-	v.parseJson(),
-	v.looseObject({
-		appState: v.looseObject({ schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) }),
-	}),
-);
+const HEAD_LENGTH = '{"checksum":"",'.length + CHECKSUM_LENGTH;
 
-const rootSchema = v.object({
-	appState: v.object({
-		focusMatterId: v.nullable(v.string()),
-		schemaVersion: v.number(),
-		lastOpenedLocalDate: v.string(),
-	}),
-	deletedMatterIds: v.array(v.string()),
-	volumes: v.array(v.tuple([v.string(), v.nullable(v.string())])),
-	recent: v.record(v.string(), v.array(v.unknown())),
-});
+export function emptyRoot(appState: AppState): Root {
+	const nothingPending = { deletedMatterIds: [], isErasing: false, damaged: [] };
+	return { appState, ...nothingPending, recent: NO_ROWS, volumes: [] };
+}
 
-function parseStored<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown): Output {
-	const result = v.safeParse(schema, input, { abortEarly: true });
-	if (!result.success) throw new UnreadableError('damaged');
-	return result.output;
+async function headFor(body: string): Promise<string> {
+	return `{"checksum":"${await checksumOf(body)}",`;
+}
+
+/** Whether two texts began as the same root, whatever has happened to one since. */
+export function haveSameChecksum(one: string, other: string): boolean {
+	return one.startsWith(other.slice(0, HEAD_LENGTH));
 }
 
 /** The list of volumes is the one part of the root that grows, and most writes leave it alone. */
-const listings = new WeakMap<readonly Volume[], string>();
+const listTexts = new WeakMap<readonly Volume[], string>();
 
-export function createRoot({ appState, deletedMatterIds, volumes, recent }: RootContents): Root {
-	const listing = listings.get(volumes) ?? JSON.stringify(volumes.map(({ name }) => name));
-	listings.set(volumes, listing);
-	const head = JSON.stringify({ appState, deletedMatterIds, recent }).slice(0, -1);
-	const text = `${head},"volumes":${listing}}`.padEnd(SHORTEST_ROOT);
-	return { appState, deletedMatterIds, volumes, recent, text };
+export function listText(volumes: readonly Volume[]): string {
+	const text = listTexts.get(volumes) ?? JSON.stringify(volumes.map(({ listing }) => listing));
+	listTexts.set(volumes, text);
+	return text;
 }
 
-function listedKeys(volumes: readonly Volume[]): string[] {
-	return compact(volumes.flatMap(({ name }) => name)).map(pageKey);
+export async function rootText({ volumes, ...rest }: Root): Promise<string> {
+	const fields = `${JSON.stringify(rest).slice(1, -1)},"volumes":${listText(volumes)}}`;
+	const body = fields.padEnd(SHORTEST_ROOT - HEAD_LENGTH);
+	return (await headFor(body)) + body;
 }
 
-/** The pages among `keys` that the root doesn't list. */
-export function strayKeys(root: Root, keys: readonly string[]): string[] {
-	const listed = new Set(listedKeys(root.volumes));
-	return keys.filter((key) => key.startsWith(PAGE_PREFIX) && !listed.has(key));
+/** Format 1 has no checksum, so its shape is all that can be checked. */
+const format1Schema = v.pipe(
+	v.string(),
+	v.parseJson(),
+	v.strictObject({
+		appState: v.object({
+			focusMatterId: v.fallback(journalSchema.entries.focusMatterId, null),
+			schemaVersion: v.literal(1),
+			lastOpenedLocalDate: v.string(),
+		}),
+		deletedMatterIds: v.array(v.string()),
+		volumes: v.array(v.tuple([v.string(), v.nullable(v.string())])),
+		recent: rowsSchema,
+	}),
+);
+
+/** Null where the text isn't a root as it was written. */
+export async function parseRoot(text: string): Promise<StoredRoot | null> {
+	if (text.startsWith(await headFor(text.slice(HEAD_LENGTH)))) return JSON.parse(text);
+	const { success, output } = v.safeParse(format1Schema, text, { abortEarly: true });
+	return success ? { ...emptyRoot(output.appState), ...output } : null;
 }
 
-/** Null on a new install. The rows of an older version are checked once they are migrated. */
-export async function readRoot(keys: readonly string[], version: number): Promise<Root | null> {
-	const text = await readValue(ROOT_KEY);
-	if (text === null) {
-		if (keys.some((key) => key === STARTED_KEY || key.startsWith(PAGE_PREFIX))) {
-			throw new UnreadableError('missing');
-		}
-		return null;
-	}
-
-	const json = parseStored(versionedSchema, text);
-	if (json.appState.schemaVersion > version) throw new UnreadableError('newer');
-	const stored = parseStored(rootSchema, json);
-	const isCurrent = stored.appState.schemaVersion === version;
-	const recent = isCurrent
-		? parseStored(rowsSchema, stored.recent)
-		: (stored.recent as unknown as Tables);
-
-	const volumes = await readVolumes(stored.volumes);
-	const present = new Set(keys);
-	if (!listedKeys(volumes).every((key) => present.has(key))) throw new UnreadableError('missing');
-	return { ...stored, volumes, recent, text };
+/** The pages among `keys` that the root neither lists nor keeps. */
+export function strayKeys({ volumes, damaged }: Root, keys: readonly string[]): string[] {
+	const wanted = new Set(volumes.flatMap(({ listing }) => pagesOf(listing)));
+	damaged.forEach(({ name }) => wanted.add(name));
+	return pageNamesIn(keys)
+		.filter((name) => !wanted.has(name))
+		.map(pageKey);
 }

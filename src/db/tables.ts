@@ -1,21 +1,32 @@
 import compact from 'lodash/compact';
 
 import type { ChangeSet } from '@/types/change-set';
-import type { WholeJournal } from '@/types/journal';
+import type { Instant, WholeJournal } from '@/types/journal';
 import { type Removal, removalOf, type Row, without } from '@/utils/rows';
 
 export type Tables = Omit<WholeJournal, 'focusMatterId'>;
 
-const TABLE_NAMES = ['drafts', 'matters', 'entries', 'events'] as const;
+export type AnyRow = Tables[keyof Tables][number];
 
-function buildTables(rowsOf: (name: keyof Tables) => readonly Row[]): Tables {
-	return Object.fromEntries(TABLE_NAMES.map((name) => [name, rowsOf(name)])) as Tables;
+export const TABLE_NAMES = ['drafts', 'matters', 'entries', 'events'] as const;
+
+export function buildTables(fill: (name: keyof Tables) => readonly Row[]): Tables {
+	return Object.fromEntries(TABLE_NAMES.map((name) => [name, fill(name)])) as Tables;
 }
 
 export const NO_ROWS = buildTables(() => []);
 
 export function joinTables(parts: readonly Partial<Tables>[]): Tables {
 	return buildTables((name) => ([] as Row[]).concat(...parts.map((part) => part[name] ?? [])));
+}
+
+export function rowsOf(tables: Partial<Tables>): AnyRow[] {
+	return TABLE_NAMES.flatMap<AnyRow>((name) => tables[name] ?? []);
+}
+
+/** When the row was last written. */
+export function timeOf(row: AnyRow): Instant {
+	return 'at' in row ? row.at : row.updatedAt;
 }
 
 export function tablesWithout(tables: Partial<Tables>, removal: Removal): Tables {

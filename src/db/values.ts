@@ -4,7 +4,7 @@ import chunk from 'lodash/chunk';
 import { APP_PREFIX, STARTED_KEY } from '@/db/keys';
 import { UnreadableError } from '@/errors/unreadable-error';
 
-export type KeyedValue = [key: string, value: string];
+type KeyedValue = [key: string, value: string];
 
 /** A batch crosses to native code in one piece, so this bounds the memory that it takes. */
 const BATCH_SIZE = 64;
@@ -18,16 +18,14 @@ export async function readKeys(): Promise<string[]> {
 	return keys.filter((key) => key.startsWith(APP_PREFIX));
 }
 
-export async function readValues(keys: readonly string[]): Promise<[string, string | null][]> {
-	const values: [string, string | null][] = [];
+/** In the order of `keys`, with null for one that isn't stored. */
+export async function readValues(keys: readonly string[]): Promise<(string | null)[]> {
+	const values: (string | null)[] = [];
 	for (const batch of chunk(keys, BATCH_SIZE)) {
-		values.push(...(await AsyncStorage.multiGet(batch).catch(refuseAsUnavailable)));
+		const pairs = await AsyncStorage.multiGet(batch).catch(refuseAsUnavailable);
+		values.push(...pairs.map(([, value]) => value));
 	}
 	return values;
-}
-
-export async function readValue(key: string): Promise<string | null> {
-	return (await readValues([key]))[0]?.[1] ?? null;
 }
 
 /**

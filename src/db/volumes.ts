@@ -1,27 +1,42 @@
 import compact from 'lodash/compact';
 
-import { createPage, type Page, readPages } from '@/db/pages';
-import { type Tables, tablesWithout } from '@/db/tables';
-import { UnreadableError } from '@/errors/unreadable-error';
+import { figuresOf, type Listing, pagesOf } from '@/db/listing';
+import { createPage, type Page } from '@/db/pages';
+import { VOLUME_SIZE } from '@/db/sizes';
+import { splitTables, type Tables, tablesWithout } from '@/db/tables';
 import type { ChangeEvent } from '@/types/journal';
 
-export type VolumeName = readonly [rowsPage: string, historyPage: string | null];
-
-interface RowsPage extends Omit<Tables, 'events'> {
+export interface RowsPage extends Omit<Tables, 'events'> {
 	/** The matters that have events on this volume's History page. */
 	readonly historyOf: readonly string[];
 }
 
 /** Rows that left the root together: a page that launch reads, and a History page that it skips. */
 export interface Volume {
-	readonly name: VolumeName;
+	readonly listing: Listing;
 	readonly rows: RowsPage;
 }
 
 /** Volumes, and the pages that must be stored before a root may list them. */
-export interface Binding {
+export interface NewVolumes {
 	readonly volumes: readonly Volume[];
 	readonly pages: readonly Page[];
+}
+
+export function joinVolumes(parts: readonly NewVolumes[]): NewVolumes {
+	return {
+		volumes: parts.flatMap((part) => part.volumes),
+		pages: parts.flatMap((part) => part.pages),
+	};
+}
+
+export function matterIdsIn(events: readonly ChangeEvent[]): string[] {
+	return [...new Set(events.map((event) => event.matterId))];
+}
+
+/** Stands in for a rows page that can't be read, so that its volume's History is still found. */
+export function onlyHistory(events: readonly ChangeEvent[]): RowsPage {
+	return { drafts: [], matters: [], entries: [], historyOf: matterIdsIn(events) };
 }
 
 /** Whether the volume holds the matter's row, or any of its entries or History. */
@@ -33,59 +48,53 @@ export function mentions({ rows }: Volume, matterId: string): boolean {
 	);
 }
 
-async function bindRows(
+async function withRows(
+	[, historyPage, , historyFigures]: Listing,
 	{ drafts, matters, entries }: Tables,
 	historyOf: readonly string[],
-	historyPage: string | null,
-): Promise<Binding> {
+): Promise<NewVolumes> {
 	const rows = { drafts, matters, entries, historyOf };
 	if (Object.values(rows).every((list) => list.length === 0)) return { volumes: [], pages: [] };
 	const page = await createPage(rows);
-	return { volumes: [{ name: [page.name, historyPage], rows }], pages: [page] };
+	const listing: Listing = [page.name, historyPage, figuresOf(rows), historyFigures];
+	return { volumes: [{ listing, rows }], pages: [page] };
 }
 
-export async function bindVolume(tables: Tables): Promise<Binding> {
-	const history = tables.events.length > 0 ? await createPage(tables.events) : null;
-	const historyOf = [...new Set(tables.events.map((event) => event.matterId))];
-	const { volumes, pages } = await bindRows(tables, historyOf, history?.name ?? null);
+async function createVolume(tables: Tables): Promise<NewVolumes> {
+	const { events } = tables;
+	const history = events.length > 0 ? await createPage(events) : null;
+	const listing: Listing = [
+		null,
+		history && history.name,
+		null,
+		history && figuresOf({ events }),
+	];
+	const { volumes, pages } = await withRows(listing, tables, matterIdsIn(events));
 	return { volumes, pages: compact([...pages, history]) };
 }
 
+/** As many volumes as these rows need, which may be none. */
+export async function createVolumes(tables: Tables): Promise<NewVolumes> {
+	return joinVolumes(await Promise.all(splitTables(tables, VOLUME_SIZE).map(createVolume)));
+}
+
 /** A copy of the volume that lacks one row and shares its History page. */
-export function copyWithoutRow({ name, rows }: Volume, id: string): Promise<Binding> {
-	return bindRows(tablesWithout(rows, { rowIds: [id] }), rows.historyOf, name[1]);
+export function copyWithoutRow({ listing, rows }: Volume, id: string): Promise<NewVolumes> {
+	return withRows(listing, tablesWithout(rows, { rowIds: [id] }), rows.historyOf);
 }
 
-/** A copy of the volume that holds nothing of these matters, History included. */
-export async function copyWithoutMatters(
-	volume: Volume,
-	matterIds: readonly string[],
-): Promise<Binding> {
-	return bindVolume(
-		tablesWithout({ ...volume.rows, events: await readHistory([volume]) }, { matterIds }),
-	);
-}
-
-export function swapVolume(volumes: readonly Volume[], old: Volume, copy: Binding): Volume[] {
+export function swapVolume(volumes: readonly Volume[], old: Volume, copy: NewVolumes): Volume[] {
 	return volumes.flatMap((volume) => (volume === old ? copy.volumes : volume));
 }
 
-export async function readVolumes(names: readonly VolumeName[]): Promise<Volume[]> {
-	const pages = await readPages<RowsPage>(names.map(([rowsPage]) => rowsPage));
-	return pages.map((rows, index) => ({ name: names[index] as VolumeName, rows }));
-}
-
-export async function readHistory(volumes: readonly Volume[]): Promise<ChangeEvent[]> {
-	const pages = await readPages<ChangeEvent[]>(compact(volumes.map(({ name }) => name[1])));
-	return pages.flat();
-}
-
-export async function readIntactHistory(volumes: readonly Volume[]): Promise<ChangeEvent[]> {
-	const skipIfLost = (error: unknown): ChangeEvent[] => {
-		if (error instanceof UnreadableError && error.reason !== 'unavailable') return [];
-		throw error;
-	};
-	return (
-		await Promise.all(volumes.map((volume) => readHistory([volume]).catch(skipIfLost)))
-	).flat();
+/** The volumes with these pages struck off their listings. It needs no room. */
+export function withoutPages(volumes: readonly Volume[], names: readonly string[]): Volume[] {
+	const unlessNamed = (name: string | null): string | null =>
+		name === null || names.includes(name) ? null : name;
+	return volumes
+		.map(({ rows, listing: [rowsPage, historyPage, ...figures] }): Volume => ({
+			rows,
+			listing: [unlessNamed(rowsPage), unlessNamed(historyPage), ...figures],
+		}))
+		.filter(({ listing }) => pagesOf(listing).length > 0);
 }

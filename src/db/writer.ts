@@ -1,116 +1,85 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { RESERVE_KEY, ROOT_KEY, STARTED_KEY } from '@/db/keys';
-import { pageKey } from '@/db/pages';
-import { type Plan, planPurge } from '@/db/plan';
+import type { Found } from '@/db/find-journal';
+import { type Page, pageKey } from '@/db/pages';
+import type { Plan } from '@/db/plan';
 import { Reserve } from '@/db/reserve';
-import { type Root, strayKeys } from '@/db/root';
+import { type Root, rootText, strayKeys } from '@/db/root';
+import { Spare } from '@/db/spare';
 import { readKeys, writeNewValues } from '@/db/values';
-import { mentions, type Volume } from '@/db/volumes';
 import { succeeds } from '@/utils/async';
 
 /**
- * Stores plans in the one safe order: new pages, the root, then the removal of unlisted pages.
- * Writing the root is the commit point, so a kill anywhere leaves the old journal or the new one.
+ * Stores plans in the one safe order: new pages, the root, its spare, then the removal of unlisted
+ * pages. Writing the root is the commit point, so a kill anywhere leaves the old journal or the new.
  */
 export class Writer {
-	private readonly reserve: Reserve;
+	root: Root;
+	readonly reserve: Reserve;
+	/** Whether a page, or the spare, may hold something that the root has let go of. */
+	mayHaveLeftovers: boolean;
+	private readonly spare: Spare;
+	private storedText: string | null;
+	private copies: readonly Page[];
 	private isStarted: boolean;
-	private mayHaveStrays: boolean;
 
-	/** `root` is what storage holds. It is null where that can't be read. */
-	constructor(
-		public root: Root | null,
-		keys: readonly string[],
-	) {
+	constructor({ root, keys, rootText: storedText, spareText, copies }: Found) {
+		this.root = root;
 		this.reserve = new Reserve(keys.includes(RESERVE_KEY));
+		this.spare = new Spare(spareText);
+		this.storedText = storedText;
+		this.copies = copies;
 		this.isStarted = keys.includes(STARTED_KEY);
-		this.mayHaveStrays = root !== null && strayKeys(root, keys).length > 0;
+		this.mayHaveLeftovers = storedText !== spareText || strayKeys(root, keys).length > 0;
 	}
 
-	/** What it fails to clear away is cleared by a later write, or by the next launch. */
-	async write(plan: Plan): Promise<void> {
-		try {
-			await this.commit(plan);
-			await succeeds(this.sweep());
-		} finally {
-			await this.holdReserve();
-		}
-	}
-
-	/** Works on a full store. Resolves to whether all that the plan removes has left storage. */
-	async writeDeletion(plan: Plan): Promise<boolean> {
-		try {
-			await this.reserve.lendTo(() => this.commit(plan));
-			return await this.purge(plan.root);
-		} finally {
-			await this.holdReserve();
-		}
-	}
-
-	/**
-	 * Finishes the clearing that a kill or a failure cut short. It writes the root again first,
-	 * because iOS serves a root whose write failed back from its cache.
-	 */
-	async resume(root: Root): Promise<void> {
-		if (this.mayHaveStrays || root.deletedMatterIds.length > 0) {
-			await succeeds(this.writeDeletion({ root, pages: [] }));
-		}
-	}
-
-	private async commit({ root, pages }: Plan): Promise<void> {
-		const old = this.root;
-		this.mayHaveStrays ||= root.volumes !== old?.volumes;
+	async commit({ root, text, pages }: Plan): Promise<void> {
+		const newPages = [...this.copies, ...pages];
+		this.mayHaveLeftovers ||= root.volumes !== this.root.volumes;
 		try {
 			// Pages with no root would read as a lost journal.
-			if (old && !this.isStarted) await AsyncStorage.setItem(ROOT_KEY, old.text);
-			if (pages.length > 0 || (old && !this.isStarted)) {
-				await writeNewValues(pages.map(({ name, text }) => [pageKey(name), text]));
-				this.isStarted = true;
+			if (!this.isStarted) {
+				this.storedText ??= await rootText(this.root);
+				await AsyncStorage.setItem(ROOT_KEY, this.storedText);
 			}
-			await AsyncStorage.setItem(ROOT_KEY, root.text);
-			this.root = root;
+			if (newPages.length > 0 || !this.isStarted)
+				await writeNewValues(newPages.map((page) => [pageKey(page.name), page.text]));
+			this.isStarted = true;
+			await (this.storedText === null
+				? writeNewValues([[ROOT_KEY, text]])
+				: AsyncStorage.setItem(ROOT_KEY, text));
 		} catch (error) {
-			if (old) await succeeds(this.reserve.lendTo(() => this.rollBack(old)));
+			await succeeds(this.reserve.retryWithRoom(() => this.rollBack()));
 			throw error;
 		}
+		this.root = root;
+		this.storedText = text;
+		this.copies = [];
+	}
+
+	/** Safe only after a root write that succeeded. */
+	async followCommit(): Promise<void> {
+		const text = this.storedText ?? '';
+		const isCopied = await this.spare.update(text);
+		if (!this.mayHaveLeftovers) return;
+		// An old spare is better than none, but not if it holds deleted words or lists removed pages.
+		if (!isCopied) await this.spare.remove();
+		await this.removeStrays();
+		this.mayHaveLeftovers = false;
+		await this.spare.update(text);
 	}
 
 	/** Puts the old root back in iOS's cache, and frees the room that the new pages took. */
-	private async rollBack(old: Root): Promise<void> {
-		await AsyncStorage.setItem(ROOT_KEY, old.text);
-		await this.sweep();
+	private async rollBack(): Promise<void> {
+		await (this.storedText === null
+			? AsyncStorage.removeItem(ROOT_KEY)
+			: AsyncStorage.setItem(ROOT_KEY, this.storedText));
+		if (this.mayHaveLeftovers) await this.removeStrays();
 	}
 
-	/** Safe only straight after a root write that succeeded. */
-	private async sweep(): Promise<void> {
-		if (!this.root || !this.mayHaveStrays) return;
+	private async removeStrays(): Promise<void> {
 		const strays = strayKeys(this.root, await readKeys());
 		if (strays.length > 0) await AsyncStorage.multiRemove(strays);
-		this.mayHaveStrays = false;
-	}
-
-	/** Where the volumes can't all be copied at once, the reserve has room for one at a time. */
-	private async purge(root: Root): Promise<boolean> {
-		const sweep = (): Promise<boolean> => succeeds(this.reserve.lendTo(() => this.sweep()));
-		const clear = (volumes: readonly Volume[]): Promise<boolean> =>
-			succeeds(
-				planPurge(this.root ?? root, volumes).then((plan) =>
-					this.reserve.lendTo(() => this.commit(plan)),
-				),
-			);
-
-		const stale = root.volumes.filter((volume) =>
-			root.deletedMatterIds.some((id) => mentions(volume, id)),
-		);
-		if (stale.length === 0 || (await clear(stale))) return sweep();
-
-		let isClean = true;
-		for (const volume of stale) isClean = (await clear([volume])) && (await sweep()) && isClean;
-		return isClean;
-	}
-
-	private async holdReserve(): Promise<void> {
-		if (this.root) await this.reserve.hold();
 	}
 }

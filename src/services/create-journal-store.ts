@@ -1,25 +1,30 @@
 import { randomUUID } from 'expo-crypto';
 
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
-import { createJournalDb, type JournalDb } from '@/db/journal-db';
+import { createJournalDb } from '@/db/create-journal-db';
+import type { JournalDb } from '@/db/journal-db';
 import { UnreadableError } from '@/errors/unreadable-error';
 import { deleteDraft, promoteDraft, saveDraft } from '@/rules/drafts';
 import { recordEntry, removeEntry } from '@/rules/entries';
 import type { Stamp } from '@/rules/events';
 import { setFocus } from '@/rules/focus';
-import { applyChange, toState, toView } from '@/rules/journal-state';
+import { applyChange, toState } from '@/rules/journal-state';
 import { mattersIn } from '@/rules/lists';
 import { deleteMatter, saveMatter } from '@/rules/matters';
-import { mergeJournals } from '@/rules/merge';
+import { mergeJournals } from '@/rules/merge/merge-journals';
 import { search } from '@/rules/search';
 import { setStatus } from '@/rules/status';
 import { readClock } from '@/services/clock';
 import type { JournalStore } from '@/services/journal-store';
 import type { ChangeSet, Commit } from '@/types/change-set';
 import type { JournalState, WholeJournal } from '@/types/journal';
-import { createQueue } from '@/utils/async';
+import { createQueue, succeeds } from '@/utils/async';
+import { hasDamage, splitWaiting } from '@/utils/waiting';
 
-type Rule = (stamp: Stamp) => ChangeSet | Promise<ChangeSet>;
+type Rule = (stamp: Stamp) => ChangeSet;
+
+/** Resolves to false where a deletion left something in storage. */
+type Save = (change: ChangeSet) => Promise<boolean | void>;
 
 export function createJournalStore(db: JournalDb = createJournalDb()): JournalStore {
 	const enqueue = createQueue();
@@ -31,42 +36,44 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 		return opened;
 	}
 
-	async function readAll(): Promise<WholeJournal> {
-		return { ...toView(journal()), events: await db.readAllEvents() };
+	async function open(maySalvage: boolean): Promise<JournalState> {
+		opened = null;
+		opened = toState(await db.open(readClock().localDate, maySalvage));
+		return opened;
 	}
 
-	async function readRemains(): Promise<WholeJournal> {
-		return opened ? { ...toView(opened), events: await db.readIntactEvents() } : EMPTY_JOURNAL;
+	/** A journal that failed to open may be whole, so a restore never starts without it. */
+	async function mergeWith(backup: WholeJournal): Promise<ReturnType<typeof mergeJournals>> {
+		if (!opened) await open(true);
+		return mergeJournals(await db.readAll(), backup);
 	}
 
-	function apply(change: ChangeSet): void {
+	function apply(change: ChangeSet, isClean: boolean | void): Commit {
 		const before = opened ?? toState(EMPTY_JOURNAL);
 		if (change.removedDraftId) retiredDraftIds.add(change.removedDraftId);
 		if (change.replacement) before.drafts.forEach((draft) => retiredDraftIds.add(draft.id));
 		opened = applyChange(before, change);
+		return { change, hasLeftovers: isClean === false };
 	}
 
 	/** The clock is read at the call, and the journal inside the queue. */
-	function write(
-		rule: Rule,
-		commit: JournalDb['commit' | 'commitDeletion'] = db.commit,
-	): Promise<Commit> {
+	function write(rule: Rule, save: Save = db.commit): Promise<Commit> {
 		const stamp = { ...readClock(), newId: randomUUID };
 		return enqueue(async () => {
-			const change = await rule(stamp);
+			const change = rule(stamp);
 			if (Object.keys(change).length === 0) return { change, hasLeftovers: false };
-			const isClean = await commit(change);
-			apply(change);
-			return { change, hasLeftovers: isClean === false };
+			return apply(change, await save(change));
 		});
 	}
 
 	return {
-		open: () =>
+		open: () => enqueue(() => open(false)),
+		openWhatRemains: () =>
 			enqueue(async () => {
-				opened = null;
-				opened = toState(await db.open(readClock().localDate));
-				return opened;
+				await open(true);
+				// Where this can't be stored, the next launch offers it again.
+				await succeeds(db.commitDeletion({}));
+				return journal();
 			}),
 
 		saveDraft: (draft) => write((stamp) => saveDraft(journal(), draft, stamp, retiredDraftIds)),
@@ -76,19 +83,19 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 		setFocus: (id) => write((stamp) => setFocus(journal(), id, stamp)),
 		recordEntry: (entry) => write((stamp) => recordEntry(journal(), entry, stamp)),
 		removeEntry: (target) => write((stamp) => removeEntry(journal(), target, stamp)),
-		recover: (backup) =>
-			write(async () => ({
-				replacement: mergeJournals(await readRemains(), backup).journal,
-			})),
 		restore: (backup) =>
-			write(async () => {
-				const merged = mergeJournals(await readAll(), backup);
-				return merged.summary.isAnyChange ? { replacement: merged.journal } : {};
+			enqueue(async () => {
+				const merged = (await mergeWith(backup)).journal;
+				return apply(
+					{ replacement: splitWaiting(merged).journal },
+					await db.rewrite(merged),
+				);
 			}),
 
 		deleteDraft: (id) => write(() => deleteDraft(journal(), id), db.commitDeletion),
 		deleteMatter: (id) => write(() => deleteMatter(journal(), id), db.commitDeletion),
-		eraseAll: () => write(() => ({ replacement: EMPTY_JOURNAL }), db.commitDeletion),
+		giveUpDamage: () => enqueue(async () => apply({}, await db.giveUpDamage())),
+		eraseAll: () => write(() => ({ replacement: EMPTY_JOURNAL }), db.erase),
 
 		listMatters: (status, query) =>
 			enqueue(() =>
@@ -96,8 +103,18 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 			),
 		listEvents: (matterId, latest = Infinity) =>
 			enqueue(() => db.readEventsOf(matterId, latest)),
-		readAll: () => enqueue(readAll),
-		readRemains: () => enqueue(readRemains),
+		previewRestore: (backup) =>
+			enqueue(async () => {
+				const { journal: merged, summary } = await mergeWith(backup);
+				if (!hasDamage(db.knownDamage())) return { ...summary, damage: 'none' };
+				const remains = hasDamage(await db.damageAfter(merged));
+				return { ...summary, damage: remains ? 'remains' : 'mended' };
+			}),
+		readAll: () => enqueue(db.readAll),
 		readStored: () => enqueue(db.dump),
+		knownDamage: db.knownDamage,
+		isInDamage: (id) => enqueue(() => db.isInDamage(id)),
+		readBackupState: () => enqueue(db.readBackupState),
+		saveBackupState: (changes) => enqueue(() => db.saveBackupState(changes)),
 	};
 }

@@ -1,5 +1,8 @@
 import type { EntrySubmission, EntryTarget } from '@/rules/entries';
+import type { MergeSummary } from '@/rules/merge/merge-journals';
+import type { BackupState } from '@/types/backup-state';
 import type { Commit } from '@/types/change-set';
+import type { Damage } from '@/types/damage';
 import type {
 	ChangeEvent,
 	JournalState,
@@ -26,23 +29,38 @@ export interface JournalWrites {
 	readonly recordEntry: (entry: EntrySubmission) => Promise<Commit>;
 	readonly removeEntry: (target: EntryTarget) => Promise<Commit>;
 	readonly deleteMatter: (id: string) => Promise<Commit>;
-	/** Joins a backup to the journal. */
+	/** Joins a backup to all that can be read, and drops the damaged values that it makes up for. */
 	readonly restore: (backup: WholeJournal) => Promise<Commit>;
-	/** Joins a backup to what can still be read, and gives up the rest. */
-	readonly recover: (backup: WholeJournal) => Promise<Commit>;
-	/** Also works where the journal can't be opened. */
+	/** Removes the damaged values, and the rows that wait for them. */
+	readonly giveUpDamage: () => Promise<Commit>;
+	/** Also forgets the `BackupState`, and works where the journal can't be opened. */
 	readonly eraseAll: () => Promise<Commit>;
 }
 
-/** Calls run one at a time, in order. Reads reject with an `UnreadableError`. */
+export interface RestorePreview extends MergeSummary {
+	readonly damage: 'none' | 'mended' | 'remains';
+}
+
+/**
+ * Calls run one at a time, in order. Reads give what is readable, and add the rest to
+ * `knownDamage`. They reject with an `UnreadableError` where storage itself fails.
+ */
 export interface JournalStore extends JournalWrites {
 	readonly open: () => Promise<JournalState>;
+	/** Where `open` finds both the root and its spare bad, opens what the pages hold. */
+	readonly openWhatRemains: () => Promise<JournalState>;
 	readonly listMatters: (status: Segment, query: string) => Promise<readonly Matter[]>;
 	/** In order of writing: all of the matter's events, or only the `latest` so many. */
 	readonly listEvents: (matterId: string, latest?: number) => Promise<readonly ChangeEvent[]>;
+	/** Includes the entries and History that wait for a matter that can't be read. */
 	readonly readAll: () => Promise<WholeJournal>;
-	/** The journal without its damaged History, or an empty one where it didn't open. */
-	readonly readRemains: () => Promise<WholeJournal>;
-	/** The stored values as they are, for a journal that can't be opened. */
+	readonly previewRestore: (backup: WholeJournal) => Promise<RestorePreview>;
+	/** The stored values as they are, whether or not they make sense. */
 	readonly readStored: () => Promise<Record<string, string | null>>;
+	/** The same object until the damage changes. */
+	readonly knownDamage: () => Damage;
+	/** Whether deleting this draft or matter would give up a damaged value that may mention it. */
+	readonly isInDamage: (id: string) => Promise<boolean>;
+	readonly readBackupState: () => Promise<BackupState>;
+	readonly saveBackupState: (changes: Partial<BackupState>) => Promise<void>;
 }

@@ -3,28 +3,34 @@ import { journalCopy, matterCopy } from '@/rules/readable-copy';
 import { createBackupFile } from '@/services/backup';
 import { readClock } from '@/services/clock';
 import { sendFile } from '@/services/files';
+import { saveBackupState } from '@/state/backup-slice';
+import { listEvents, readAll } from '@/state/reads';
 import { selectEntriesOf } from '@/state/selectors';
 import type { AppThunk } from '@/state/store';
 import type { Matter } from '@/types/journal';
+import { succeeds } from '@/utils/async';
 import { createDateFormats } from '@/utils/date-format';
 
 export function sendBackup(recoveryKey: string | null): AppThunk {
-	return async (_dispatch, _getState, store) =>
-		sendFile(await createBackupFile(await store.readAll(), recoveryKey));
+	return async (dispatch) => {
+		await sendFile(await createBackupFile(await dispatch(readAll()), recoveryKey));
+		// The file has gone, so a full store must not make the backup look failed.
+		await succeeds(dispatch(saveBackupState({ lastBackupAt: readClock().at })));
+	};
 }
 
 /** One matter as Markdown, or the whole journal where `matter` is left out. */
 export function sendReadableCopy(hasHistory: boolean, matter?: Matter): AppThunk {
-	return async (_dispatch, getState, store) => {
+	return async (dispatch, getState) => {
 		const state = getState();
 		const dates = createDateFormats(state.clock);
 		let text: string;
 		if (matter) {
-			const events = hasHistory ? await store.listEvents(matter.id) : [];
+			const events = hasHistory ? await dispatch(listEvents(matter.id)) : [];
 			text = matterCopy(matter, selectEntriesOf(state, matter.id), events, dates);
 		} else {
 			text = journalCopy(
-				hasHistory ? await store.readAll() : { ...toView(state.journal), events: [] },
+				hasHistory ? await dispatch(readAll()) : { ...toView(state.journal), events: [] },
 				dates,
 			);
 		}

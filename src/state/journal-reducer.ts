@@ -9,6 +9,9 @@ export const opened = createAction<JournalState>('journal/opened');
 
 export const committed = createAction<ChangeSet>('journal/committed');
 
+/** Follows the commit that empties the journal, for all else that must be forgotten. */
+export const erased = createAction('journal/erased');
+
 /** Not a slice: the rules already copy on write, and Immer would walk every row to freeze it. */
 export function journalReducer(
 	state: JournalState = toState(EMPTY_JOURNAL),

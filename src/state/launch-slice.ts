@@ -5,10 +5,9 @@ import { committed, opened } from '@/state/journal-reducer';
 
 interface LaunchState {
 	readonly phase: 'opening' | 'elsewhere' | 'ready' | UnreadableReason;
-	readonly hasShownDamage: boolean;
 }
 
-const initialState: LaunchState = { phase: 'opening', hasShownDamage: false };
+const initialState: LaunchState = { phase: 'opening' };
 
 export const launchSlice = createSlice({
 	name: 'launch',
@@ -16,11 +15,6 @@ export const launchSlice = createSlice({
 	reducers: {
 		held(state, { payload }: PayloadAction<'elsewhere' | UnreadableReason>) {
 			state.phase = payload;
-		},
-		/** History is read after launch. Damage to it stops the app once, and then the rest is usable. */
-		damageFound(state, { payload }: PayloadAction<UnreadableReason>) {
-			if (!state.hasShownDamage) state.phase = payload;
-			state.hasShownDamage = true;
 		},
 	},
 	extraReducers: (builder) =>

@@ -1,13 +1,13 @@
 import { readPreferences } from '@/db/preferences';
-import { readRecoveryKey } from '@/db/recovery-key';
 import { UnreadableError } from '@/errors/unreadable-error';
 import { clearTemporaryFiles } from '@/services/files';
 import { claimJournal } from '@/services/journal-claim';
+import { loadBackupState } from '@/state/backup-slice';
 import { checkClock } from '@/state/clock-slice';
+import { callStore } from '@/state/damage-slice';
 import { opened } from '@/state/journal-reducer';
 import { launchSlice } from '@/state/launch-slice';
 import { preferencesSlice } from '@/state/preferences-slice';
-import { recoveryKeySlice } from '@/state/recovery-key-slice';
 import type { AppThunk } from '@/state/store';
 import { succeeds } from '@/utils/async';
 
@@ -17,21 +17,39 @@ const loadPreferences: AppThunk = async (dispatch) => {
 	dispatch(preferencesSlice.actions.stored(await readPreferences()));
 };
 
-export function launch(): AppThunk {
-	return async (dispatch, getState, store) => {
+/** What a launch that failed may not have got as far as reading. */
+export const finishLoading: AppThunk = async (dispatch, getState) => {
+	if (getState().launch.phase === 'ready') return;
+	await dispatch(loadPreferences);
+	await dispatch(loadBackupState);
+};
+
+function launchWith(open: 'open' | 'openWhatRemains'): AppThunk {
+	return async (dispatch, getState) => {
 		try {
-			await dispatch(loadPreferences);
+			// The error screen can write too, so a failed read must not skip the claim.
+			const areLoaded = await succeeds(dispatch(loadPreferences));
 			await claimJournal(() => dispatch(held('elsewhere')));
 			// The other tab may have changed them, and days may have passed.
-			if (getState().launch.phase === 'elsewhere') await dispatch(loadPreferences);
+			if (!areLoaded || getState().launch.phase === 'elsewhere')
+				await dispatch(loadPreferences);
 			dispatch(checkClock());
 
-			dispatch(recoveryKeySlice.actions.stored(await readRecoveryKey()));
-			dispatch(opened(await store.open()));
+			// Opening may finish an erase, so the key is read after it. The error screen needs it too.
+			const opening = dispatch(callStore((store) => store[open]()));
+			dispatch(opened(await opening.finally(() => dispatch(loadBackupState))));
 		} catch (error) {
 			dispatch(held(error instanceof UnreadableError ? error.reason : 'unavailable'));
 		}
 		// Erasing tries again, and reports a failure.
 		await succeeds(clearTemporaryFiles());
 	};
+}
+
+export function launch(): AppThunk {
+	return launchWith('open');
+}
+
+export function openWhatRemains(): AppThunk {
+	return launchWith('openWhatRemains');
 }

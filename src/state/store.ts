@@ -9,18 +9,20 @@ import {
 import { useDispatch, useSelector } from 'react-redux';
 
 import type { JournalStore } from '@/services/journal-store';
+import { backupSlice } from '@/state/backup-slice';
 import { clockSlice } from '@/state/clock-slice';
+import { damageSlice } from '@/state/damage-slice';
 import { journalReducer } from '@/state/journal-reducer';
 import { launchSlice } from '@/state/launch-slice';
 import { preferencesSlice } from '@/state/preferences-slice';
-import { recoveryKeySlice } from '@/state/recovery-key-slice';
 
 const reducer = combineReducers({
+	backup: backupSlice.reducer,
 	clock: clockSlice.reducer,
+	damage: damageSlice.reducer,
 	journal: journalReducer,
 	launch: launchSlice.reducer,
 	preferences: preferencesSlice.reducer,
-	recoveryKey: recoveryKeySlice.reducer,
 });
 
 export type RootState = ReturnType<typeof reducer>;

@@ -2,8 +2,8 @@ import { CleanupError } from '@/errors/cleanup-error';
 import { clearTemporaryFiles } from '@/services/files';
 import type { JournalWrites } from '@/services/journal-store';
 import { checkClock } from '@/state/clock-slice';
-import { committed } from '@/state/journal-reducer';
-import { forgetRecoveryKey } from '@/state/recovery-key-slice';
+import { callStore } from '@/state/damage-slice';
+import { committed, erased } from '@/state/journal-reducer';
 import type { AppThunk } from '@/state/store';
 import type { ChangeSet, Commit } from '@/types/change-set';
 import { succeeds } from '@/utils/async';
@@ -17,9 +17,11 @@ function write<Args extends unknown[]>(
 	cleanUps: readonly AppThunk[] = [],
 ): (...args: Args) => AppThunk<ChangeSet> {
 	return (...args) =>
-		async (dispatch, _getState, store) => {
+		async (dispatch) => {
 			dispatch(checkClock());
-			const { change, hasLeftovers } = await call(store)(...args);
+			const { change, hasLeftovers } = await dispatch(
+				callStore((store) => call(store)(...args)),
+			);
 			dispatch(committed(change));
 
 			const cleaned = await Promise.all(
@@ -30,6 +32,8 @@ function write<Args extends unknown[]>(
 		};
 }
 
+const forgetTheRest: AppThunk = async (dispatch) => void dispatch(erased());
+
 export const saveDraft = write((store) => store.saveDraft);
 export const promoteDraft = write((store) => store.promoteDraft);
 export const saveMatter = write((store) => store.saveMatter);
@@ -38,7 +42,7 @@ export const setFocus = write((store) => store.setFocus);
 export const recordEntry = write((store) => store.recordEntry);
 export const removeEntry = write((store) => store.removeEntry);
 export const restore = write((store) => store.restore);
-export const recover = write((store) => store.recover);
+export const giveUpDamage = write((store) => store.giveUpDamage, [clearTemporaryFiles]);
 export const deleteDraft = write((store) => store.deleteDraft, [clearTemporaryFiles]);
 export const deleteMatter = write((store) => store.deleteMatter, [clearTemporaryFiles]);
-export const eraseAll = write((store) => store.eraseAll, [clearTemporaryFiles, forgetRecoveryKey]);
+export const eraseAll = write((store) => store.eraseAll, [clearTemporaryFiles, forgetTheRest]);

@@ -35,6 +35,9 @@ export function without<Kind extends Row>(
 }
 
 /** A matter has at most one entry a day. */
-export function dayKey({ matterId, localDate }: Pick<DailyEntry, 'matterId' | 'localDate'>): string {
+export function dayKey({
+	matterId,
+	localDate,
+}: Pick<DailyEntry, 'matterId' | 'localDate'>): string {
 	return `${matterId} ${localDate}`;
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createJournalDb } from '@/db/journal-db';
+import { createJournalDb } from '@/db/create-journal-db';
 import { NO_WRITING } from '@/rules/writing';
 
 const { createJournalStore } = jest.requireActual('@/services/create-journal-store');
@@ -16,9 +16,13 @@ export async function openStore(migrations) {
 	return store;
 }
 
+/** Waits for what follows a commit, such as writing the spare. */
+export const idle = (store) => store.listEvents('', 0);
+
 export async function storeJournal(journal) {
 	const store = await openStore();
 	await store.restore(journal);
+	await idle(store);
 	return store;
 }
 

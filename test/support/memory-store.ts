@@ -1,4 +1,4 @@
-import { EMPTY_JOURNAL } from '@/constants/empty-journal';
+import { EMPTY_JOURNAL, NO_BACKUPS, NO_DAMAGE } from '@/constants/empty-journal';
 import { applyChange, toState, toView } from '@/rules/journal-state';
 import { removalOf, without } from '@/utils/rows';
 
@@ -8,6 +8,7 @@ const { createJournalStore } = jest.requireActual('@/services/create-journal-sto
 export function createMemoryStore(journal = EMPTY_JOURNAL) {
 	let state = toState(journal);
 	let { events } = journal;
+	let backupState = NO_BACKUPS;
 	const failures = { open: 0, write: 0 };
 
 	const failIfTold = (kind) => {
@@ -25,6 +26,8 @@ export function createMemoryStore(journal = EMPTY_JOURNAL) {
 		return true;
 	};
 
+	const readAll = async () => ({ ...toView(state), events });
+
 	const store = createJournalStore({
 		open: async () => {
 			failIfTold('open');
@@ -32,11 +35,22 @@ export function createMemoryStore(journal = EMPTY_JOURNAL) {
 		},
 		commit,
 		commitDeletion: commit,
+		rewrite: (replacement) => commit({ replacement }),
+		giveUpDamage: () => commit({}),
+		async erase() {
+			await commit({ replacement: EMPTY_JOURNAL });
+			backupState = NO_BACKUPS;
+			return true;
+		},
 		readEventsOf: async (id, latest) =>
 			events.filter((event) => event.matterId === id).slice(-latest),
-		readAllEvents: async () => events,
-		readIntactEvents: async () => events,
-		dump: async () => ({ memory: JSON.stringify({ ...toView(state), events }) }),
+		readAll,
+		dump: async () => ({ memory: JSON.stringify(await readAll()) }),
+		knownDamage: () => NO_DAMAGE,
+		damageAfter: async () => NO_DAMAGE,
+		isInDamage: async () => false,
+		readBackupState: async () => backupState,
+		saveBackupState: async (changes) => void (backupState = { ...backupState, ...changes }),
 	});
 
 	return {

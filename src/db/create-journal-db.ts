@@ -1,0 +1,129 @@
+import isEqual from 'lodash/isEqual';
+
+import { NO_BACKUPS, NO_DAMAGE } from '@/constants/empty-journal';
+import { readBackupState, writeBackupState } from '@/db/backup-state';
+import { damageMentioning, damageOf } from '@/db/damage';
+import { finishErasing, writeDeletion, writeOverUnopened } from '@/db/deletion';
+import type { JournalDb } from '@/db/journal-db';
+import { type Migration, MIGRATIONS } from '@/db/migrations';
+import { type Plan, planChange, planRoot } from '@/db/plan';
+import { planDeletion, planGivingUpDamage } from '@/db/plan-deletion';
+import { planRewrite } from '@/db/plan-rewrite';
+import { dump, journalOf, readAll, readEventsOf, readHistory, type Reading } from '@/db/reads';
+import { emptyRoot, type Root } from '@/db/root';
+import { openJournal } from '@/db/open';
+import type { Writer } from '@/db/writer';
+import { UnreadableError } from '@/errors/unreadable-error';
+import type { WholeJournal } from '@/types/journal';
+import { createQueue, succeeds } from '@/utils/async';
+import { hasDamage, splitWaiting } from '@/utils/waiting';
+
+/** The journal in AsyncStorage, laid out as docs/formats.md describes. */
+export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): JournalDb {
+	const schemaVersion = migrations.length + 1;
+	const enqueue = createQueue();
+	let lastOpenedLocalDate = '';
+	let opened: Writer | null = null;
+	let damage = NO_DAMAGE;
+
+	const newRoot = (): Root =>
+		emptyRoot({ focusMatterId: null, schemaVersion, lastOpenedLocalDate });
+
+	/** Makes a call that waits its turn, and needs the journal to be open. */
+	function whenOpen<Args extends unknown[], Result>(
+		call: (writer: Writer, ...args: Args) => Promise<Result>,
+	): (...args: Args) => Promise<Result> {
+		return (...args) =>
+			enqueue(() => {
+				if (!opened) throw new UnreadableError('unavailable');
+				return call(opened, ...args);
+			});
+	}
+
+	/** Damage that a read finds is stored with the next change. */
+	async function read<Value>(writer: Writer, reading: Promise<Reading<Value>>): Promise<Value> {
+		let value;
+		[value, writer.root] = await reading;
+		return value;
+	}
+
+	/** Resolves at the commit point. What must follow it comes before the next call. */
+	async function write(writer: Writer, plan: Plan): Promise<void> {
+		try {
+			await writer.commit(plan);
+			void enqueue(() => succeeds(writer.followCommit()));
+		} finally {
+			void enqueue(() => writer.reserve.hold());
+		}
+	}
+
+	function lookForDamage({ root }: Writer): void {
+		const current = damageOf(root);
+		if (!isEqual(current, damage)) damage = current;
+	}
+
+	async function planFor(writer: Writer, journal: WholeJournal): Promise<Plan> {
+		const history = await read(writer, readHistory(writer.root, writer.root.volumes));
+		return planRewrite(writer.root, history, journal);
+	}
+
+	return {
+		open: (today, maySalvage) =>
+			enqueue(async () => {
+				lastOpenedLocalDate = today;
+				opened = null;
+				opened = await openJournal(newRoot(), migrations, maySalvage);
+				lookForDamage(opened);
+				return splitWaiting(journalOf(opened.root)).journal;
+			}),
+		commit: whenOpen(async (writer, change) =>
+			write(writer, await planChange(writer.root, change)),
+		),
+		rewrite: whenOpen(async (writer, journal) => {
+			await write(writer, await planFor(writer, journal));
+			lookForDamage(writer);
+		}),
+		commitDeletion: whenOpen(async (writer, change) =>
+			writeDeletion(writer, await planDeletion(writer.root, change)),
+		),
+		giveUpDamage: whenOpen(async (writer) =>
+			writeDeletion(writer, await planGivingUpDamage(writer.root)),
+		),
+		erase: () =>
+			enqueue(async () => {
+				const plan = await planRoot({ ...newRoot(), isErasing: true });
+				if (opened) return writeDeletion(opened, plan);
+				opened = await writeOverUnopened(plan);
+				return writeDeletion(opened, plan).catch(() => false);
+			}),
+
+		readEventsOf: whenOpen((writer, id, latest) =>
+			read(writer, readEventsOf(writer.root, id, latest)),
+		),
+		readAll: whenOpen((writer) => read(writer, readAll(writer.root))),
+		dump: () => enqueue(dump),
+
+		knownDamage() {
+			// Looking goes through every row, and a daily write can't damage a whole journal.
+			if (opened && (hasDamage(damage) || opened.root.damaged.length > 0))
+				lookForDamage(opened);
+			return damage;
+		},
+		damageAfter: whenOpen(async (writer, journal) =>
+			damageOf((await planFor(writer, journal)).root),
+		),
+		isInDamage: whenOpen(async (writer, id) => {
+			await read(writer, readEventsOf(writer.root, id, Infinity));
+			return (await damageMentioning(writer.root, [id])).length > 0;
+		}),
+
+		readBackupState: () =>
+			enqueue(() => (opened?.root.isErasing ? NO_BACKUPS : readBackupState())),
+		saveBackupState: (changes) =>
+			enqueue(async () => {
+				// Otherwise the next launch would take a new key for the erased one.
+				if (opened) await finishErasing(opened);
+				await writeBackupState(changes);
+			}),
+	};
+}
