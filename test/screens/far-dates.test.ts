@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+import MarkdownIt from 'markdown-it';
+import { randomUUID } from 'node:crypto';
+
+import { journalCopy } from '@/rules/readable-copy';
+import { readRegion } from '@/services/clock';
+import { createDateFormats } from '@/utils/date-format';
+
+import { setRegion } from '../support/device/region';
+import { storage } from '../support/device/storage';
+import { storedJournal } from '../support/journals';
+import { phone } from '../support/phone';
+
+const button = (name) => screen.getByRole('button', { name });
+
+/** As version 1.0.0 left it, after restoring a backup that held this instant. */
+function storeWithDate(at) {
+	const [localDate] = at.split('T');
+	const matterId = randomUUID();
+	const writing = { note: '', firstStep: 'Call', createdAt: at, updatedAt: at };
+	const open = {
+		status: 'active',
+		statusBeforeArchive: null,
+		closedAt: null,
+		sourceDraftId: null,
+	};
+	const answer = { localDate, outcome: 'stepped', note: '' };
+	const entry = { matterId, ...answer, recordedAt: at, updatedAt: at };
+	const event = { matterId, at, kind: 'entry_recorded', field: null, before: null };
+	const root = {
+		appState: { focusMatterId: matterId, schemaVersion: 1, lastOpenedLocalDate: '2027-04-03' },
+		deletedMatterIds: [],
+		volumes: [],
+		recent: {
+			drafts: [{ id: randomUUID(), title: 'Passport', ...writing }],
+			matters: [{ id: matterId, title: 'Rent', ...writing, ...open }],
+			entries: [
+				{ id: randomUUID(), ...entry },
+				{ id: randomUUID(), ...entry, localDate: '2027-04-02' },
+			],
+			events: [{ id: randomUUID(), ...event, after: JSON.stringify(answer) }],
+		},
+	};
+	storage().write([['setdown/v1/journal', JSON.stringify(root)]]);
+}
+
+describe.each(['Pacific/Kiritimati', 'America/Los_Angeles'])('in %s', (timeZone) => {
+	test.each([
+		['0001-01-01', '00:00', 'Previous month'],
+		['0027-04-03', '08:12', 'Previous month'],
+		['9999-12-31', '23:59', null],
+	])('a stored %s at %s shows with its whole year', async (day, time, turn) => {
+		setRegion({ timeZone });
+		storeWithDate(`${day}T${time}:00.000Z`);
+		await phone.launch();
+		await phone.tab('Drafts');
+		phone.sees(new RegExp(`^Edited ${day}`));
+
+		await phone.tab('Matters');
+		await phone.press(/^Rent/);
+		phone.sees(new RegExp(`Created ${day}`));
+		phone.sees(new RegExp(`^Took a step on ${day}.*${day},\\s${time}$`));
+
+		if (turn) await phone.press(turn);
+		phone.sees(day.slice(0, 7));
+		expect(button(`${day}, stepped`)).toBeOnTheScreen();
+		await phone.press(turn ? 'Next month' : 'Previous month');
+		phone.sees('April 2027');
+
+		const dates = createDateFormats(readRegion());
+		const copy = new MarkdownIt().render(journalCopy(await storedJournal(), dates));
+		expect(copy).toContain(`Active · Created ${day}`);
+		expect(copy).toContain(`<li>${day} · Took a step`);
+		expect(copy).toContain(`<li>Took a step on ${day} · ${day}, ${time}`);
+	});
+});
+
+test('a clock reset to 1970 gives ordinary dates, one page of the calendar from the rest', async () => {
+	setRegion({ timeZone: 'America/Los_Angeles' });
+	storeWithDate('1970-01-01T00:00:00.000Z');
+	await phone.launch('/matters');
+	await phone.press(/^Rent/, 'Previous month');
+	phone.sees(/Created 31 Dec 1969/);
+	phone.sees('January 1970');
+	expect(button('Previous month')).toBeDisabled();
+});
+
+test.each(['+010000-01-01', '-000001-12-31'])(
+	'an instant that an offset took to %s is shown',
+	(day) => {
+		expect(createDateFormats(readRegion()).dayAndTime(`${day}T04:00:00.000Z`)).toBe(
+			`${day}, 04:00`,
+		);
+	},
+);
