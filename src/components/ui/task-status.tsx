@@ -4,16 +4,18 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Message } from '@/components/ui/message';
 import type { Task } from '@/hooks/use-task';
+import { classNames } from '@/utils/class-names';
 
-export function TaskStatus({
-	progress,
-	failure,
-}: Pick<Task, 'progress' | 'failure'>): JSX.Element | null {
+interface TaskStatusProps extends Pick<Task, 'progress' | 'failure'> {
+	readonly className?: string;
+}
+
+export function TaskStatus({ progress, failure, className }: TaskStatusProps): JSX.Element | null {
 	const isStill = useReducedMotion();
-	if (failure) return <Message isProblem text={failure} />;
+	if (failure) return <Message isProblem text={failure} className={className} />;
 	if (!progress) return null;
 	return (
-		<View className="flex-row items-center justify-center gap-3">
+		<View className={classNames('flex-row items-center justify-center gap-3', className)}>
 			{!isStill && <ActivityIndicator aria-label={progress} colorClassName="accent-muted" />}
 			<Message text={progress} className="shrink" />
 		</View>
