@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { JSX, ReactNode } from 'react';
+import { type JSX, type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -12,11 +12,19 @@ interface InfoRowProps {
 	readonly icon?: LucideIcon;
 	readonly title: string;
 	readonly line?: string;
+	readonly lineId?: string;
 	readonly trailing?: ReactNode;
 	readonly isDanger?: boolean;
 }
 
-export function InfoRow({ icon, title, line, trailing, isDanger }: InfoRowProps): JSX.Element {
+export function InfoRow({
+	icon,
+	title,
+	line,
+	lineId,
+	trailing,
+	isDanger,
+}: InfoRowProps): JSX.Element {
 	return (
 		<View className="flex-row items-center gap-3 p-4">
 			{icon && <Glyph icon={icon} colour={isDanger ? 'danger' : 'muted'} />}
@@ -24,7 +32,11 @@ export function InfoRow({ icon, title, line, trailing, isDanger }: InfoRowProps)
 				<AppText kind="strong" className={classNames(isDanger && 'text-danger')}>
 					{title}
 				</AppText>
-				{line ? <AppText kind="secondary">{line}</AppText> : null}
+				{line ? (
+					<AppText id={lineId} kind="secondary">
+						{line}
+					</AppText>
+				) : null}
 			</View>
 			{trailing}
 		</View>
@@ -41,12 +53,20 @@ export function ActionRow({
 	isDanger,
 	...props
 }: ActionRowProps): JSX.Element {
+	const lineId = useId();
 	return (
-		<Touchable aria-label={title} accessibilityHint={line} {...props}>
+		<Touchable
+			aria-label={title}
+			// A phone reads the hint, and a browser the description.
+			accessibilityHint={line}
+			aria-describedby={line ? lineId : undefined}
+			{...props}
+		>
 			<InfoRow
 				icon={icon}
 				title={title}
 				line={line}
+				lineId={lineId}
 				trailing={trailing}
 				isDanger={isDanger}
 			/>
