@@ -73,7 +73,7 @@ export class WebApp {
 
 	async confirmNewKey(): Promise<void> {
 		const key = await this.shownKey();
-		await this.answer("I've kept it");
+		await this.press("I've kept it");
 		await this.field('Recovery key').fill(key);
 	}
 
@@ -87,7 +87,7 @@ export class WebApp {
 	async load(journal: WholeJournal): Promise<void> {
 		await this.page.goto('/settings');
 		await this.pickBackup(backupText(journal));
-		await this.answer('Restore');
+		await this.press('Restore');
 		await this.text('Your backup is restored').waitFor();
 		await this.page.goto('/');
 	}

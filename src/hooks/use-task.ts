@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { afterPaint } from '@/utils/async';
 import { describeFailure } from '@/utils/describe-failure';
@@ -8,11 +8,14 @@ interface TaskWords {
 	readonly failed: string;
 }
 
+/** Its signal is aborted once the person has left the screen. */
+type Work = (signal: AbortSignal) => Promise<unknown>;
+
 export interface Task {
 	/** What is under way. */
 	readonly progress: string | null;
 	readonly failure: string | null;
-	readonly run: (words: TaskWords, work: () => Promise<unknown>) => Promise<void>;
+	readonly run: (words: TaskWords, work: Work) => Promise<void>;
 	readonly forgetFailure: () => void;
 }
 
@@ -21,18 +24,22 @@ export function useTask(): Task {
 	const [progress, setProgress] = useState<string | null>(null);
 	const [failure, setFailure] = useState<string | null>(null);
 	const isBusy = useRef(false);
+	const visit = useRef(new AbortController());
 
-	async function run(
-		{ working, failed }: TaskWords,
-		work: () => Promise<unknown>,
-	): Promise<void> {
+	useEffect(() => {
+		const controller = new AbortController();
+		visit.current = controller;
+		return () => controller.abort();
+	}, []);
+
+	async function run({ working, failed }: TaskWords, work: Work): Promise<void> {
 		if (isBusy.current) return;
 		isBusy.current = true;
 		setFailure(null);
 		setProgress(working);
 		try {
 			await afterPaint();
-			await work();
+			await work(visit.current.signal);
 		} catch (error) {
 			setFailure(describeFailure(error, failed));
 		} finally {

@@ -41,7 +41,7 @@ test('from a worry to a recorded day, by keyboard alone', async ({ app, page }) 
 
 for (const [path, opener] of [
 	['/', 'Choose a different matter'],
-	['/settings', 'Back up'],
+	['/settings', 'Make a readable copy'],
 	['/settings', 'Erase all data'],
 ]) {
 	test(`"${opener}" takes focus, holds it, and gives it back on Escape`, async ({
@@ -62,12 +62,12 @@ for (const [path, opener] of [
 
 test('a sheet closes on a tap outside it, and on a pull down', async ({ app, page }) => {
 	await page.goto('/settings');
-	await app.press('Back up');
+	await app.press('Make a readable copy');
 	await page.mouse.click(200, 100);
 	await expect(page.getByRole('dialog')).toHaveCount(0);
 
-	await app.press('Back up');
-	await page.getByRole('heading', { name: 'Back up' }).hover();
+	await app.press('Make a readable copy');
+	await page.getByRole('heading', { name: 'A readable copy' }).hover();
 	await page.mouse.down();
 	await page.mouse.move(200, 830, { steps: 5 });
 	await page.mouse.up();

@@ -18,6 +18,9 @@ test('back up, erase and restore with the key: every record and the focus are as
 	const backup = await app.download(app.button('Save backup'));
 	expect(backup.name).toBe('setdown-backup-2027-04-03.json');
 	expect(backup.text).not.toContain('房');
+	await app.sees('Your backup is made');
+	await app.press('Done');
+	await expect(app.button('Back up')).toHaveAccessibleDescription('Last made on 3 Apr.');
 
 	await app.erase();
 	await app.sees('Nothing set down yet');
@@ -27,9 +30,9 @@ test('back up, erase and restore with the key: every record and the focus are as
 	const resaved = `\ufeff${JSON.stringify(JSON.parse(backup.text), null, 4).replaceAll('\n', '\r\n')}`;
 	await app.pickBackup(resaved, 'Copy of backup (1).txt');
 	await app.type('Recovery key', key.toLowerCase());
-	await app.answer('Continue');
+	await app.press('Continue');
 	await app.sees('400 daily entries');
-	await app.answer('Restore');
+	await app.press('Restore');
 	await app.sees('Your backup is restored');
 
 	await page.reload();

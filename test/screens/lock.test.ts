@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { ROOT_KEY } from '@/db/keys';
+import { ROOT_KEY, SPARE_KEY } from '@/db/keys';
+import { plainBackupText } from '@/rules/backup-file';
 
+import { SAMPLE_NOW, sampleJournal } from '../../dev/journals/sample';
 import { device } from '../support/device/lock';
 import { storage } from '../support/device/storage';
 import { setAppState } from '../support/device/views';
 import { launchWithFocus, phone } from '../support/phone';
+
+const picker = jest.requireMock('expo-document-picker');
 
 const refuse = () => (device.respond = async () => ({ success: false, error: 'user_cancel' }));
 const lockSwitch = () => screen.queryByRole('switch', { name: 'Lock Setdown' });
@@ -55,7 +59,7 @@ describe('once on', () => {
 		expect(lockSwitch()).not.toBeChecked();
 	});
 
-	test.each(['/', '/matters', '/capture', '/picker', '/nowhere'])(
+	test.each(['/', '/matters', '/capture', '/picker', '/settings/recovery-key', '/nowhere'])(
 		'it covers a launch into %s',
 		async (link) => {
 			await phone.launch(link);
@@ -92,9 +96,30 @@ describe('once on', () => {
 	});
 
 	test('it covers the error screen and its ways out', async () => {
-		storage().write([[ROOT_KEY, '{']]);
+		storage().write([
+			[ROOT_KEY, '{'],
+			[SPARE_KEY, '{'],
+		]);
 		await phone.launch();
 		seesOnlyTheLock();
+		await unlock();
+		phone.sees("Couldn't open your journal");
+	});
+
+	test('a file that is picked while it engages, as on Android, is checked after unlocking', async () => {
+		const { getDocumentAsync } = picker;
+		jest.spyOn(picker, 'getDocumentAsync').mockImplementationOnce(() => {
+			setAppState('background');
+			return getDocumentAsync();
+		});
+		await phone.pickBackup(
+			plainBackupText({ exportedAt: SAMPLE_NOW.toISOString(), journal: sampleJournal() }),
+		);
+		await phone.comeBack();
+		seesOnlyTheLock();
+		await unlock();
+		await phone.wait();
+		phone.sees('7 matters');
 	});
 
 	test("the system's own passcode screen doesn't bring up a second prompt", async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { files } from './device/files';
 import { storage } from './device/storage';
 import { setAppState } from './device/views';
 import { addMatter, draftOf, openStore, storedJournal } from './journals';
@@ -34,6 +35,8 @@ export async function launchIntoDraft(fields) {
 	await (await openStore()).saveDraft(draft);
 	await phone.launch(`/draft?id=${draft.id}`);
 }
+
+const AT_WORK = /^(Preparing|Checking|Restoring) (the|your)/;
 
 const inDialog = () => within(screen.container.queryAll((node) => node.type === 'Modal').at(-1));
 
@@ -87,6 +90,25 @@ export const phone = {
 		for (const name of names) await phone.tap(screen.getByRole('tab', { name }));
 	},
 
+	/** Presses, and waits for the task that starts. Encryption runs off the main thread, in real time. */
+	async run(name) {
+		await phone.press(name);
+		while (screen.queryByText(AT_WORK)) await phone.wait();
+	},
+
+	async pickBackup(contents) {
+		files.toPick = contents;
+		await phone.run('Restore from backup');
+	},
+
+	async erase() {
+		await phone.press('Erase all data');
+		await phone.answer('Continue');
+		await phone.type('Type ERASE', 'ERASE');
+		await phone.answer('Erase');
+	},
+
+	shownKey: () => screen.getByText(/^(\w{4} ){7}\w{4}$/).props.children.replace(/\s/g, ''),
 	answer: (name) => phone.tap(inDialog().getByRole('button', { name })),
 	flip: (name) => phone.tap(screen.getByRole('switch', { name })),
 	type: (label, text) => fireEvent.changeText(screen.getByLabelText(label), text),

@@ -6,7 +6,7 @@ import type { JSX } from 'react';
 
 import { BackupRow } from '@/components/backup/backup-row';
 import { ReadableCopyRow } from '@/components/backup/readable-copy-row';
-import { RecoveryKeyRow } from '@/components/backup/recovery-key';
+import { RecoveryKeyRow } from '@/components/backup/recovery-key-row';
 import { RestoreRow } from '@/components/backup/restore-row';
 import { Page, PageBody, PageTitle, TopBar } from '@/components/layout/page';
 import { AppearanceGroup } from '@/components/settings/appearance-group';
@@ -18,7 +18,7 @@ import { SETTINGS_WORDS } from '@/constants/words/settings';
 import { useAppSelector } from '@/state/store';
 
 export default function SettingsRoute(): JSX.Element {
-	const recoveryKey = useAppSelector((state) => state.recoveryKey);
+	const hasStoredKey = useAppSelector((state) => state.backup.recoveryKey !== null);
 	return (
 		<Page>
 			<TopBar />
@@ -29,7 +29,7 @@ export default function SettingsRoute(): JSX.Element {
 					<RowCard>
 						<BackupRow />
 						<RestoreRow />
-						{recoveryKey !== null && <RecoveryKeyRow recoveryKey={recoveryKey} />}
+						{hasStoredKey && <RecoveryKeyRow />}
 						<ReadableCopyRow />
 					</RowCard>
 				</Labelled>
@@ -49,7 +49,7 @@ export default function SettingsRoute(): JSX.Element {
 					</RowCard>
 				</Labelled>
 				<RowCard>
-					<EraseRow onErased={() => router.dismissTo('/')} />
+					<EraseRow />
 				</RowCard>
 			</PageBody>
 		</Page>

@@ -3,6 +3,7 @@ import type { JSX, PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { KeyboardRoot } from '@/components/ui/keyboard';
+import { PickedFileProvider } from '@/providers/picked-file';
 import { ToastProvider } from '@/providers/toast';
 
 const HEROUI_CONFIG = { devInfo: { stylingPrinciples: false } };
@@ -13,7 +14,9 @@ export function AppProviders({ children }: PropsWithChildren): JSX.Element {
 		<GestureHandlerRootView>
 			<KeyboardRoot>
 				<HeroUINativeProviderRaw config={HEROUI_CONFIG}>
-					<ToastProvider>{children}</ToastProvider>
+					<ToastProvider>
+						<PickedFileProvider>{children}</PickedFileProvider>
+					</ToastProvider>
 				</HeroUINativeProviderRaw>
 			</KeyboardRoot>
 		</GestureHandlerRootView>

@@ -1,12 +1,8 @@
-import { LARGEST_BACKUP_MB } from '@/constants/limits';
-import { counted } from '@/constants/words/common';
-import type { BackupFault } from '@/errors/backup-error';
-
 export const BACKUP_WORDS = {
 	action: 'Back up',
 	actionLine: 'One file, to keep or move.',
-	introduction:
-		'Your whole journal goes into one file. It leaves this device only where you send it.',
+	lastMade: (day: string): string => `Last made on ${day}.`,
+	introduction: 'Your journal goes into one file. It leaves this device only where you send it.',
 	encrypt: 'Encrypt the file',
 	encryptedLine: 'Only your recovery key opens it.',
 	plainLine: 'Anyone who gets the file can read it.',
@@ -14,6 +10,16 @@ export const BACKUP_WORDS = {
 	savePlain: 'Save unencrypted backup',
 	working: 'Preparing the file',
 	failed: "Couldn't make the file. Your journal is unchanged.",
+	made: 'Your backup is made',
+	madeLine: {
+		phone: "Setdown can't see where it went, so check that it arrived.",
+		browser: 'Look for it in your downloads.',
+	},
+	withDamage: 'It holds all that can be read',
+	withDamageLine: 'Keep your earlier backups too. They may hold the rest.',
+	keyNotStored: "This device couldn't store your key",
+	keyNotStoredLine:
+		'The key that you kept opens this file. A later backup may come with a new one.',
 } as const;
 
 export const KEY_WORDS = {
@@ -21,7 +27,7 @@ export const KEY_WORDS = {
 	show: 'Show recovery key',
 	title: 'Your recovery key',
 	explanation:
-		'This key opens your backups on a new phone. Keep it somewhere else, such as on paper or in a password manager. Nobody can replace it.',
+		'This key opens your backups on a new device. Keep it somewhere else, such as on paper or in a password manager. Nobody can replace it.',
 	copy: 'Copy key',
 	copied: 'Copied.',
 	copyFailed: "Couldn't copy it. You can select it, or write it down.",
@@ -29,60 +35,18 @@ export const KEY_WORDS = {
 	confirmTitle: 'Check your key',
 	confirmLine: 'Type or paste it from where you kept it. This is asked only once.',
 	showAgain: 'Show it again',
+	none: 'No recovery key yet',
+	noneLine: 'You get one with your first encrypted backup.',
+	damaged: 'The stored key is damaged',
+	damagedRowLine: 'The one stored here is damaged.',
+	damagedLine:
+		"The recovery key on this device isn't as it was written, so it can't be used. The key that you kept still opens your earlier backups.",
+	makeNew: 'Make a new key',
+	typeKept: 'Type the key I kept',
+	typeKeptTitle: 'The key that you kept',
+	typeKeptLine: 'Type or paste it, and your backups will go on using it.',
+	notStored: "Couldn't store the key. This device may be short of room.",
 } as const;
-
-export const RESTORE_WORDS = {
-	action: 'Restore from backup',
-	actionLine: 'Adds to what is here.',
-	checking: { working: 'Checking the file', failed: "Couldn't read that file." },
-	restoring: {
-		working: 'Restoring your journal',
-		failed: "Couldn't restore it, so your journal is as it was. This device may be short of room.",
-	},
-	needsKey: 'This backup is encrypted. Enter the recovery key that it was made with.',
-	madeOn: (when: string): string => `This backup was made on ${when}.`,
-	removesNothing: 'Nothing on this device is removed.',
-	replaces: "Restoring replaces what can't be read on this device. This can't be undone.",
-	nothingNew: 'Everything in it is already here.',
-	added: 'It will add',
-	updated: 'It will update',
-	rows: {
-		matters: (count: number): string => counted(count, 'matter'),
-		drafts: (count: number): string => counted(count, 'draft'),
-		entries: (count: number): string => counted(count, 'daily entry', 'daily entries'),
-		events: (count: number): string => counted(count, 'line of History', 'lines of History'),
-	},
-	focus: 'Which matter is in Focus',
-	verb: 'Restore',
-	chooseAnother: 'Choose another file',
-	unchanged: 'Your journal is as it was.',
-	done: 'Your backup is restored',
-	place: (place: string): string => `The trouble is at ${place}.`,
-} as const;
-
-export const BACKUP_FAULTS: Readonly<Record<BackupFault, string>> = {
-	'too-large': `This file is over ${LARGEST_BACKUP_MB} MB, which is too large to restore.`,
-	'not-utf8':
-		"This file isn't UTF-8 text, so it isn't a Setdown backup as it stands. If an editor saved it, save it again as UTF-8.",
-	empty: 'This file is empty. It may have been cut short while copying.',
-	'cut-short': 'This file is cut short or damaged. Try copying it again.',
-	foreign: "This file isn't a Setdown backup.",
-	newer: 'This backup is from a newer version of Setdown. Update the app to restore it.',
-	altered: 'This backup was altered or damaged after it was made.',
-	'other-key': 'This backup needs a different recovery key.',
-	'key-length': 'That looks like a typing slip. A key has 8 groups of 4 characters.',
-	'key-slip': 'That looks like a typing slip. Check each character.',
-	'key-differs': "That's a different key from the one just shown.",
-	malformed: 'Something in this backup is missing or in the wrong form.',
-	'unfit-text': 'This backup holds a matter with no title, or text that is past its limit.',
-	'repeated-id': 'This backup holds two records with the same id.',
-	'repeated-day': 'This backup holds two entries for one matter on the same day.',
-	orphan: 'This backup holds entries or History for a matter that it lacks.',
-	'wrong-focus': "This backup's focus is not on an active matter.",
-	'wrong-status':
-		"This backup holds a matter whose status doesn't agree with how it was closed or archived.",
-	'wrong-event': "This backup holds a line of History that can't be read.",
-};
 
 export const COPY_WORDS = {
 	action: 'Make a readable copy',

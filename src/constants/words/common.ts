@@ -6,6 +6,7 @@ export const COMMON_WORDS = {
 	continue: 'Continue',
 	delete: 'Delete',
 	discard: 'Discard',
+	done: 'Done',
 	retry: 'Try again',
 	sections: 'Sections',
 } as const;

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { JSX } from 'react';
+
+import { KeyPage } from '@/components/backup/key-page';
+import { KeySetup } from '@/components/backup/key-setup';
+import { StepPage } from '@/components/backup/step-page';
+import { QuietNotice } from '@/components/ui/quiet-notice';
+import { KEY_WORDS } from '@/constants/words/backup';
+import { COMMON_WORDS } from '@/constants/words/common';
+import { adoptRecoveryKey, selectIsKeyDamaged, selectRecoveryKey } from '@/state/backup-slice';
+import { useAppDispatch, useAppSelector } from '@/state/store';
+
+export default function RecoveryKeyRoute(): JSX.Element {
+	const dispatch = useAppDispatch();
+	const recoveryKey = useAppSelector(selectRecoveryKey);
+	const isDamaged = useAppSelector(selectIsKeyDamaged);
+
+	if (recoveryKey) return <KeyPage recoveryKey={recoveryKey} />;
+	if (isDamaged) {
+		return (
+			<KeySetup
+				verb={COMMON_WORDS.continue}
+				onConfirmed={(key) => dispatch(adoptRecoveryKey(key))}
+				onCancel={router.back}
+			/>
+		);
+	}
+	return (
+		<StepPage>
+			<QuietNotice
+				level={1}
+				icon={KeyRound}
+				title={KEY_WORDS.none}
+				line={KEY_WORDS.noneLine}
+			/>
+		</StepPage>
+	);
+}

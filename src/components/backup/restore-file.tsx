@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { JSX } from 'react';
+
+import { StepPage } from '@/components/backup/step-page';
+import { PageTitle } from '@/components/layout/page';
+import { AppText } from '@/components/ui/app-text';
+import { PillButton } from '@/components/ui/pill-button';
+import { QuietNotice } from '@/components/ui/quiet-notice';
+import { TaskStatus } from '@/components/ui/task-status';
+import { COMMON_WORDS } from '@/constants/words/common';
+import { RESTORE_WORDS } from '@/constants/words/restore';
+import type { Task } from '@/hooks/use-task';
+import { selectUnreadableReason } from '@/state/launch-error';
+import { useAppSelector } from '@/state/store';
+
+interface RestoreFileProps {
+	readonly task: Task;
+	readonly onChoose: () => void;
+}
+
+/** The restore page until it has a backup: choosing a file, checking it, or saying why not. */
+export function RestoreFile({ task, onChoose }: RestoreFileProps): JSX.Element {
+	// Then the file isn't at fault, and another would do no better.
+	const isStorageFailing = useAppSelector(selectUnreadableReason) === 'unavailable';
+
+	if (task.failure) {
+		const label = isStorageFailing ? RESTORE_WORDS.choose : RESTORE_WORDS.chooseAnother;
+		return (
+			<StepPage footer={<PillButton label={label} onPress={onChoose} />}>
+				<QuietNotice
+					isAnnounced
+					level={1}
+					icon={FileX}
+					title={RESTORE_WORDS.refused}
+					line={task.failure}
+				>
+					<AppText kind="secondary" className="text-center">
+						{RESTORE_WORDS.unchanged}
+					</AppText>
+				</QuietNotice>
+			</StepPage>
+		);
+	}
+
+	const footer = task.progress ? (
+		<PillButton variant="tertiary" label={COMMON_WORDS.cancel} onPress={router.back} />
+	) : (
+		<PillButton label={RESTORE_WORDS.choose} onPress={onChoose} />
+	);
+	return (
+		<StepPage footer={footer}>
+			<PageTitle title={RESTORE_WORDS.action} line={RESTORE_WORDS.introduction} />
+			<TaskStatus {...task} className="grow" />
+		</StepPage>
+	);
+}

@@ -1,0 +1,38 @@
+import { type JSX, useState } from 'react';
+
+import { KeyField } from '@/components/backup/key-field';
+import { StepPage } from '@/components/backup/step-page';
+import { PageTitle } from '@/components/layout/page';
+import { PillButton } from '@/components/ui/pill-button';
+import { TaskStatus } from '@/components/ui/task-status';
+import { COMMON_WORDS } from '@/constants/words/common';
+import { RESTORE_WORDS } from '@/constants/words/restore';
+import type { Task } from '@/hooks/use-task';
+
+interface RestoreKeyProps {
+	readonly task: Task;
+	readonly onSubmit: (typedKey: string) => void;
+}
+
+export function RestoreKey({ task, onSubmit }: RestoreKeyProps): JSX.Element {
+	const [typed, setTyped] = useState('');
+	const submit = (): void => onSubmit(typed);
+
+	function handleEdit(text: string): void {
+		task.forgetFailure();
+		setTyped(text);
+	}
+
+	return (
+		<StepPage footer={<PillButton label={COMMON_WORDS.continue} onPress={submit} />}>
+			<PageTitle title={RESTORE_WORDS.action} line={RESTORE_WORDS.needsKey} />
+			<KeyField
+				text={typed}
+				problem={task.failure}
+				onEdit={handleEdit}
+				onSubmitEditing={submit}
+			/>
+			<TaskStatus progress={task.progress} failure={null} />
+		</StepPage>
+	);
+}

@@ -1,0 +1,49 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+
+import { RESTORE_WORDS } from '@/constants/words/restore';
+import { useFilePicker } from '@/hooks/backup/use-file-picker';
+import { type Task, useTask } from '@/hooks/use-task';
+import { usePickedFile } from '@/providers/picked-file';
+import type { SealedBackup } from '@/rules/backup-file';
+import { parseRecoveryKey } from '@/services/recovery-key';
+import { checkBackupFile, type CheckedBackup, checkSealedBackup } from '@/state/backup-check';
+import { useAppDispatch } from '@/state/store';
+import type { PickedFile } from '@/types/files';
+
+interface BackupCheck {
+	/** Null until a file has been read, and sealed while it needs a key. */
+	readonly backup: CheckedBackup | SealedBackup | null;
+	readonly task: Task;
+	readonly chooseFile: () => Promise<void>;
+	readonly unseal: (sealed: SealedBackup, typedKey: string) => void;
+}
+
+/** Checks the file that was picked on the way here, or one chosen now. Leaving cancels it. */
+export function useBackupCheck(): BackupCheck {
+	const dispatch = useAppDispatch();
+	const task = useTask();
+	const picked = usePickedFile();
+	const [backup, setBackup] = useState<BackupCheck['backup']>(null);
+	const latestFile = useRef<PickedFile>(null);
+
+	function check(file: PickedFile | null): void {
+		if (!file) return;
+		latestFile.current = file;
+		void task.run(RESTORE_WORDS.checking, (signal) =>
+			dispatch(checkBackupFile(file, signal)).then(setBackup),
+		);
+	}
+
+	function unseal(sealed: SealedBackup, typedKey: string): void {
+		void task.run(RESTORE_WORDS.checking, (signal) =>
+			dispatch(checkSealedBackup(sealed, parseRecoveryKey(typedKey), signal)).then(setBackup),
+		);
+	}
+
+	const handleArrival = useEffectEvent(() => check(picked.take()));
+	// Before the first paint, so that "Choose a file" doesn't flash after a pick.
+	useLayoutEffect(() => handleArrival(), []);
+	useEffect(() => () => latestFile.current?.release(), []);
+
+	return { backup, task, chooseFile: useFilePicker(check), unseal };
+}

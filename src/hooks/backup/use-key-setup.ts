@@ -1,0 +1,68 @@
+import { useEffect, useState } from 'react';
+
+import { KEY_WORDS } from '@/constants/words/backup';
+import { BackupError } from '@/errors/backup-error';
+import { parseRecoveryKey } from '@/services/recovery-key';
+import { selectIsKeyDamaged } from '@/state/backup-slice';
+import { offerKeyEvenIfFull } from '@/state/new-key';
+import { useAppDispatch, useAppSelector } from '@/state/store';
+import { describeFailure } from '@/utils/describe-failure';
+
+type KeyStep = 'damaged' | 'type-kept' | 'show-new' | 'check-new';
+
+interface KeySetup {
+	readonly step: KeyStep;
+	/** Null until it is stored, so that nobody writes down a key that a relaunch would forget. */
+	readonly newKey: string | null;
+	readonly typed: string;
+	readonly failure: string | null;
+	readonly goTo: (step: KeyStep) => void;
+	readonly goBack: () => void;
+	readonly edit: (text: string) => void;
+	readonly submit: () => Promise<void>;
+}
+
+/** Leads to a key that the person has shown they hold: a new one, or the one that was damaged here. */
+export function useKeySetup(
+	onConfirmed: (key: string) => Promise<void> | void,
+	onCancel: () => void,
+): KeySetup {
+	const dispatch = useAppDispatch();
+	const isDamaged = useAppSelector(selectIsKeyDamaged);
+	const [step, setStep] = useState<KeyStep>(isDamaged ? 'damaged' : 'show-new');
+	const [newKey, setNewKey] = useState<string | null>(null);
+	const [typed, setTyped] = useState('');
+	const [failure, setFailure] = useState<string | null>(null);
+
+	useEffect(() => {
+		if (step === 'show-new') void dispatch(offerKeyEvenIfFull()).then(setNewKey);
+	}, [dispatch, step]);
+
+	function goTo(next: KeyStep): void {
+		setFailure(null);
+		setStep(next);
+	}
+
+	function goBack(): void {
+		if (step === 'check-new') goTo('show-new');
+		else if (isDamaged && step !== 'damaged') goTo('damaged');
+		else onCancel();
+	}
+
+	function edit(text: string): void {
+		setFailure(null);
+		setTyped(text);
+	}
+
+	async function submit(): Promise<void> {
+		try {
+			const key = parseRecoveryKey(typed);
+			if (step === 'check-new' && key !== newKey) throw new BackupError('key-differs');
+			await onConfirmed(key);
+		} catch (error) {
+			setFailure(describeFailure(error, KEY_WORDS.notStored));
+		}
+	}
+
+	return { step, newKey, typed, failure, goTo, goBack, edit, submit };
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+
+import { RESTORE_WORDS } from '@/constants/words/restore';
+import { CleanupError } from '@/errors/cleanup-error';
+import { type Task, useTask } from '@/hooks/use-task';
+import { useShowToast } from '@/providers/toast';
+import { useAppDispatch } from '@/state/store';
+import { restore } from '@/state/writes';
+import type { WholeJournal } from '@/types/journal';
+import { describeFailure } from '@/utils/describe-failure';
+
+interface Restore {
+	readonly task: Task;
+	readonly start: () => void;
+}
+
+/** A restore that was agreed to goes on if the person leaves, and a toast says how it ended. */
+export function useRestore(backup: WholeJournal): Restore {
+	const dispatch = useAppDispatch();
+	const showToast = useShowToast();
+	const task = useTask();
+
+	async function write(signal: AbortSignal): Promise<void> {
+		await dispatch(restore(backup)).catch((error: unknown) => {
+			// It is restored. The next launch clears away the pages that it replaced.
+			if (error instanceof CleanupError) return;
+			if (signal.aborted) showToast(describeFailure(error, RESTORE_WORDS.restoring.failed));
+			throw error;
+		});
+		if (!signal.aborted) router.back();
+		showToast(RESTORE_WORDS.done);
+	}
+
+	return { task, start: () => void task.run(RESTORE_WORDS.restoring, write) };
+}
