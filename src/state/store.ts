@@ -12,6 +12,7 @@ import type { JournalStore } from '@/services/journal-store';
 import { backupSlice } from '@/state/backup-slice';
 import { clockSlice } from '@/state/clock-slice';
 import { damageSlice } from '@/state/damage-slice';
+import { eraseCountSlice } from '@/state/erase-count-slice';
 import { journalReducer } from '@/state/journal-reducer';
 import { launchSlice } from '@/state/launch-slice';
 import { preferencesSlice } from '@/state/preferences-slice';
@@ -20,6 +21,7 @@ const reducer = combineReducers({
 	backup: backupSlice.reducer,
 	clock: clockSlice.reducer,
 	damage: damageSlice.reducer,
+	eraseCount: eraseCountSlice.reducer,
 	journal: journalReducer,
 	launch: launchSlice.reducer,
 	preferences: preferencesSlice.reducer,

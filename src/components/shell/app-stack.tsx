@@ -4,8 +4,11 @@ import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Scene } from '@/components/layout/scene';
+import { JournalGate } from '@/components/shell/journal-gate';
 import { ScreenFrame } from '@/components/shell/screen-frame';
 import { useColour } from '@/hooks/use-colour';
+import { selectUnreadableReason } from '@/state/launch-error';
+import { useAppSelector } from '@/state/store';
 
 /**
  * Keeps the screens beneath laid out. Any other presentation collapses them in a browser, and a long
@@ -16,6 +19,7 @@ const IN_BROWSER = Platform.OS === 'web' ? 'transparentModal' : undefined;
 export function AppStack(): JSX.Element {
 	const backgroundColor = useColour('background');
 	const isStill = useReducedMotion();
+	const isOpen = useAppSelector(selectUnreadableReason) === null;
 
 	return (
 		<Stack
@@ -26,8 +30,10 @@ export function AppStack(): JSX.Element {
 				contentStyle: { backgroundColor },
 			}}
 			screenLayout={({ route, children }) => (
-				<Scene routeKey={route.key} seeThrough="picker">
-					<ScreenFrame>{children}</ScreenFrame>
+				<Scene routeKey={route.key} seeThrough={isOpen ? 'picker' : undefined}>
+					<ScreenFrame>
+						<JournalGate routeName={route.name}>{children}</JournalGate>
+					</ScreenFrame>
 				</Scene>
 			)}
 		>

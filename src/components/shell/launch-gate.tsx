@@ -5,8 +5,6 @@ import { useUniwind } from 'uniwind';
 
 import { NoticePage } from '@/components/layout/notice-page';
 import { Page, PageBody } from '@/components/layout/page';
-import { ScreenFrame } from '@/components/shell/screen-frame';
-import { UnreadablePage } from '@/components/shell/unreadable-page';
 import { TaskStatus } from '@/components/ui/task-status';
 import { TROUBLE_WORDS } from '@/constants/words/trouble';
 import { useAppliedPreferences } from '@/hooks/use-applied-preferences';
@@ -17,7 +15,7 @@ export function ThemedStatusBar(): JSX.Element {
 	return <StatusBar style={useUniwind().theme === 'dark' ? 'light' : 'dark'} />;
 }
 
-/** Shows its children only once the journal is open, so no empty state flashes first. */
+/** Shows its children only once opening has worked or failed, so no empty state flashes first. */
 export function LaunchGate({ children }: PropsWithChildren): ReactNode {
 	const phase = useLaunch();
 	useAppliedPreferences();
@@ -41,15 +39,7 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
 					line={TROUBLE_WORDS.elsewhereLine}
 				/>
 			);
-		case 'ready':
-			return <LockProvider>{children}</LockProvider>;
 		default:
-			return (
-				<LockProvider>
-					<ScreenFrame>
-						<UnreadablePage reason={phase} />
-					</ScreenFrame>
-				</LockProvider>
-			);
+			return <LockProvider>{children}</LockProvider>;
 	}
 }

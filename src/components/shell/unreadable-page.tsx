@@ -1,24 +1,26 @@
 import BookDashed from 'lucide-react-native/icons/book-dashed';
-import FileDown from 'lucide-react-native/icons/file-down';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import { type JSX, useState } from 'react';
 
 import { RestoreRow } from '@/components/backup/restore-row';
+import { SaveStoredRow } from '@/components/backup/save-stored-row';
 import { Page, PageBody } from '@/components/layout/page';
 import { EraseRow } from '@/components/settings/erase-row';
 import { Labelled, RowCard } from '@/components/ui/group';
 import { Message } from '@/components/ui/message';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
-import { ActionRow } from '@/components/ui/rows';
+import { LinkRow } from '@/components/ui/rows';
 import { TaskStatus } from '@/components/ui/task-status';
-import { BACKUP_WORDS } from '@/constants/words/backup';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { TROUBLE_WORDS, UNREADABLE_CAUSES } from '@/constants/words/trouble';
 import type { UnreadableReason } from '@/errors/unreadable-error';
 import { useTask } from '@/hooks/use-task';
-import { sendStoredValues } from '@/state/exports';
-import { launch } from '@/state/launch';
-import { useAppDispatch } from '@/state/store';
+import { launch, openWhatRemains } from '@/state/launch';
+import { WAYS_OUT } from '@/state/launch-error';
+import { type AppThunk, useAppDispatch } from '@/state/store';
+
+const OPENING = { working: TROUBLE_WORDS.opening, failed: TROUBLE_WORDS.stillUnreadable };
 
 interface UnreadablePageProps {
 	readonly reason: UnreadableReason;
@@ -27,7 +29,13 @@ interface UnreadablePageProps {
 export function UnreadablePage({ reason }: UnreadablePageProps): JSX.Element {
 	const dispatch = useAppDispatch();
 	const task = useTask();
-	const [tries, setTries] = useState(0);
+	const [hasTried, setHasTried] = useState(false);
+	const ways = WAYS_OUT[reason];
+
+	function open(opening: AppThunk): void {
+		setHasTried(true);
+		void task.run(OPENING, () => dispatch(opening));
+	}
 
 	return (
 		<Page>
@@ -38,26 +46,26 @@ export function UnreadablePage({ reason }: UnreadablePageProps): JSX.Element {
 					title={TROUBLE_WORDS.unreadable}
 					line={`${UNREADABLE_CAUSES[reason]} ${TROUBLE_WORDS.untouched}`}
 				>
-					<PillButton
-						label={COMMON_WORDS.retry}
-						onPress={() => dispatch(launch()).then(() => setTries(tries + 1))}
-					/>
-					{tries > 0 && <Message key={tries} text={TROUBLE_WORDS.stillUnreadable} />}
+					{reason !== 'insecure' && (
+						<PillButton label={COMMON_WORDS.retry} onPress={() => open(launch())} />
+					)}
+					<TaskStatus {...task} />
+					{hasTried && !task.progress && <Message text={TROUBLE_WORDS.stillUnreadable} />}
 				</QuietNotice>
-				{reason !== 'insecure' && (
+				{ways.length > 0 && (
 					<Labelled label={TROUBLE_WORDS.waysOut}>
-						<TaskStatus {...task} />
 						<RowCard>
-							<ActionRow
-								icon={FileDown}
-								title={TROUBLE_WORDS.saveStored}
-								line={TROUBLE_WORDS.saveStoredLine}
-								onPress={() =>
-									task.run(BACKUP_WORDS, () => dispatch(sendStoredValues()))
-								}
-							/>
-							<RestoreRow line={TROUBLE_WORDS.restoreLine} />
-							<EraseRow />
+							{ways.includes('open-remains') && (
+								<LinkRow
+									icon={BookOpen}
+									title={TROUBLE_WORDS.openRemains}
+									line={TROUBLE_WORDS.openRemainsLine}
+									onPress={() => open(openWhatRemains())}
+								/>
+							)}
+							{ways.includes('restore') && <RestoreRow />}
+							{ways.includes('save-stored') && <SaveStoredRow />}
+							{ways.includes('erase') && <EraseRow />}
 						</RowCard>
 					</Labelled>
 				)}

@@ -10,9 +10,10 @@ export const TROUBLE_WORDS = {
 	untouched: 'Nothing has been changed.',
 	stillUnreadable: "It still won't open.",
 	waysOut: 'Other things to try',
+	openRemains: 'Open what can be read',
+	openRemainsLine: 'Your newest writing may be missing. Nothing is removed.',
 	saveStored: 'Save what is stored',
 	saveStoredLine: 'As it is, in an unencrypted file.',
-	restoreLine: "Replaces what can't be read.",
 	elsewhere: 'Setdown is open elsewhere',
 	elsewhereLine: 'Close the other tab, and this one takes over.',
 	crashed: "This screen couldn't be shown",
@@ -23,12 +24,12 @@ export const TROUBLE_WORDS = {
 } as const;
 
 export const UNREADABLE_CAUSES: Readonly<Record<UnreadableReason, string>> = {
-	unavailable: "This device's storage didn't open.",
+	unavailable: "This device's storage couldn't be read just now.",
 	damaged: 'Part of what is stored is damaged.',
 	missing: 'Part of what was stored is missing.',
-	newer: 'It was saved by a newer version of Setdown. Update the app to open it.',
+	newer: 'Your journal was saved by a newer version of Setdown. Update the app to open it.',
 	migration:
-		"It couldn't be brought up to date for this version. The device may be short of room.",
+		"Your journal couldn't be brought up to date for this version. The device may be short of room.",
 	insecure: 'A browser runs Setdown only from localhost or over HTTPS.',
 };
 
