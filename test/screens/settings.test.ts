@@ -2,8 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Uniwind } from 'uniwind';
 
+import { BACKUP_KEYS, ROOT_KEY, SPARE_KEY } from '@/db/keys';
+import { plainBackupText } from '@/rules/backup-file';
+import { createRecoveryKey } from '@/services/recovery-key';
+
 import { files } from '../support/device/files';
 import { device } from '../support/device/lock';
+import { storage, storedText } from '../support/device/storage';
+import { storedJournal } from '../support/journals';
 import { launchWithFocus, phone } from '../support/phone';
 
 beforeEach(() => launchWithFocus({ title: 'Rent' }, '/settings'));
@@ -61,4 +67,47 @@ describe('erasing', () => {
 		await phone.launch();
 		expect(files.cache.size).toBe(0);
 	});
+});
+
+test('erasing says nothing of a key where there is none', async () => {
+	await phone.press('Erase all data');
+	phone.sees(/recovery key/, 0);
+});
+
+test.each([
+	['Settings', []],
+	['the error screen', [ROOT_KEY, SPARE_KEY]],
+])('erasing from %s warns about the key, and shows it first', async (_where, brokenKeys) => {
+	const key = createRecoveryKey();
+	storage().write([[BACKUP_KEYS.recoveryKey, key], ...brokenKeys.map((name) => [name, '{'])]);
+	await phone.launch('/settings');
+	await phone.press('Erase all data');
+	phone.sees(/encrypted backups can't be opened without it/);
+	await phone.answer('Show recovery key');
+	expect(phone.shownKey()).toBe(key);
+
+	await phone.answer('Continue');
+	await phone.type('Type ERASE', 'ERASE');
+	await phone.answer('Erase');
+	phone.sees('Nothing set down yet');
+	expect(storedText()).not.toContain(key);
+});
+
+test("erasing clears searches and today's unsaved note", async () => {
+	const journal = await storedJournal();
+	await phone.press('Back');
+	await phone.type('Note for today', 'Unsaved words');
+	await phone.tab('Matters');
+	await phone.type('Search matters', 'Private');
+	await phone.press('Settings');
+	await phone.erase();
+
+	await phone.tab('Matters');
+	phone.holds('Search matters', '');
+	await phone.press('Settings');
+	await phone.pickBackup(plainBackupText({ exportedAt: new Date().toISOString(), journal }));
+	await phone.run('Restore');
+	await phone.press('Back');
+	await phone.tab('Focus');
+	phone.holds('Note for today', '');
 });

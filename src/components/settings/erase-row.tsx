@@ -1,25 +1,19 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
 
+import { KeyWarning } from '@/components/settings/key-warning';
 import { DialogBox } from '@/components/ui/dialog-box';
 import { Field } from '@/components/ui/field';
 import { OpeningRow } from '@/components/ui/opening-row';
 import { ERASE_WORDS } from '@/constants/words/settings';
-import { useErase } from '@/hooks/use-erase';
+import { useErase } from '@/hooks/settings/use-erase';
 
-interface EraseRowProps {
-	readonly onErased?: () => void;
-}
-
-interface EraseDialogProps extends EraseRowProps {
+interface EraseDialogProps {
 	readonly onClose: () => void;
 }
 
-function EraseDialog({ onErased, onClose }: EraseDialogProps): JSX.Element {
-	const { isLastStep, typed, canProceed, setTyped, proceed } = useErase(() => {
-		onClose();
-		onErased?.();
-	});
+function EraseDialog({ onClose }: EraseDialogProps): JSX.Element {
+	const { isLastStep, typed, canProceed, setTyped, proceed } = useErase();
 
 	return (
 		<DialogBox
@@ -28,6 +22,7 @@ function EraseDialog({ onErased, onClose }: EraseDialogProps): JSX.Element {
 			onAgree={proceed}
 			onClose={onClose}
 		>
+			{!isLastStep && <KeyWarning />}
 			{isLastStep && (
 				<Field
 					autoFocus
@@ -44,10 +39,10 @@ function EraseDialog({ onErased, onClose }: EraseDialogProps): JSX.Element {
 	);
 }
 
-export function EraseRow({ onErased }: EraseRowProps): JSX.Element {
+export function EraseRow(): JSX.Element {
 	return (
 		<OpeningRow isDanger icon={Trash} title={ERASE_WORDS.action} trailing={null}>
-			{(close) => <EraseDialog onErased={onErased} onClose={close} />}
+			{(close) => <EraseDialog onClose={close} />}
 		</OpeningRow>
 	);
 }

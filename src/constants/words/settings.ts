@@ -22,9 +22,11 @@ export const ERASE_WORDS = {
 	action: 'Erase all data',
 	askFirst: {
 		title: 'Erase all data?',
-		body: 'Every draft, matter, daily log and History is removed from this device, and the recovery key is forgotten. Backups that you have saved elsewhere stay.',
+		body: 'Every draft, matter, daily log and History is removed from this device. Backups that you have saved elsewhere stay.',
 		verb: 'Continue',
 	},
+	keyWarning:
+		"Your recovery key is forgotten too. Your encrypted backups can't be opened without it, so keep a copy first.",
 	askLast: {
 		title: "This can't be undone",
 		body: 'To confirm, write the word below in capitals.',

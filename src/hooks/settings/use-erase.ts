@@ -1,9 +1,12 @@
-import { useState } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { ERASE_WORDS } from '@/constants/words/settings';
 import { useAttempt } from '@/hooks/use-attempt';
+import { loadBackupState } from '@/state/backup-slice';
 import { useAppDispatch } from '@/state/store';
 import { eraseAll } from '@/state/writes';
+import { succeeds } from '@/utils/async';
 
 interface Erase {
 	readonly isLastStep: boolean;
@@ -13,17 +16,20 @@ interface Erase {
 	readonly proceed: () => Promise<void>;
 }
 
-export function useErase(onErased: () => void): Erase {
+export function useErase(): Erase {
 	const dispatch = useAppDispatch();
 	const attempt = useAttempt();
 	const [isLastStep, setIsLastStep] = useState(false);
 	const [typed, setTyped] = useState('');
 	const canProceed = !isLastStep || typed.normalize('NFKC').trim() === ERASE_WORDS.word;
 
+	// A launch that failed may not have read the key, and the warning about it depends on that.
+	useEffect(() => void succeeds(dispatch(loadBackupState)), [dispatch]);
+
 	async function proceed(): Promise<void> {
 		if (!isLastStep) setIsLastStep(true);
 		else if (canProceed && (await attempt(() => dispatch(eraseAll()), ERASE_WORDS.done)))
-			onErased();
+			router.dismissTo('/');
 	}
 
 	return { isLastStep, typed, canProceed, setTyped, proceed };
