@@ -7,13 +7,17 @@ export const FORMAT_VERSION = 2;
 
 const id = v.pipe(v.string(), v.uuid());
 
-export const instant = v.pipe(
-	v.string(),
-	v.isoTimestamp(),
-	v.check((text) => isRealDate(text.slice(0, 10))),
-	v.toDate(),
-	v.transform((date) => date.toISOString()),
-);
+/** As `Date` writes it, which past the year 9999 is with a sign, or else with an offset. */
+export const instant = v.union([
+	v.custom<string>((text) => typeof text === 'string' && new Date(text).toJSON() === text),
+	v.pipe(
+		v.string(),
+		v.isoTimestamp(),
+		v.check((text) => isRealDate(text.slice(0, 10))),
+		v.toDate(),
+		v.transform((date) => date.toISOString()),
+	),
+]);
 
 const localDate = v.pipe(v.string(), v.isoDate(), v.check(isRealDate));
 
