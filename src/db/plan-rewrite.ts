@@ -1,7 +1,7 @@
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 
-import { withoutDamage } from '@/db/damage';
+import { damageMentioning, withoutDamage } from '@/db/damage';
 import { figuresOf, pagesOf } from '@/db/listing';
 import { mendedValues } from '@/db/mending';
 import { type Plan, planWithSpill } from '@/db/plan';
@@ -82,8 +82,10 @@ export async function planRewrite(
 	const present = new Set(root.volumes.flatMap(({ listing }) => pagesOf(listing)));
 	damagedNames.forEach((name) => present.delete(name));
 	const added = buildTables((name) => journal[name].filter((row) => !homes.has(row.id)));
+	const mended = await mendedValues(next, journal, added);
+	const givenUp = await damageMentioning(next, root.deletedMatterIds);
 	return planWithSpill(
-		withoutDamage(next, await mendedValues(next, journal, added)),
+		withoutDamage(next, [...mended, ...givenUp]),
 		revised.pages.filter(({ name }) => !present.has(name)),
 	);
 }
