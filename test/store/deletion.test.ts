@@ -1,9 +1,17 @@
-import { EMPTY_JOURNAL } from '@/constants/empty-journal';
+import { EMPTY_JOURNAL, NO_BACKUPS } from '@/constants/empty-journal';
 import { RESERVE_KEY } from '@/db/keys';
+import { succeeds } from '@/utils/async';
 
 import { generateJournal } from '../../dev/journals/generate';
 import { installStorage, storage, storedText } from '../support/device/storage';
-import { addMatter, draftOf, openStore, storedJournal, storeJournal } from '../support/journals';
+import {
+	addMatter,
+	draftOf,
+	idle,
+	openStore,
+	storedJournal,
+	storeJournal,
+} from '../support/journals';
 
 /** Two matters written in turn, so that every volume holds some of each. */
 async function interleavedJournal() {
@@ -18,6 +26,7 @@ async function interleavedJournal() {
 			draftOf({ id: other.id, title: 'Other', note: `${day}${'忧'.repeat(1990)}` }),
 		);
 	}
+	await idle(store);
 	return { store, secret, other };
 }
 
@@ -83,4 +92,61 @@ test.each([
 	storage().relaunch();
 	expect(JSON.stringify(await storedJournal())).not.toContain(secret.id);
 	expect(storedText()).not.toContain('Secret');
+});
+
+test('a deletion is not finished until the spare has lost the text', async () => {
+	const store = await openStore();
+	const draft = draftOf({ title: 'Secret' });
+	await store.saveDraft(draft);
+	await idle(store);
+	storage().injectFault('fail-on', 1);
+	expect(await store.deleteDraft(draft.id)).toMatchObject({ hasLeftovers: true });
+
+	storage().relaunch();
+	await openStore();
+	expect(storedText()).not.toContain('Secret');
+});
+
+describe('the recovery key', () => {
+	const KEPT = {
+		recoveryKey: 'OLD',
+		unconfirmedKey: 'NEW',
+		lastBackupAt: '2027-01-01T00:00:00.000Z',
+	};
+
+	beforeEach(async () => {
+		await (await storeJournal(generateJournal({ seed: 1, days: 200 }))).saveBackupState(KEPT);
+	});
+
+	test('goes with the journal, wherever erasing is killed', async () => {
+		const { disk } = storage();
+		let isFinished = false;
+		for (let step = 0; !isFinished; step++) {
+			installStorage(undefined, disk);
+			const store = await openStore();
+			storage().injectFault('kill', step);
+			await succeeds(store.eraseAll());
+			isFinished = storage().steps <= step;
+
+			storage().relaunch();
+			const reopened = await openStore();
+			expect((await reopened.readAll()).matters.length > 0).toBe(step === 0);
+			expect(await reopened.readBackupState()).toEqual(step === 0 ? KEPT : NO_BACKUPS);
+			expect(/OLD|NEW/.test(storedText())).toBe(step === 0);
+		}
+	});
+
+	test('that is made after an unfinished erase outlives the next launch', async () => {
+		const store = await openStore();
+		storage().injectFault('fail-on', 1);
+		await store.eraseAll();
+		storage().fault = null;
+		await store.saveBackupState({ recoveryKey: 'LATER' });
+
+		storage().relaunch();
+		expect(await (await openStore()).readBackupState()).toEqual({
+			...NO_BACKUPS,
+			recoveryKey: 'LATER',
+		});
+	});
 });

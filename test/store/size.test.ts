@@ -1,8 +1,20 @@
-import { ROOT_KEY } from '@/db/keys';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import isEqual from 'lodash/isEqual';
+
+import { ROOT_KEY, SPARE_KEY } from '@/db/keys';
+import { toWriting } from '@/rules/writing';
 
 import { generateJournal } from '../../dev/journals/generate';
-import { storage } from '../support/device/storage';
-import { addMatter, draftOf, openStore, storedJournal, storeJournal } from '../support/journals';
+import { installStorage, storage } from '../support/device/storage';
+import {
+	addMatter,
+	draftOf,
+	idle,
+	openStore,
+	storedJournal,
+	storeJournal,
+} from '../support/journals';
+import { createMemoryStore } from '../support/memory-store';
 
 const MB = 1_000_000;
 const largestValue = () =>
@@ -18,7 +30,7 @@ test.each([
 
 	expect(storage().used()).toBeGreaterThan(size);
 	expect(largestValue()).toBeLessThan(512_000);
-	expect(JSON.stringify(await storedJournal()) === JSON.stringify(journal)).toBe(true);
+	expect(isEqual(await storedJournal(), journal)).toBe(true);
 });
 
 test('the largest text that the limits allow stays under 512 KB a value', async () => {
@@ -39,17 +51,19 @@ test('the largest text that the limits allow stays under 512 KB a value', async 
 	expect((await storedJournal()).matters).toMatchObject([fields('烦')]);
 });
 
-test('a small journal lives in one document, and each change is one write of it', async () => {
+test('a small journal lives in one document, and each change writes it, then its spare', async () => {
 	const store = await openStore();
 	await store.saveDraft(draftOf({ title: 'Rent' }));
-	const { writes } = storage();
+	await idle(store);
+	const write = jest.spyOn(storage(), 'write');
 	await store.saveDraft(draftOf({ title: 'Tax' }));
+	await idle(store);
 
-	expect(storage().writes).toBe(writes + 1);
+	expect(write.mock.calls.flat(2).map(([key]) => key)).toEqual([ROOT_KEY, SPARE_KEY]);
 	expect(storage().disk.get(ROOT_KEY).length).toBeGreaterThan(1024);
 	expect(JSON.parse(storage().disk.get(ROOT_KEY))).toMatchObject({
 		appState: {
-			schemaVersion: 1,
+			schemaVersion: 2,
 			lastOpenedLocalDate: expect.stringMatching(/^\d{4}-\d\d-\d\d$/),
 		},
 		volumes: [],
@@ -68,4 +82,34 @@ test('opening writes nothing, and reads no History page', async () => {
 	expect(storage().writes).toBe(writes);
 	expect(JSON.stringify(read.mock.results)).toContain('outcome');
 	expect(JSON.stringify(read.mock.results)).not.toContain('entry_recorded');
+});
+
+test('a write does not wait for the spare', async () => {
+	const store = await storeJournal(generateJournal({ seed: 2, days: 1 }));
+	const { setItem } = AsyncStorage;
+	const slowSpare = jest
+		.spyOn(AsyncStorage, 'setItem')
+		.mockImplementation((key, text) =>
+			key === SPARE_KEY ? new Promise(() => {}) : setItem(key, text),
+		);
+	await store.saveDraft(draftOf({ title: 'Prompt' }));
+	expect(storage().disk.get(ROOT_KEY)).toContain('Prompt');
+	expect(storage().disk.get(SPARE_KEY)).not.toContain('Prompt');
+	slowSpare.mockRestore();
+});
+
+test('one early edit restores into a browser that holds nine years', async () => {
+	const journal = generateJournal({ seed: 3, days: 9 * 365 });
+	const [early] = journal.matters;
+	jest.useFakeTimers({ now: Date.parse(early.updatedAt) + 1000 });
+	const elsewhere = createMemoryStore(journal);
+	await elsewhere.open();
+	await elsewhere.saveMatter({ id: early.id, ...toWriting(early), title: 'Edited early' });
+
+	installStorage('web');
+	const store = await storeJournal(journal);
+	storage().capacity = storage().used() + 200_000;
+	await store.restore(await elsewhere.readAll());
+	await idle(store);
+	expect((await storedJournal()).matters[0].title).toBe('Edited early');
 });

@@ -1,11 +1,15 @@
+import sortBy from 'lodash/sortBy';
 import { randomUUID } from 'node:crypto';
 
 import { createJournalDb } from '@/db/create-journal-db';
+import { rowsOf } from '@/db/tables';
 import { NO_WRITING } from '@/rules/writing';
 
 const { createJournalStore } = jest.requireActual('@/services/create-journal-store');
 
 export const draftOf = (fields) => ({ id: randomUUID(), ...NO_WRITING, ...fields });
+
+export const sortedRows = (journal) => sortBy(rowsOf(journal), 'id');
 
 export const newStore = (migrations) => createJournalStore(createJournalDb(migrations));
 
