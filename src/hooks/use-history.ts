@@ -1,32 +1,40 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { HISTORY_WORDS } from '@/constants/words/history';
 import { UNREADABLE_CAUSES } from '@/constants/words/trouble';
 import type { Task } from '@/hooks/use-task';
+import { type HistoryLine, historyLines } from '@/rules/damage';
 import { listEvents } from '@/state/reads';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 import type { ChangeEvent } from '@/types/journal';
 import { describeFailure } from '@/utils/describe-failure';
 
-interface History extends Pick<Task, 'progress' | 'failure'> {
+type Status = Pick<Task, 'progress' | 'failure'>;
+
+interface History extends Status {
 	/** Newest first. */
-	readonly events: readonly ChangeEvent[];
+	readonly lines: readonly HistoryLine[];
 }
 
-const SETTLED: History = { events: [], progress: null, failure: null };
+const SETTLED: Status & { readonly events: readonly ChangeEvent[] } = {
+	events: [],
+	progress: null,
+	failure: null,
+};
 
 /** Redux doesn't hold History, so it is read from the store after each change to the journal. */
 export function useHistory(matterId: string, latest?: number): History {
 	const dispatch = useAppDispatch();
 	const journal = useAppSelector((state) => state.journal);
-	const [history, setHistory] = useState({
+	const damaged = useAppSelector((state) => state.damage.values);
+	const [{ events, ...status }, setHistory] = useState({
 		...SETTLED,
 		progress: latest ? SETTLED.progress : HISTORY_WORDS.loading,
 	});
 
 	useEffect(() => {
 		dispatch(listEvents(matterId, latest)).then(
-			(events) => setHistory({ ...SETTLED, events: [...events].reverse() }),
+			(events) => setHistory({ ...SETTLED, events }),
 			(error) =>
 				setHistory({
 					...SETTLED,
@@ -35,5 +43,9 @@ export function useHistory(matterId: string, latest?: number): History {
 		);
 	}, [dispatch, matterId, latest, journal]);
 
-	return history;
+	const lines = useMemo(
+		() => historyLines(matterId, events, damaged),
+		[matterId, events, damaged],
+	);
+	return { ...status, lines };
 }

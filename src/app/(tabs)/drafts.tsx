@@ -2,6 +2,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { type JSX, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { DamageNotice } from '@/components/damage/damage-notice';
 import { DraftCard } from '@/components/draft/draft-card';
 import { LongList } from '@/components/layout/long-list';
 import { CLEAR_OF_PLUS, TabPage, TabTitle } from '@/components/layout/tab-page';
@@ -22,6 +23,7 @@ export default function DraftsRoute(): JSX.Element {
 	const header = (
 		<>
 			<TabTitle title={DRAFT_WORDS.title} />
+			<DamageNotice />
 			{(drafts.length > 0 || typed !== '') && (
 				<SearchBox label={DRAFT_WORDS.search} text={typed} onEdit={setTyped} />
 			)}

@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { type JSX, useCallback } from 'react';
 
+import { DamageNotice } from '@/components/damage/damage-notice';
 import { AnswerPanel } from '@/components/focus/answer-panel';
 import { FocusCard } from '@/components/focus/focus-card';
 import { ChoosePrompt, NothingYet } from '@/components/focus/no-focus';
@@ -29,6 +30,7 @@ export default function FocusRoute(): JSX.Element {
 		<TabPage hasPlus={hasActive}>
 			<PageBody className={`gap-5 ${CLEAR_OF_PLUS}`}>
 				<TabTitle title={FOCUS_WORDS.title} line={dates.day(today, 'full')} />
+				<DamageNotice />
 				{matter && (
 					<>
 						<FocusCard matter={matter} />

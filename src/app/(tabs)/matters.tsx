@@ -4,6 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { type JSX, useState } from 'react';
 import { View } from 'react-native';
 
+import { DamageNotice } from '@/components/damage/damage-notice';
 import { LongList } from '@/components/layout/long-list';
 import { CLEAR_OF_PLUS, TabPage, TabTitle } from '@/components/layout/tab-page';
 import { MatterCard } from '@/components/matter/matter-card';
@@ -27,6 +28,7 @@ export default function MattersRoute(): JSX.Element {
 	const header = (
 		<>
 			<TabTitle title={MATTER_WORDS.title} />
+			<DamageNotice />
 			<SearchBox label={MATTER_WORDS.search} text={typed} onEdit={setTyped} />
 			<Segments
 				label={MATTER_WORDS.filter}

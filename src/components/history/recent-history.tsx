@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { JSX } from 'react';
 
-import { HistoryRow } from '@/components/history/history-row';
+import { EventOrGap } from '@/components/history/event-or-gap';
 import { Labelled, RowCard } from '@/components/ui/group';
 import { LinkRow } from '@/components/ui/rows';
 import { TaskStatus } from '@/components/ui/task-status';
@@ -15,15 +15,15 @@ interface RecentHistoryProps {
 }
 
 export function RecentHistory({ matterId }: RecentHistoryProps): JSX.Element {
-	const { events, ...status } = useHistory(matterId, SHOWN + 1);
+	const { lines, ...status } = useHistory(matterId, SHOWN + 1);
 	return (
 		<Labelled label={HISTORY_WORDS.title}>
 			<TaskStatus {...status} />
 			<RowCard>
-				{events.slice(0, SHOWN).map((event) => (
-					<HistoryRow key={event.id} event={event} />
+				{lines.slice(0, SHOWN).map((line) => (
+					<EventOrGap key={line.id} line={line} />
 				))}
-				{events.length > SHOWN && (
+				{lines.length > SHOWN && (
 					<LinkRow
 						title={HISTORY_WORDS.all}
 						onPress={() => router.navigate(`/matter/history?id=${matterId}`)}

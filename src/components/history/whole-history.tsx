@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 
-import { HistoryRow } from '@/components/history/history-row';
+import { EventOrGap } from '@/components/history/event-or-gap';
 import { ListPage } from '@/components/layout/list-page';
 import type { MatterProps } from '@/components/matter/routed-matter';
 import { TaskStatus } from '@/components/ui/task-status';
@@ -8,13 +8,13 @@ import { HISTORY_WORDS } from '@/constants/words/history';
 import { useHistory } from '@/hooks/use-history';
 
 export function WholeHistory({ matter }: MatterProps): JSX.Element {
-	const { events, ...status } = useHistory(matter.id);
+	const { lines, ...status } = useHistory(matter.id);
 	return (
 		<ListPage
 			title={HISTORY_WORDS.title}
 			line={matter.title}
-			rows={events}
-			renderRow={(event) => <HistoryRow event={event} />}
+			rows={lines}
+			renderRow={(line) => <EventOrGap line={line} />}
 			footer={<TaskStatus {...status} />}
 		/>
 	);
