@@ -1,6 +1,6 @@
 import { DRAFT_WORDS } from '@/constants/words/drafts';
+import { useDeletionQuestion } from '@/hooks/damage/use-deletion-question';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAsk } from '@/providers/questions';
 import { useAppDispatch } from '@/state/store';
 import { deleteDraft } from '@/state/writes';
 
@@ -8,8 +8,8 @@ import { deleteDraft } from '@/state/writes';
 export function useDraftDeletion(id: string): () => Promise<boolean> {
 	const dispatch = useAppDispatch();
 	const attempt = useAttempt();
-	const ask = useAsk();
+	const ask = useDeletionQuestion(id, DRAFT_WORDS.askDelete);
 	return async () =>
-		(await ask(DRAFT_WORDS.askDelete)) &&
+		(await ask()) &&
 		attempt(() => dispatch(deleteDraft(id)), DRAFT_WORDS.deleted);
 }

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import { ACTION_WORDS } from '@/constants/words/matters';
+import { useDeletionQuestion } from '@/hooks/damage/use-deletion-question';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAsk } from '@/providers/questions';
 import { ACTIONS_BY_STATUS } from '@/rules/status';
 import { tick } from '@/services/feedback';
 import { type AppThunk, useAppDispatch } from '@/state/store';
@@ -32,11 +32,11 @@ function writeFor(action: MatterAction, id: string): AppThunk<unknown> {
 export function useMatterActions({ id, status }: Matter, isInFocus: boolean): MatterActions {
 	const dispatch = useAppDispatch();
 	const attempt = useAttempt();
-	const ask = useAsk();
+	const askToDelete = useDeletionQuestion(id, ACTION_WORDS.askDelete);
 	const focusing: MatterAction[] = status === 'active' ? [isInFocus ? 'unfocus' : 'focus'] : [];
 
 	async function perform(action: MatterAction): Promise<void> {
-		if (action === 'delete' && !(await ask(ACTION_WORDS.askDelete))) return;
+		if (action === 'delete' && !(await askToDelete())) return;
 		if (!(await attempt(() => dispatch(writeFor(action, id)), ACTION_WORDS[action].result)))
 			return;
 		tick();

@@ -1,6 +1,6 @@
 import { createContext, type JSX, type PropsWithChildren, use, useCallback, useState } from 'react';
 
-interface Question {
+export interface Question {
 	readonly title: string;
 	readonly body: string;
 	/** The label of the button that agrees. */

@@ -1,0 +1,18 @@
+import { DAMAGE_WORDS } from '@/constants/words/damage';
+import { type Question, useAsk } from '@/providers/questions';
+import { selectHasDamage } from '@/state/damage-slice';
+import { isInDamage } from '@/state/reads';
+import { useAppDispatch, useAppSelector } from '@/state/store';
+
+/** Asks before deleting a draft or matter, and says so if a damaged page would go with it. */
+export function useDeletionQuestion(id: string, question: Question): () => Promise<boolean> {
+	const dispatch = useAppDispatch();
+	const hasDamage = useAppSelector(selectHasDamage);
+	const ask = useAsk();
+
+	return async () => {
+		const givesUp = await dispatch(isInDamage(id)).catch(() => hasDamage);
+		const body = `${question.body}\n\n${DAMAGE_WORDS.alsoGivesUp}`;
+		return ask(givesUp ? { ...question, body } : question);
+	};
+}
