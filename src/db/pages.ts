@@ -1,3 +1,4 @@
+import { sha256ForWriting } from '@/db/checksum';
 import { PAGE_PREFIX } from '@/db/keys';
 import { readValues } from '@/db/values';
 import { sha256 } from '@/utils/sha256';
@@ -20,8 +21,8 @@ export function pageNamesIn(keys: readonly string[]): string[] {
 		.map((key) => key.slice(PAGE_PREFIX.length));
 }
 
-export async function checksumOf(text: string): Promise<string> {
-	return (await sha256(text)).slice(0, CHECKSUM_LENGTH);
+export async function checksumOf(text: string, hash = sha256ForWriting): Promise<string> {
+	return (await hash(text)).slice(0, CHECKSUM_LENGTH);
 }
 
 export async function createPage(content: unknown): Promise<Page> {
@@ -35,7 +36,7 @@ export async function createPage(content: unknown): Promise<Page> {
  */
 export async function readPages<Content>(names: readonly string[]): Promise<Map<string, Content>> {
 	const texts = await readValues(names.map(pageKey));
-	const checksums = await Promise.all(texts.map((text) => text && checksumOf(text)));
+	const checksums = await Promise.all(texts.map((text) => text && checksumOf(text, sha256)));
 	const pages = new Map<string, Content>();
 	names.forEach((name, index) => {
 		if (checksums[index] === name) pages.set(name, JSON.parse(texts[index] as string));

@@ -1,0 +1,1 @@
+export { sha256 as sha256ForWriting } from '@/utils/sha256';
