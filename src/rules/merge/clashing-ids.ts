@@ -1,4 +1,7 @@
+import uniqBy from 'lodash/uniqBy';
+
 import { deriveId } from '@/rules/merge/derived-ids';
+import { groupBackup, type GroupedJournal } from '@/rules/merge/matter-rows';
 import { isSameRow } from '@/rules/merge/same-rows';
 import type { ChangeEvent, DailyEntry, Draft, Matter, WholeJournal } from '@/types/journal';
 import { dayKey } from '@/utils/rows';
@@ -17,30 +20,54 @@ function fixedFacts(row: AnyRow): string {
 	return 'status' in row ? 'matter' : 'draft';
 }
 
+function byId(rows: readonly AnyRow[]): Map<string, AnyRow> {
+	return new Map(rows.map((row) => [row.id, row]));
+}
+
+function isAnotherThing(other: AnyRow | undefined, row: AnyRow): boolean {
+	return other !== undefined && !isSameRow(other, row) && fixedFacts(other) !== fixedFacts(row);
+}
+
+function findClashing(ours: GroupedJournal, theirs: GroupedJournal): AnyRow[] {
+	const suspects = byId(
+		[...theirs.byMatter]
+			.filter(([id, rows]) => rows !== ours.byMatter.get(id))
+			.flatMap(([, { matter, entries, events }]): AnyRow[] =>
+				[matter ?? [], entries, events].flat(),
+			)
+			.concat(theirs.drafts),
+	);
+	return allRows(ours)
+		.filter((row) => isAnotherThing(suspects.get(row.id), row))
+		.flatMap((row) => suspects.get(row.id) ?? []);
+}
+
+/** An id that is free, or that an earlier restore gave to this same row. */
+function newIdFor(row: AnyRow, taken: readonly Map<string, AnyRow>[]): string {
+	let { id } = row;
+	while (taken.some((rows) => isAnotherThing(rows.get(id), row)))
+		id = deriveId(id, fixedFacts(row));
+	return id;
+}
+
 /** A backup edited by hand may use one of our ids for something else. That row gets its own. */
-export function renameClashingIds(ours: WholeJournal, theirs: WholeJournal): WholeJournal {
-	const ourRows = new Map<string, AnyRow>();
-	for (const row of allRows(ours)) ourRows.set(row.id, row);
+export function renameClashingIds(ours: GroupedJournal, theirs: GroupedJournal): GroupedJournal {
+	const clashing = findClashing(ours, theirs);
+	if (clashing.length === 0) return theirs;
 
-	const newIds = new Map<string, string>();
-	for (const row of allRows(theirs)) {
-		const ourRow = ourRows.get(row.id);
-		if (ourRow && !isSameRow(ourRow, row) && fixedFacts(ourRow) !== fixedFacts(row))
-			newIds.set(row.id, deriveId(row.id, fixedFacts(row)));
-	}
-	if (newIds.size === 0) return theirs;
-
-	const rename = (id: string): string => newIds.get(id) ?? id;
-	const renameOwned = <Row extends DailyEntry | ChangeEvent>(row: Row): Row => ({
+	const taken = [byId(allRows(ours)), byId(allRows(theirs))];
+	const newIds = new Map(clashing.map((row) => [row.id, newIdFor(row, taken)]));
+	const newId = (id: string): string => newIds.get(id) ?? id;
+	const rename = <Row extends AnyRow>(row: Row): Row => ({
 		...row,
-		id: rename(row.id),
-		matterId: rename(row.matterId),
+		id: newId(row.id),
+		...('matterId' in row && { matterId: newId(row.matterId) }),
 	});
-	return {
-		drafts: theirs.drafts.map((draft) => ({ ...draft, id: rename(draft.id) })),
-		matters: theirs.matters.map((matter) => ({ ...matter, id: rename(matter.id) })),
-		entries: theirs.entries.map(renameOwned),
-		events: theirs.events.map(renameOwned),
-		focusMatterId: theirs.focusMatterId && rename(theirs.focusMatterId),
-	};
+	return groupBackup(ours, {
+		drafts: uniqBy(theirs.drafts.map(rename), 'id'),
+		matters: uniqBy(theirs.matters.map(rename), 'id'),
+		entries: theirs.entries.map(rename),
+		events: uniqBy(theirs.events.map(rename), 'id'),
+		focusMatterId: theirs.focusMatterId && newId(theirs.focusMatterId),
+	});
 }

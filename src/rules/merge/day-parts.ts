@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 
+import { LIMITS } from '@/constants/limits';
 import type { History } from '@/rules/merge/event-order';
 import type { Change, Part } from '@/rules/merge/part';
 import type { ChangeEvent, DailyEntry, DayAnswer } from '@/types/journal';
 import { answerTextSchema } from '@/types/schema';
+import { takeCharacters } from '@/utils/characters';
 
 type DayField = 'outcome' | 'note';
 
@@ -16,7 +18,9 @@ const UNRECORDED = { outcome: null, note: '' };
 function parseAnswer(text: string | null): DayAnswer | undefined {
 	if (text === null) return undefined;
 	const parsed = v.safeParse(answerTextSchema, text);
-	return parsed.success ? parsed.output : undefined;
+	if (!parsed.success) return undefined;
+	// A line edited by hand may hold more than an entry can. It keeps the rest.
+	return { ...parsed.output, note: takeCharacters(parsed.output.note, LIMITS.entryNote) };
 }
 
 export function answerBefore({ kind, before }: ChangeEvent): DayAnswer | undefined {

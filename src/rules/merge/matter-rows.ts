@@ -1,3 +1,4 @@
+import { areSameRows, isSameRow } from '@/rules/merge/same-rows';
 import type { ChangeEvent, DailyEntry, Matter, WholeJournal } from '@/types/journal';
 
 /** A matter with all that belongs to it. Without the matter, the rest waits for it. */
@@ -38,4 +39,22 @@ export function groupByMatter(journal: WholeJournal): GroupedJournal {
 	for (const entry of journal.entries) groupOf(entry.matterId).entries.push(entry);
 	for (const event of journal.events) groupOf(event.matterId).events.push(event);
 	return { ...journal, byMatter };
+}
+
+function isAlreadyHere(ours: MatterRows, theirs: MatterRows): boolean {
+	return (
+		isSameRow(ours.matter, theirs.matter) &&
+		areSameRows(ours.events, theirs.events) &&
+		areSameRows(ours.entries, theirs.entries)
+	);
+}
+
+/** Most of a backup is usually here already. Such a matter gets our group, so `===` tells. */
+export function groupBackup(ours: GroupedJournal, backup: WholeJournal): GroupedJournal {
+	const byMatter = new Map(groupByMatter(backup).byMatter);
+	for (const [id, theirRows] of byMatter) {
+		const ourRows = ours.byMatter.get(id);
+		if (ourRows && isAlreadyHere(ourRows, theirRows)) byMatter.set(id, ourRows);
+	}
+	return { ...backup, byMatter };
 }

@@ -50,22 +50,21 @@ function updateWordings(ours: readonly Draft[], theirs: readonly Draft[]): Draft
 
 /** Drafts have no History to tell which wording is newer, so only one held whole by another goes. */
 export function mergeDrafts(ours: readonly Draft[], theirs: readonly Draft[]): MergedDrafts {
-	const theirFamilies = groupBy(theirs, familyOf);
+	const [ourFamilies, theirFamilies] = [groupBy(ours, familyOf), groupBy(theirs, familyOf)];
 	const families = new Map(
-		Object.entries(groupBy(ours, familyOf)).map(([family, wordings]) => [
+		Object.entries(ourFamilies).map(([family, wordings]) => [
 			family,
 			updateWordings(wordings, theirFamilies[family] ?? []),
 		]),
 	);
 	const drafts = [...families.values()].flat();
-	const wordingsHere = new Set(drafts.map(wordingOf));
 	const takenIds = new Set(drafts.map((draft) => draft.id));
 	const twoWordings = new Set<Draft>();
 
 	for (const draft of theirs) {
-		if (wordingsHere.has(wordingOf(draft))) continue;
 		const family = families.get(familyOf(draft)) ?? [];
-		if (family.some((kept) => holdsWhole(kept, draft))) continue;
+		const isHeld = ourFamilies[familyOf(draft)]?.some((own) => holdsWhole(own, draft));
+		if (isHeld || family.some((kept) => wordingOf(kept) === wordingOf(draft))) continue;
 
 		let { id } = draft;
 		while (takenIds.has(id)) id = secondWordingId(id, wordingOf(draft));

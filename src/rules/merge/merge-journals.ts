@@ -1,6 +1,6 @@
 import { renameClashingIds } from '@/rules/merge/clashing-ids';
 import { type ChangeCounts, countChanges } from '@/rules/merge/count-changes';
-import { type GroupedJournal, groupByMatter, rowsOf } from '@/rules/merge/matter-rows';
+import { groupBackup, type GroupedJournal, groupByMatter, rowsOf } from '@/rules/merge/matter-rows';
 import { mergeDrafts } from '@/rules/merge/merge-drafts';
 import { mergeEvents } from '@/rules/merge/merge-events';
 import { mergeFocus } from '@/rules/merge/merge-focus';
@@ -59,5 +59,6 @@ export function mergeJournals(ours: WholeJournal, theirs: WholeJournal): Merge {
 		const summary = { ...countChanges(ours, theirs, new Set()), twoWordings: [] };
 		return { journal: theirs, summary };
 	}
-	return mergeGrouped(groupByMatter(ours), groupByMatter(renameClashingIds(ours, theirs)));
+	const here = groupByMatter(ours);
+	return mergeGrouped(here, renameClashingIds(here, groupBackup(here, theirs)));
 }

@@ -3,7 +3,7 @@ import type { MatterRows } from '@/rules/merge/matter-rows';
 import { mergeDays } from '@/rules/merge/merge-days';
 import { mergeParts } from '@/rules/merge/merge-parts';
 import type { Side } from '@/rules/merge/part';
-import { areSameRows, isSameRow, reuseIfSame } from '@/rules/merge/same-rows';
+import { reuseIfSame } from '@/rules/merge/same-rows';
 import { ARCHIVED_PART, CLOSING_PART, toStatusFields } from '@/rules/merge/status-parts';
 import { textPart } from '@/rules/merge/text-part';
 import type { Matter } from '@/types/journal';
@@ -30,11 +30,7 @@ function mergeRecord(ours: MatterRows, theirs: MatterRows, woven: History): Side
 
 /** Looks at no other matter, so deleting one never changes how another merges. */
 export function mergeMatter(ours: MatterRows, theirs: MatterRows): MatterRows {
-	const isAlreadyHere =
-		isSameRow(ours.matter, theirs.matter) &&
-		areSameRows(ours.events, theirs.events) &&
-		areSameRows(ours.entries, theirs.entries);
-	if (isAlreadyHere) return ours;
+	if (ours === theirs) return ours;
 
 	const { row, history } = mergeRecord(ours, theirs, weave(ours.events, theirs.events));
 	return { matter: row, ...mergeDays(ours, theirs, history) };

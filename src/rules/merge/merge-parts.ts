@@ -1,26 +1,15 @@
-import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import max from 'lodash/max';
 
 import type { History } from '@/rules/merge/event-order';
 import { addMissingLines, lacksLastLine } from '@/rules/merge/missing-lines';
-import type { Part, Parts, Side, Tracked } from '@/rules/merge/part';
+import { isDisputed, type Part, type Parts, type Side, type Tracked } from '@/rules/merge/part';
 import type { Instant } from '@/types/journal';
 
 interface MergedParts<Values> {
 	readonly values: Values;
 	readonly updatedAt: Instant;
 	readonly history: History;
-}
-
-/** Whether both sides know of the part, and their rows or their Histories differ on it. */
-function isDisputed<Row>(part: Part<Row>, sides: readonly Side<Row>[]): boolean {
-	const accounts = sides.flatMap(({ row, history }) => {
-		const told = part.changesIn(history).at(-1)?.after;
-		const held = row ? part.valueIn(row) : told;
-		return held === undefined ? [] : [{ held, told }];
-	});
-	return accounts.some((account) => !isEqual(account, accounts[0]));
 }
 
 function lastChangedAt<Row extends Tracked>(
@@ -47,8 +36,8 @@ export function mergeParts<Row extends Tracked, Values>(
 	woven: History,
 ): MergedParts<Values> {
 	const parts = Object.values<Part<Row>>(table);
-	const disputed = parts.filter((part) => isDisputed(part, sides));
-	const history = addMissingLines(disputed, sides, woven);
+	const history = addMissingLines(parts, sides, woven);
+	const disputed = parts.filter((part) => isDisputed(part, sides, history));
 	const values = mapValues(table, (part: Part<Row>) => {
 		const last = disputed.includes(part) && part.changesIn(history).at(-1);
 		return last ? last.after : part.valueIn(base);

@@ -1,13 +1,10 @@
+import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
-import { deriveId } from '@/rules/merge/derived-ids';
 import type { History } from '@/rules/merge/event-order';
-import type { Change, Part, Side, Tracked } from '@/rules/merge/part';
-
-interface Copy<Row> extends Side<Row> {
-	readonly row: Row;
-}
+import { type Copy, isDisputed, type Part, type Side, type Tracked } from '@/rules/merge/part';
+import { isNewerThan, withLine } from '@/rules/merge/place-line';
 
 /** The app writes a row and its line at one instant, so a row with no such line has lost it. */
 export function lacksLastLine(row: Tracked, history: History): boolean {
@@ -39,33 +36,9 @@ function isTold<Row>(part: Part<Row>, row: Row, oldestRow: Row, history: History
 	return known.some((value) => isEqual(value, part.valueIn(row)));
 }
 
-function isNewerThan<Row>(part: Part<Row>, copy: Copy<Row>, last: Change<unknown>): boolean {
-	const hasSeenIt = copy.history.some((event) => event.id === last.event.id);
-	return hasSeenIt || part.lineFor(copy.row, last.after).at >= last.event.at;
-}
-
-/** The line goes after the part's last change if the copy is newer than that, else before it. */
-function withLine<Row>(
-	part: Part<Row>,
-	copy: Copy<Row>,
-	oldestRow: Row,
-	history: History,
-): History {
+function isAhead<Row>(part: Part<Row>, copy: Copy<Row>, history: History): boolean {
 	const last = part.changesIn(history).at(-1);
-	const lastPlace = last ? history.indexOf(last.event) : -1;
-	const isNewer = !last || isNewerThan(part, copy, last);
-	const before = last ? last[isNewer ? 'after' : 'before'] : part.firstValue(oldestRow);
-	const line = { field: null, before: null, after: null, ...part.lineFor(copy.row, before) };
-
-	const follower = isNewer
-		? history
-				.slice(lastPlace + 1)
-				.filter((event) => event.kind !== 'created')
-				.find((event) => event.at > line.at || part.mustPrecede?.(copy.row, event))
-		: last.event;
-	const place = follower ? history.indexOf(follower) : history.length;
-	const id = deriveId(line, history[place - 1]?.id, follower?.id);
-	return [...history.slice(0, place), { id, ...line }, ...history.slice(place)];
+	return !!last && !isEqual(last.after, part.valueIn(copy.row)) && isNewerThan(part, copy, last);
 }
 
 /**
@@ -82,20 +55,20 @@ export function addMissingLines<Row extends Tracked>(
 	if (!oldestRow) return woven;
 
 	let history = woven;
-	for (const copy of copies)
-		for (const part of parts)
-			if (!isTold(part, copy.row, oldestRow, history))
-				history = withLine(part, copy, oldestRow, history);
-
-	// A lost line that went back to an earlier value, as Reopen does, shows only in the row's time.
-	for (const copy of copies) {
-		if (!lacksLastLine(copy.row, history)) continue;
+	const addLines = (copy: Copy<Row>, isMissing: (part: Part<Row>) => boolean): void => {
+		const start = history;
 		for (const part of parts) {
-			const last = part.changesIn(history).at(-1);
-			const isDifferent = last && !isEqual(last.after, part.valueIn(copy.row));
-			if (isDifferent && isNewerThan(part, copy, last))
-				history = withLine(part, copy, oldestRow, history);
+			if (!isMissing(part) || !isDisputed(part, sides, history)) continue;
+			const seen = copy.history.concat(difference(history, start));
+			history = withLine(part, { row: copy.row, history: seen }, oldestRow, history);
 		}
-	}
+	};
+
+	for (const copy of copies)
+		addLines(copy, (part) => !isTold(part, copy.row, oldestRow, history));
+	// A lost line that went back to an earlier value, as Reopen does, shows only in the row's time.
+	for (const copy of copies)
+		if (lacksLastLine(copy.row, history))
+			addLines(copy, (part) => isAhead(part, copy, history));
 	return history;
 }

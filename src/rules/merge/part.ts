@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+
 import type { History } from '@/rules/merge/event-order';
 import type { ChangeEvent, DailyEntry, Matter } from '@/types/journal';
 
@@ -8,6 +10,11 @@ export type Tracked = Matter | DailyEntry;
 export interface Side<Row> {
 	readonly row: Row | undefined;
 	readonly history: History;
+}
+
+/** A side that has the row. */
+export interface Copy<Row> extends Side<Row> {
+	readonly row: Row;
 }
 
 export interface Change<Value> {
@@ -34,3 +41,19 @@ export interface Part<Row, Value = unknown> {
 }
 
 export type Parts<Row, Values> = { readonly [Name in keyof Values]: Part<Row, Values[Name]> };
+
+/** Whether the sides that know of the part differ on it, in their rows or in their Histories. */
+export function isDisputed<Row>(
+	part: Part<Row>,
+	sides: readonly Side<Row>[],
+	woven: History,
+): boolean {
+	const toldBy = (history: History): unknown => part.changesIn(history).at(-1)?.after;
+	const accounts = sides.flatMap(({ row, history }) => {
+		const told = toldBy(history);
+		const held = row ? part.valueIn(row) : told;
+		return held === undefined ? [] : [{ held, told }];
+	});
+	const agreed = { held: accounts[0]?.held, told: toldBy(woven) };
+	return accounts.some((account) => !isEqual(account, agreed));
+}

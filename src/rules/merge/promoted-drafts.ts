@@ -7,7 +7,7 @@ import {
 	type RowsByMatter,
 	rowsOf,
 } from '@/rules/merge/matter-rows';
-import { wordingOf } from '@/rules/merge/wording';
+import { holdsWhole } from '@/rules/merge/wording';
 import { MATTER_FIELDS } from '@/rules/writing';
 import type { Draft } from '@/types/journal';
 import { filledLines, toOneLine } from '@/utils/text';
@@ -25,10 +25,6 @@ function hadEveryWord({ matter, events }: MatterRows, draft: Draft): boolean {
 	);
 }
 
-function keyOf(draft: Draft): string {
-	return draftFamily(draft.id) + wordingOf(draft);
-}
-
 /** The drafts of either side that became a matter, and have no words that it never had. */
 export function findPromotedDrafts(
 	ours: GroupedJournal,
@@ -40,15 +36,21 @@ export function findPromotedDrafts(
 		({ sourceDraftId }) => sourceDraftId && draftFamily(sourceDraftId),
 	);
 	const sides = [ours, theirs].map(({ drafts, byMatter }) => ({
-		keys: new Set(drafts.map(keyOf)),
+		families: groupBy(drafts, (draft) => draftFamily(draft.id)),
 		byMatter,
 	}));
 
 	// A journal may already hold both. Its own backup, or one that knows neither, leaves them so.
 	const isNews = (draft: Draft, matterId: string): boolean =>
-		sides.some(({ keys, byMatter }) => {
+		sides.some(({ families, byMatter }) => {
 			const rows = rowsOf(byMatter, matterId);
-			return keys.has(keyOf(draft)) ? !hadEveryWord(rows, draft) : rows.matter !== undefined;
+			const holders = (families[draftFamily(draft.id)] ?? []).filter((own) =>
+				holdsWhole(own, draft),
+			);
+			const hasIt = holders.some((own) => holdsWhole(draft, own));
+			return hasIt
+				? !hadEveryWord(rows, draft)
+				: holders.length > 0 || rows.matter !== undefined;
 		});
 	const isPromoted = (draft: Draft): boolean =>
 		(mattersFrom[draftFamily(draft.id)] ?? []).some(
