@@ -70,7 +70,7 @@ test('back up, erase and restore with the key brings everything back', async () 
 	phone.sees('Your backup is restored');
 	expect(await storedJournal()).toEqual(journal);
 	expect(files.cache.size).toBe(0);
-	await phone.press('Show recovery key');
+	await phone.press('Done', 'Show recovery key');
 	expect(phone.shownKey()).toBe(key);
 });
 
@@ -162,7 +162,8 @@ test.each(['write', 'share'])(
 
 test('with a History page cut short, a backup holds all that can be read, and says so', async () => {
 	await storeJournal(generateJournal({ seed: 1, days: 200, habit: 'one matter' }));
-	storage().write([[pageKey(JSON.parse(storage().disk.get(ROOT_KEY)).volumes[0][1]), '[']]);
+	const { volumes } = JSON.parse(storage().disk.get(ROOT_KEY));
+	storage().write([[pageKey(volumes.at(-1)[1]), '[']]);
 	await phone.launch('/settings');
 	const key = await firstBackup();
 	phone.sees('It holds all that can be read');

@@ -41,6 +41,7 @@ describe('after one read fails at launch', () => {
 		await phone.pickBackup(await backupOf(journal, key));
 		phone.sees('Nothing on this device is removed.');
 		await phone.run('Restore');
+		await phone.press('Done');
 		await phone.tab('Matters');
 		phone.sees('Written since');
 		expect((await storedJournal()).matters).toHaveLength(journal.matters.length + 1);
@@ -126,6 +127,7 @@ describe('with the root and its spare damaged', () => {
 		await phone.pickBackup(await backupOf(journal));
 		phone.sees('Some damage will remain');
 		await phone.run('Restore');
+		await phone.press('Done');
 		phone.sees('Talk to the landlord about the damp');
 		expect(await storedJournal()).toEqual(journal);
 		expect(storedText()).toContain('Still legible');
@@ -134,6 +136,7 @@ describe('with the root and its spare damaged', () => {
 	test('a backup with nothing new still leads out', async () => {
 		await phone.pickBackup(await backupOf(EMPTY_JOURNAL));
 		await phone.run('Restore');
+		await phone.press('Done');
 		phone.sees('Nothing set down yet');
 	});
 

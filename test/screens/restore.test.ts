@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
@@ -46,6 +46,7 @@ test('a link to the page offers to choose a file, and so does the page after no 
 	await phone.run('Choose a file');
 	phone.sees('Nothing on this device is removed.');
 	await phone.run('Restore');
+	await phone.press('Done');
 	phone.sees('Talk to the landlord about the damp');
 });
 
@@ -107,6 +108,22 @@ describe('leaving', () => {
 		phone.sees('7 matters', 0);
 	});
 
+	test.each([
+		['room', Infinity, 'Your backup is restored', 7],
+		['no room', 0, /short of room/, 0],
+	])(
+		'after agreeing, with %s, says how the restore ended',
+		async (_room, capacity, toast, matters) => {
+			await phone.pickBackup(await backupOf(journal));
+			storage().capacity = capacity;
+			await fireEvent.press(screen.getByRole('button', { name: 'Restore' }));
+			await phone.systemBack();
+			phone.sees('Erase all data');
+			phone.sees(toast);
+			expect((await storedJournal()).matters).toHaveLength(matters);
+		},
+	);
+
 	test('while a key is tried stores nothing', async () => {
 		const key = createRecoveryKey();
 		await phone.pickBackup(await backupOf(journal, key));
@@ -130,7 +147,7 @@ test('a restore that finds no room says so, changes nothing, and can be tried ag
 	expect(await storedJournal()).toEqual(journal);
 
 	storage().capacity = Infinity;
-	await phone.run('Restore');
+	await phone.run('Try again');
 	phone.sees('Your backup is restored');
 });
 

@@ -107,7 +107,7 @@ test("erasing clears searches and today's unsaved note", async () => {
 	await phone.press('Settings');
 	await phone.pickBackup(plainBackupText({ exportedAt: new Date().toISOString(), journal }));
 	await phone.run('Restore');
-	await phone.press('Back');
+	await phone.press('Done', 'Back');
 	await phone.tab('Focus');
 	phone.holds('Note for today', '');
 });

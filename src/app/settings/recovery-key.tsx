@@ -5,8 +5,9 @@ import type { JSX } from 'react';
 import { KeyPage } from '@/components/backup/key-page';
 import { KeySetup } from '@/components/backup/key-setup';
 import { StepPage } from '@/components/backup/step-page';
+import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
-import { KEY_WORDS } from '@/constants/words/backup';
+import { BACKUP_WORDS, KEY_WORDS } from '@/constants/words/backup';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { adoptRecoveryKey, selectIsKeyDamaged, selectRecoveryKey } from '@/state/backup-slice';
 import { useAppDispatch, useAppSelector } from '@/state/store';
@@ -28,12 +29,12 @@ export default function RecoveryKeyRoute(): JSX.Element {
 	}
 	return (
 		<StepPage>
-			<QuietNotice
-				level={1}
-				icon={KeyRound}
-				title={KEY_WORDS.none}
-				line={KEY_WORDS.noneLine}
-			/>
+			<QuietNotice level={1} icon={KeyRound} title={KEY_WORDS.none} line={KEY_WORDS.noneLine}>
+				<PillButton
+					label={BACKUP_WORDS.action}
+					onPress={() => router.replace('/settings/backup')}
+				/>
+			</QuietNotice>
 		</StepPage>
 	);
 }

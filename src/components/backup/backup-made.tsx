@@ -31,7 +31,7 @@ export function BackupMade({ isKeyUnstored }: BackupMadeProps): JSX.Element {
 				line={BACKUP_WORDS.madeLine[Platform.OS === 'web' ? 'browser' : 'phone']}
 			>
 				{(hasDamage || isKeyUnstored) && (
-					<RowCard className="-mx-4 self-stretch">
+					<RowCard className="self-stretch">
 						{hasDamage && (
 							<InfoRow
 								icon={BookDashed}

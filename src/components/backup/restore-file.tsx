@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import type { JSX } from 'react';
 
 import { StepPage } from '@/components/backup/step-page';
-import { PageTitle } from '@/components/layout/page';
-import { AppText } from '@/components/ui/app-text';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
 import { TaskStatus } from '@/components/ui/task-status';
@@ -24,10 +23,9 @@ export function RestoreFile({ task, onChoose }: RestoreFileProps): JSX.Element {
 	// Then the file isn't at fault, and another would do no better.
 	const isStorageFailing = useAppSelector(selectUnreadableReason) === 'unavailable';
 
-	if (task.failure) {
-		const label = isStorageFailing ? RESTORE_WORDS.choose : RESTORE_WORDS.chooseAnother;
-		return (
-			<StepPage footer={<PillButton label={label} onPress={onChoose} />}>
+	return (
+		<StepPage>
+			{task.failure ? (
 				<QuietNotice
 					isAnnounced
 					level={1}
@@ -35,23 +33,32 @@ export function RestoreFile({ task, onChoose }: RestoreFileProps): JSX.Element {
 					title={RESTORE_WORDS.refused}
 					line={task.failure}
 				>
-					<AppText kind="secondary" className="text-center">
-						{RESTORE_WORDS.unchanged}
-					</AppText>
+					<PillButton
+						label={
+							isStorageFailing ? RESTORE_WORDS.choose : RESTORE_WORDS.chooseAnother
+						}
+						onPress={onChoose}
+					/>
 				</QuietNotice>
-			</StepPage>
-		);
-	}
-
-	const footer = task.progress ? (
-		<PillButton variant="tertiary" label={COMMON_WORDS.cancel} onPress={router.back} />
-	) : (
-		<PillButton label={RESTORE_WORDS.choose} onPress={onChoose} />
-	);
-	return (
-		<StepPage footer={footer}>
-			<PageTitle title={RESTORE_WORDS.action} line={RESTORE_WORDS.introduction} />
-			<TaskStatus {...task} className="grow" />
+			) : (
+				<QuietNotice
+					level={1}
+					icon={FolderInput}
+					title={RESTORE_WORDS.action}
+					line={RESTORE_WORDS.introduction}
+				>
+					<TaskStatus {...task} />
+					{task.progress ? (
+						<PillButton
+							variant="ghost"
+							label={COMMON_WORDS.cancel}
+							onPress={router.back}
+						/>
+					) : (
+						<PillButton label={RESTORE_WORDS.choose} onPress={onChoose} />
+					)}
+				</QuietNotice>
+			)}
 		</StepPage>
 	);
 }

@@ -6,6 +6,7 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 
 import { RestoreChanges } from '@/components/backup/restore-changes';
+import { RestoreDone, RestoreFailed } from '@/components/backup/restore-outcome';
 import { StepPage } from '@/components/backup/step-page';
 import { TwoWordings } from '@/components/backup/two-wordings';
 import { PageTitle } from '@/components/layout/page';
@@ -39,37 +40,36 @@ interface RestorePreviewPageProps {
 export function RestorePreviewPage({
 	backup: { exportedAt, journal, preview },
 }: RestorePreviewPageProps): JSX.Element {
-	const { task, start } = useRestore(journal);
+	const { task, isDone, start } = useRestore(journal);
 	const dates = useAppSelector(selectDateFormats);
 	const isUnopened = useAppSelector(selectUnreadableReason) !== null;
 	const { isAnyChange, damage, twoWordings } = preview;
 	// With nothing to add, a restore can still clear damage, or open what can be read.
 	const isWorthRestoring = isAnyChange || damage === 'mended' || isUnopened;
 
-	const footer = isWorthRestoring ? (
-		<>
-			<TaskStatus {...task} className={task.progress ? 'min-h-12' : 'px-1'} />
-			{!task.progress && (
-				<View className="flex-row flex-wrap gap-2">
-					<PillButton
-						variant="tertiary"
-						label={COMMON_WORDS.cancel}
-						onPress={router.back}
-					/>
-					<PillButton label={RESTORE_WORDS.verb} onPress={start} className="grow" />
-				</View>
-			)}
-		</>
+	if (isDone) return <RestoreDone />;
+	if (task.failure) return <RestoreFailed failure={task.failure} onRetry={start} />;
+
+	const buttons = isWorthRestoring ? (
+		<View className="flex-row flex-wrap gap-2">
+			<PillButton variant="tertiary" label={COMMON_WORDS.cancel} onPress={router.back} />
+			<PillButton label={RESTORE_WORDS.verb} onPress={start} className="grow" />
+		</View>
 	) : (
 		<PillButton label={COMMON_WORDS.done} onPress={router.back} />
 	);
 
 	return (
-		<StepPage footer={footer}>
-			<PageTitle
-				title={RESTORE_WORDS.action}
-				line={RESTORE_WORDS.madeOn(dates.dayAndTime(exportedAt))}
-			/>
+		<StepPage footer={task.progress ? <TaskStatus {...task} className="min-h-12" /> : buttons}>
+			<View>
+				<PageTitle
+					title={RESTORE_WORDS.action}
+					line={RESTORE_WORDS.madeOn(dates.dayAndTime(exportedAt))}
+				/>
+				{isWorthRestoring && (
+					<Message text={assurance(preview)} className="px-1 text-base" />
+				)}
+			</View>
 			{(!isAnyChange || damage !== 'none') && (
 				<RowCard>
 					{!isAnyChange && <InfoRow icon={Check} title={PREVIEW_WORDS.nothingNew} />}
@@ -80,10 +80,6 @@ export function RestorePreviewPage({
 			)}
 			<RestoreChanges preview={preview} />
 			{twoWordings.length > 0 && <TwoWordings drafts={twoWordings} />}
-			<Message
-				text={isWorthRestoring ? assurance(preview) : RESTORE_WORDS.unchanged}
-				className="px-1"
-			/>
 		</StepPage>
 	);
 }

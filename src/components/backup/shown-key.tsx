@@ -24,7 +24,11 @@ export function ShownKey({ recoveryKey }: ShownKeyProps): JSX.Element {
 
 	return (
 		<View className="items-center gap-3">
-			<AppText selectable kind="lead" className="text-center leading-[2rem] tracking-[1px]">
+			<AppText
+				selectable
+				kind="lead"
+				className="text-center leading-[2rem] tracking-[1px] max-[359px]:text-base"
+			>
 				{twoLines}
 			</AppText>
 			<PillButton variant="tertiary" label={KEY_WORDS.copy} onPress={handleCopy} />

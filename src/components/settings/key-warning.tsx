@@ -19,7 +19,7 @@ export function KeyWarning(): JSX.Element | null {
 		<View className="gap-3">
 			<AppText>{ERASE_WORDS.keyWarning}</AppText>
 			{isShown ? (
-				<View className="-mx-3 rounded-2xl bg-background py-4">
+				<View className="rounded-2xl bg-background py-4">
 					<ShownKey recoveryKey={recoveryKey} />
 				</View>
 			) : (

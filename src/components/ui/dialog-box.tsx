@@ -14,7 +14,7 @@ interface DialogButtonsProps {
 	readonly onClose: () => void;
 }
 
-export function DialogButtons({
+function DialogButtons({
 	verb,
 	variant = 'danger',
 	isVerbDisabled,

@@ -4,6 +4,7 @@ import { Children, Fragment, isValidElement, type JSX, type PropsWithChildren } 
 import { View, type ViewProps } from 'react-native';
 
 import { Heading } from '@/components/ui/app-text';
+import { classNames } from '@/utils/class-names';
 
 interface LabelledProps extends PropsWithChildren {
 	readonly label: string;
@@ -25,9 +26,9 @@ export function RowSeparator(): JSX.Element {
 }
 
 /** One card of rows, with a line between each and the next. */
-export function RowCard({ children, ...props }: ViewProps): JSX.Element {
+export function RowCard({ className, children, ...props }: ViewProps): JSX.Element {
 	return (
-		<ListGroup className="p-0" {...props}>
+		<ListGroup className={classNames('p-0', className)} {...props}>
 			{Children.toArray(children)
 				.filter(isValidElement)
 				.map((row, index) => (

@@ -12,11 +12,12 @@ export const RESTORE_WORDS = {
 		failed: "Couldn't restore the backup, so your journal is as it was. This device may be short of room.",
 	},
 	refused: 'Nothing was restored',
-	unchanged: 'Your journal is as it was.',
 	needsKey: 'This backup is encrypted. Enter the recovery key that it was made with.',
 	madeOn: (when: string): string => `This backup was made on ${when}.`,
 	verb: 'Restore',
 	done: 'Your backup is restored',
+	doneLine: 'Its words are in your journal now.',
+	doneWithDamage: "Some of your journal still can't be read. Another backup may hold it.",
 } as const;
 
 export const PREVIEW_WORDS = {
@@ -49,7 +50,7 @@ export const PREVIEW_WORDS = {
 			: `These ${counted(count, 'draft')} are worded differently in the backup. Both wordings of each will be in Drafts.`,
 	showMore: (count: number): string => `Show ${count} more`,
 	removesNothing: 'Nothing on this device is removed.',
-	losesNoWords: 'No wording is lost. Each stays where it is, in History or in Drafts.',
+	losesNoWords: 'No wording is lost, from either side.',
 	damage: {
 		mended: {
 			title: "It mends what can't be read",

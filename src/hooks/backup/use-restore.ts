@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { RESTORE_WORDS } from '@/constants/words/restore';
 import { CleanupError } from '@/errors/cleanup-error';
@@ -11,14 +11,16 @@ import { describeFailure } from '@/utils/describe-failure';
 
 interface Restore {
 	readonly task: Task;
+	readonly isDone: boolean;
 	readonly start: () => void;
 }
 
-/** A restore that was agreed to goes on if the person leaves, and a toast says how it ended. */
+/** A restore that was agreed to goes on if the person leaves, and then a toast says how it ended. */
 export function useRestore(backup: WholeJournal): Restore {
 	const dispatch = useAppDispatch();
 	const showToast = useShowToast();
 	const task = useTask();
+	const [isDone, setIsDone] = useState(false);
 
 	async function write(signal: AbortSignal): Promise<void> {
 		await dispatch(restore(backup)).catch((error: unknown) => {
@@ -27,9 +29,9 @@ export function useRestore(backup: WholeJournal): Restore {
 			if (signal.aborted) showToast(describeFailure(error, RESTORE_WORDS.restoring.failed));
 			throw error;
 		});
-		if (!signal.aborted) router.back();
-		showToast(RESTORE_WORDS.done);
+		setIsDone(true);
+		if (signal.aborted) showToast(RESTORE_WORDS.done);
 	}
 
-	return { task, start: () => void task.run(RESTORE_WORDS.restoring, write) };
+	return { task, isDone, start: () => void task.run(RESTORE_WORDS.restoring, write) };
 }
