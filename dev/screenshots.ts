@@ -2,7 +2,8 @@ import { parseArgs } from 'node:util';
 
 import { launchChromium } from './chromium';
 import { SAMPLE_NOW, sampleJournal } from './journals/sample';
-import { EMPTY_SCENES, JOURNAL_SCENES, SETTINGS_SCENES, tour } from './scenes';
+import { SCENE_GROUPS } from './scenes/groups';
+import { tour } from './scenes/tour';
 import { PHONE, serveWebBuild, WebApp } from './web-app';
 
 const IN_THE_README = {
@@ -17,12 +18,12 @@ async function takeScreenshots(): Promise<void> {
 	const browser = await launchChromium();
 
 	for (const colorScheme of ['light', 'dark'] as const) {
-		for (const scenes of [EMPTY_SCENES, JOURNAL_SCENES, SETTINGS_SCENES]) {
+		for (const { scenes, needsJournal } of SCENE_GROUPS) {
 			const app = new WebApp(
 				await browser.newPage({ ...PHONE, baseURL, colorScheme, deviceScaleFactor: 2 }),
 			);
 			await app.page.clock.setSystemTime(SAMPLE_NOW);
-			if (scenes !== EMPTY_SCENES) await app.load(sampleJournal());
+			if (needsJournal) await app.load(sampleJournal());
 			await tour(app, scenes, async (name) => {
 				if (!all && !IN_THE_README[colorScheme].includes(name)) return;
 				await app.page.screenshot({

@@ -4,6 +4,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
+import { PAGE_PREFIX, ROOT_KEY } from '@/db/keys';
+import type { Listing } from '@/db/listing';
 import { plainBackupText } from '@/rules/backup-file';
 import type { WholeJournal } from '@/types/journal';
 
@@ -81,6 +83,26 @@ export class WebApp {
 		await this.press('Erase all data', 'Continue');
 		await this.field('Type ERASE').fill('ERASE');
 		await this.answer('Erase');
+	}
+
+	stored(key: string): Promise<string> {
+		return this.page.evaluate((name) => localStorage.getItem(name) ?? '', key);
+	}
+
+	/** Changes storage behind the app's back. Null removes the value. */
+	store(key: string, value: string | null): Promise<void> {
+		return this.page.evaluate(
+			([name, text]) =>
+				text === null ? localStorage.removeItem(name) : localStorage.setItem(name, text),
+			[key, value] as const,
+		);
+	}
+
+	async oldestPageKey(kind: 'rows' | 'history'): Promise<string> {
+		const volumes: Listing[] = JSON.parse(await this.stored(ROOT_KEY)).volumes;
+		return (
+			PAGE_PREFIX + volumes.map((listing) => listing[kind === 'rows' ? 0 : 1]).find(Boolean)
+		);
 	}
 
 	/** Restores a journal, then launches afresh. */

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { SAMPLE_NOW, sampleJournal } from '../../dev/journals/sample';
-import { EMPTY_SCENES, JOURNAL_SCENES, SETTINGS_SCENES, tour } from '../../dev/scenes';
+import { SCENE_GROUPS } from '../../dev/scenes/groups';
+import { tour } from '../../dev/scenes/tour';
 import {
 	axeViolations,
 	keyboardGaps,
@@ -41,18 +42,14 @@ for (const [condition, { audits, journal, options, fontSize }] of Object.entries
 	test.describe(condition, () => {
 		test.use(options);
 
-		for (const [group, scenes] of Object.entries({
-			EMPTY_SCENES,
-			JOURNAL_SCENES,
-			SETTINGS_SCENES,
-		})) {
-			test(group, async ({ app, page, context }) => {
+		for (const { name, scenes, needsJournal } of SCENE_GROUPS) {
+			test(name, async ({ app, page, context }) => {
 				if (fontSize)
 					await (
 						await context.newCDPSession(page)
 					).send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
 				await page.clock.setSystemTime(SAMPLE_NOW);
-				if (scenes !== EMPTY_SCENES) await app.load(journal());
+				if (needsJournal) await app.load(journal());
 
 				await tour(app, scenes, async (scene) => {
 					if (fontSize)
