@@ -35,9 +35,24 @@ test('back up, erase and restore with the key: every record and the focus are as
 	await app.press('Restore');
 	await app.sees('Your backup is restored');
 
+	expect(JSON.parse(await app.plainBackup()).journal).toEqual(journal);
+});
+
+test('a new key outlasts a reload, and a double click makes one file', async ({ app, page }) => {
+	await page.goto('/settings');
+	await app.button('Back up').dblclick();
+	await app.button('Save backup').dblclick();
+	const key = await app.shownKey();
 	await page.reload();
-	await app.press('Back up');
-	await page.getByRole('switch', { name: 'Encrypt the file' }).click();
-	const { text } = await app.download(app.button('Save unencrypted backup'));
-	expect(JSON.parse(text).journal).toEqual(journal);
+	await app.press('Save backup');
+	expect(await app.shownKey()).toBe(key);
+
+	const downloads = [];
+	page.on('download', (download) => downloads.push(download));
+	await app.confirmNewKey();
+	await app.button('Save backup').dblclick({ delay: 60 });
+	await app.sees('Your backup is made');
+	await app.button('Done').dblclick({ delay: 60 });
+	await app.sees('Nothing set down yet');
+	expect(downloads).toHaveLength(1);
 });

@@ -46,6 +46,21 @@ class TestedApp extends WebApp {
 			text: await readFile(await download.path(), 'utf8'),
 		};
 	}
+
+	async plainBackup() {
+		await this.page.goto('/settings/backup');
+		await this.page.getByRole('switch', { name: 'Encrypt the file' }).click();
+		return (await this.download(this.button('Save unencrypted backup'))).text;
+	}
+}
+
+async function runApp(page, provide) {
+	const errors = [];
+	page.on('pageerror', (error) => errors.push(error.message));
+	page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+	await page.clock.setSystemTime(new Date('2027-04-03T08:12:00Z'));
+	await provide(new TestedApp(page));
+	expect(errors).toEqual([]);
 }
 
 /** Every test runs on the exported build, at a phone's size, and fails on any console error. */
@@ -56,12 +71,11 @@ export const test = base.extend({
 		{ scope: 'worker' },
 	],
 	baseURL: ({ server }, provide) => provide(server),
-	async app({ page }, provide) {
-		const errors = [];
-		page.on('pageerror', (error) => errors.push(error.message));
-		page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-		await page.clock.setSystemTime(new Date('2027-04-03T08:12:00Z'));
-		await provide(new TestedApp(page));
-		expect(errors).toEqual([]);
+	app: ({ page }, provide) => runApp(page, provide),
+	/** The app on a second device, with storage of its own. */
+	async otherApp({ browser }, provide) {
+		const context = await browser.newContext();
+		await runApp(await context.newPage(), provide);
+		await context.close();
 	},
 });
