@@ -1,5 +1,6 @@
 import unionBy from 'lodash/unionBy';
 
+import { ROOT_KEY, SPARE_KEY } from '@/db/keys';
 import { toSummary } from '@/db/listing';
 import { checksumOf, type Page, pageKey } from '@/db/pages';
 import type { Root } from '@/db/root';
@@ -47,12 +48,23 @@ export function withoutDamage(root: Root, values: readonly DamagedValue[]): Root
 	};
 }
 
+/** What is left of each value. A damaged root stays under its own key until the next commit. */
+export async function readDamaged(values: readonly DamagedValue[]): Promise<string[]> {
+	const texts = await readValues(values.map(({ name }) => pageKey(name)));
+	const readRoots = async (): Promise<string> => (await readValues([ROOT_KEY, SPARE_KEY])).join();
+	return Promise.all(
+		values.map(
+			({ name }, index) => texts[index] ?? (name.startsWith(ROOT_COPY) ? readRoots() : ''),
+		),
+	);
+}
+
 /** The damaged values that may hold something of these drafts or matters. */
 export async function damageMentioning(
 	{ damaged }: Root,
 	ids: readonly string[],
 ): Promise<DamagedValue[]> {
-	const texts = await readValues(damaged.map(({ name }) => pageKey(name)));
+	const texts = await readDamaged(damaged);
 	// The damage may have fallen on the id itself.
 	const halves = ids.flatMap((id) => [id.slice(0, id.length / 2), id.slice(id.length / 2)]);
 	return damaged.filter(

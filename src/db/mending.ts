@@ -1,10 +1,8 @@
 import once from 'lodash/once';
 
-import { awaitedMatterIds } from '@/db/damage';
-import { pageKey } from '@/db/pages';
+import { awaitedMatterIds, readDamaged } from '@/db/damage';
 import type { Root } from '@/db/root';
 import { type AnyRow, rowsOf, type Tables, timeOf } from '@/db/tables';
-import { readValues } from '@/db/values';
 import type { DamagedValue } from '@/types/damage';
 
 const ROW_START = '{"id":"';
@@ -55,7 +53,7 @@ export async function mendedValues(
 	const madeUpFor = root.damaged.filter((value) => isMadeUpFor(value, all, added));
 	if (madeUpFor.length === 0) return [];
 
-	const texts = await readValues(madeUpFor.map(({ name }) => pageKey(name)));
+	const texts = await readDamaged(madeUpFor);
 	const holdsMore = holdsMoreThan(all);
 	const lacksMatters = awaitedMatterIds(root).length > 0;
 	return madeUpFor.filter(({ kind, summary }, index) => {

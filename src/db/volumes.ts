@@ -30,7 +30,7 @@ export function joinVolumes(parts: readonly NewVolumes[]): NewVolumes {
 	};
 }
 
-export function matterIdsIn(events: readonly ChangeEvent[]): string[] {
+function matterIdsIn(events: readonly ChangeEvent[]): string[] {
 	return [...new Set(events.map((event) => event.matterId))];
 }
 
