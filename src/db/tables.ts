@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import minBy from 'lodash/minBy';
 
 import type { ChangeSet } from '@/types/change-set';
 import type { Instant, WholeJournal } from '@/types/journal';
@@ -51,20 +52,26 @@ export function applyToTables(tables: Tables, change: ChangeSet): Tables {
 	return joinTables([tablesWithout(tables, removalOf(change)), added]);
 }
 
-/** Cuts the rows, in order, into runs of at most `size` characters. A larger row stands alone. */
+/**
+ * Cuts the rows into runs of at most `size` characters, keeping each table's order. A larger row
+ * stands alone. Each run covers a period, so that no page holds every matter.
+ */
 export function splitTables(tables: Tables, size: number): Tables[] {
+	const queues = TABLE_NAMES.map((name) => ({ name, rows: [...tables[name]].reverse() }));
+	const earliest = (): (typeof queues)[number] | undefined =>
+		minBy(queues, ({ rows }) => (rows.length > 0 ? timeOf(rows.at(-1) as AnyRow) : undefined));
+
 	const runs: Record<keyof Tables, Row[]>[] = [];
 	let room = 0;
-	for (const name of TABLE_NAMES) {
-		for (const row of tables[name]) {
-			const { length } = JSON.stringify(row);
-			if (length > room) {
-				runs.push({ drafts: [], matters: [], entries: [], events: [] });
-				room = size;
-			}
-			runs.at(-1)?.[name].push(row);
-			room -= length;
+	for (let queue = earliest(); queue; queue = earliest()) {
+		const row = queue.rows.pop() as AnyRow;
+		const { length } = JSON.stringify(row);
+		if (length > room) {
+			runs.push({ drafts: [], matters: [], entries: [], events: [] });
+			room = size;
 		}
+		runs.at(-1)?.[queue.name].push(row);
+		room -= length;
 	}
 	return runs.map((run) => buildTables((name) => run[name]));
 }

@@ -16,7 +16,7 @@ describe('with a damaged page of entries', () => {
 	let key;
 
 	beforeEach(async () => {
-		key = rowsPageWith(journal.entries.at(-1).id);
+		key = rowsPageWith(journal.entries[0].id);
 		harm(key, cutShort);
 		await phone.launch();
 	});
@@ -34,7 +34,7 @@ describe('with a damaged page of entries', () => {
 	test('its page says what is affected, and can save what is stored', async () => {
 		await phone.press(/^Part of your journal/);
 		phone.sees(/^\d+ daily entries$/);
-		phone.sees(/^Written between \d+ \w+ 2026 and 31 Dec 2026\.$/);
+		phone.sees(/^Written between 27 Nov 2025 and \d+ \w+ 2026\.$/);
 		await phone.press(/^Save what is stored/);
 		expect(JSON.parse(files.shared[0].text).values[key]).toBe(storedValue(key));
 	});

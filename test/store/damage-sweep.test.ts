@@ -38,7 +38,7 @@ function harms(random, count) {
 	return [() => null, ...Array.from({ length: count }, atRandom)];
 }
 
-/** A restore lays each kind of row out apart, and daily use mixes them. This has both. */
+/** Laid out partly by a restore, and partly by daily use. */
 async function storeVariedJournal(seed) {
 	const language = seed % 2 ? 'chinese' : 'english';
 	const store = await storeJournal(generateJournal({ seed, days: 3 + (seed % 3), language }));
