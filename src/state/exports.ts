@@ -11,9 +11,11 @@ import type { Matter } from '@/types/journal';
 import { succeeds } from '@/utils/async';
 import { createDateFormats } from '@/utils/date-format';
 
-export function sendBackup(recoveryKey: string | null): AppThunk {
+export function sendBackup(recoveryKey: string | null, signal: AbortSignal): AppThunk {
 	return async (dispatch) => {
-		await sendFile(await createBackupFile(await dispatch(readAll()), recoveryKey));
+		const file = await createBackupFile(await dispatch(readAll()), recoveryKey);
+		signal.throwIfAborted();
+		await sendFile(file);
 		// The file has gone, so a full store must not make the backup look failed.
 		await succeeds(dispatch(saveBackupState({ lastBackupAt: readClock().at })));
 	};

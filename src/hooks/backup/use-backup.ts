@@ -31,8 +31,7 @@ export function useBackup(): BackupFlow {
 		void task.run(BACKUP_WORDS, async (signal) => {
 			// A full device needs its backup most, so a key that can't be stored doesn't stop one.
 			if (key) await succeeds(dispatch(adoptRecoveryKey(key)));
-			signal.throwIfAborted();
-			await dispatch(sendBackup(key));
+			await dispatch(sendBackup(key, signal));
 			setStep('made');
 		});
 	}
