@@ -10,6 +10,5 @@ export function useDraftDeletion(id: string): () => Promise<boolean> {
 	const attempt = useAttempt();
 	const ask = useDeletionQuestion(id, DRAFT_WORDS.askDelete);
 	return async () =>
-		(await ask()) &&
-		attempt(() => dispatch(deleteDraft(id)), DRAFT_WORDS.deleted);
+		(await ask()) && attempt(() => dispatch(deleteDraft(id)), DRAFT_WORDS.deleted);
 }

@@ -44,7 +44,10 @@ export function saveBackupState(changes: Partial<BackupState>): AppThunk {
 export function offerRecoveryKey(): AppThunk<string> {
 	return async (dispatch, getState) => {
 		const unconfirmedKey = ifSound(getState().backup.unconfirmedKey) ?? createRecoveryKey();
-		await dispatch(saveBackupState({ unconfirmedKey }));
+		// A full device needs its backup most. A key that it can't store lasts until the app closes.
+		await dispatch(saveBackupState({ unconfirmedKey })).catch(() =>
+			dispatch(backupSlice.actions.stored({ unconfirmedKey })),
+		);
 		return unconfirmedKey;
 	};
 }

@@ -17,13 +17,6 @@ const loadPreferences: AppThunk = async (dispatch) => {
 	dispatch(preferencesSlice.actions.stored(await readPreferences()));
 };
 
-/** What a launch that failed may not have got as far as reading. */
-export const finishLoading: AppThunk = async (dispatch, getState) => {
-	if (getState().launch.phase === 'ready') return;
-	await dispatch(loadPreferences);
-	await dispatch(loadBackupState);
-};
-
 function launchWith(open: 'open' | 'openWhatRemains'): AppThunk {
 	return async (dispatch, getState) => {
 		try {

@@ -1,6 +1,5 @@
 import type { RestorePreview } from '@/services/journal-store';
 import { callStore } from '@/state/damage-slice';
-import { finishLoading } from '@/state/launch';
 import type { AppThunk } from '@/state/store';
 import type { ChangeEvent, WholeJournal } from '@/types/journal';
 
@@ -13,10 +12,7 @@ export function readAll(): AppThunk<WholeJournal> {
 }
 
 export function previewRestore(backup: WholeJournal): AppThunk<RestorePreview> {
-	return async (dispatch) => {
-		await dispatch(finishLoading);
-		return dispatch(callStore((store) => store.previewRestore(backup)));
-	};
+	return callStore((store) => store.previewRestore(backup));
 }
 
 export function isInDamage(id: string): AppThunk<boolean> {

@@ -3,8 +3,7 @@ import { useEffect, useState } from 'react';
 import { KEY_WORDS } from '@/constants/words/backup';
 import { BackupError } from '@/errors/backup-error';
 import { parseRecoveryKey } from '@/services/recovery-key';
-import { selectIsKeyDamaged } from '@/state/backup-slice';
-import { offerKeyEvenIfFull } from '@/state/new-key';
+import { offerRecoveryKey, selectIsKeyDamaged } from '@/state/backup-slice';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 import { describeFailure } from '@/utils/describe-failure';
 
@@ -35,7 +34,7 @@ export function useKeySetup(
 	const [failure, setFailure] = useState<string | null>(null);
 
 	useEffect(() => {
-		if (step === 'show-new') void dispatch(offerKeyEvenIfFull()).then(setNewKey);
+		if (step === 'show-new') void dispatch(offerRecoveryKey()).then(setNewKey);
 	}, [dispatch, step]);
 
 	function goTo(next: KeyStep): void {

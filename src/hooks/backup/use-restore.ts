@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { RESTORE_WORDS } from '@/constants/words/restore';
-import { CleanupError } from '@/errors/cleanup-error';
 import { type Task, useTask } from '@/hooks/use-task';
 import { useShowToast } from '@/providers/toast';
 import { useAppDispatch } from '@/state/store';
@@ -24,8 +23,6 @@ export function useRestore(backup: WholeJournal): Restore {
 
 	async function write(signal: AbortSignal): Promise<void> {
 		await dispatch(restore(backup)).catch((error: unknown) => {
-			// It is restored. The next launch clears away the pages that it replaced.
-			if (error instanceof CleanupError) return;
 			if (signal.aborted) showToast(describeFailure(error, RESTORE_WORDS.restoring.failed));
 			throw error;
 		});
