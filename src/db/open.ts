@@ -1,7 +1,7 @@
 import { writeDeletion } from '@/db/deletion';
+import { findJournal } from '@/db/find-journal';
 import { migrate } from '@/db/migrate';
 import type { Migration } from '@/db/migrations';
-import { findJournal } from '@/db/find-journal';
 import { planRoot } from '@/db/plan';
 import type { Root } from '@/db/root';
 import { Writer } from '@/db/writer';

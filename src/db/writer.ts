@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { RESERVE_KEY, ROOT_KEY, STARTED_KEY } from '@/db/keys';
 import type { Found } from '@/db/find-journal';
+import { RESERVE_KEY, ROOT_KEY, STARTED_KEY } from '@/db/keys';
 import { type Page, pageKey } from '@/db/pages';
 import type { Plan } from '@/db/plan';
 import { Reserve } from '@/db/reserve';

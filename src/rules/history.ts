@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { HISTORY_WORDS as WORDS } from '@/constants/words/history';
 import { FIELD_NAMES } from '@/constants/words/writing';
-import { answerTextSchema } from '@/types/schema';
 import type { ChangeEvent, DayAnswer } from '@/types/journal';
+import { answerTextSchema } from '@/types/schema';
 import { countExcess } from '@/utils/characters';
 import type { DateFormats } from '@/utils/date-format';
 import { isolate } from '@/utils/direction';
