@@ -6,7 +6,7 @@ import sirv from 'sirv';
 
 import { PAGE_PREFIX, ROOT_KEY } from '@/db/keys';
 import type { Listing } from '@/db/listing';
-import { plainBackupText } from '@/rules/backup-file';
+import { plainBackupText } from '@/rules/files/backup-file';
 import type { WholeJournal } from '@/types/journal';
 
 export const PHONE = {

@@ -1,8 +1,8 @@
 import seedrandom from 'seedrandom';
 
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
-import { promoteDraft, saveDraft } from '@/rules/drafts';
-import type { Stamp } from '@/rules/events';
+import { promoteDraft, saveDraft } from '@/rules/commands/drafts';
+import type { Stamp } from '@/rules/commands/events';
 import { applyChange, toState, toView } from '@/rules/journal-state';
 import { NO_WRITING } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';

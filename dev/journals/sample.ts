@@ -1,7 +1,7 @@
-import { recordEntry } from '@/rules/entries';
-import { setFocus } from '@/rules/focus';
-import { saveMatter } from '@/rules/matters';
-import { setStatus } from '@/rules/status';
+import { recordEntry } from '@/rules/commands/entries';
+import { setFocus } from '@/rules/commands/focus';
+import { saveMatter } from '@/rules/commands/matters';
+import { setStatus } from '@/rules/commands/status';
 import type { Outcome, WholeJournal } from '@/types/journal';
 
 import { Recorder } from './recorder';

@@ -1,6 +1,6 @@
-import { promoteDraft, saveDraft } from '@/rules/drafts';
-import { recordEntry, removeEntry } from '@/rules/entries';
-import { setFocus } from '@/rules/focus';
+import { promoteDraft, saveDraft } from '@/rules/commands/drafts';
+import { recordEntry, removeEntry } from '@/rules/commands/entries';
+import { setFocus } from '@/rules/commands/focus';
 import type { WholeJournal } from '@/types/journal';
 
 import { Recorder } from './recorder';

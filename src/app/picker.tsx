@@ -12,7 +12,7 @@ import { FOCUS_WORDS } from '@/constants/words/focus';
 import { MATTER_WORDS } from '@/constants/words/matters';
 import { useFocusChoice } from '@/hooks/use-focus-choice';
 import { useSearch } from '@/hooks/use-search';
-import { search } from '@/rules/search';
+import { search } from '@/rules/views/search';
 import { selectSegment } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { Matter } from '@/types/journal';

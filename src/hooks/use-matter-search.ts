@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { SEGMENTS } from '@/rules/lists';
-import { search } from '@/rules/search';
+import { SEGMENTS } from '@/rules/views/lists';
+import { search } from '@/rules/views/search';
 import { selectSegment } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { Matter, Segment } from '@/types/journal';

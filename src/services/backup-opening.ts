@@ -1,7 +1,7 @@
 import { upgrade } from '@/db/migrations';
 import { BackupError } from '@/errors/backup-error';
-import { checkContents } from '@/rules/backup-contents';
-import type { Backup, UncheckedBackup } from '@/rules/backup-file';
+import { checkContents } from '@/rules/files/backup-contents';
+import type { Backup, UncheckedBackup } from '@/rules/files/backup-file';
 
 /** Waiting rows pass through the migrations as a journal with no matters. */
 function upgraded({ version, exportedAt, journal, waiting }: UncheckedBackup): unknown {

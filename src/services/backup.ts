@@ -6,8 +6,8 @@ import {
 	parseBackup,
 	type SealedBackup,
 	sealedBackupText,
-} from '@/rules/backup-file';
-import { restorableContents } from '@/rules/backup-making';
+} from '@/rules/files/backup-file';
+import { restorableContents } from '@/rules/files/backup-making';
 import { isSealedWith, sealBackup, sealedFileSize, unsealBackup } from '@/services/backup-cipher';
 import { openBackup } from '@/services/backup-opening';
 import { readClock } from '@/services/clock';

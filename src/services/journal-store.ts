@@ -1,5 +1,5 @@
-import type { EntrySubmission, EntryTarget } from '@/rules/entries';
-import type { MergeSummary } from '@/rules/merge/merge-journals';
+import type { EntrySubmission, EntryTarget } from '@/rules/commands/entries';
+import type { MergeSummary } from '@/rules/files/merge/merge-journals';
 import type { BackupState } from '@/types/backup-state';
 import type { Commit } from '@/types/change-set';
 import type { Damage } from '@/types/damage';

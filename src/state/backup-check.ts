@@ -1,5 +1,5 @@
 import { UnreadableError } from '@/errors/unreadable-error';
-import type { Backup, SealedBackup } from '@/rules/backup-file';
+import type { Backup, SealedBackup } from '@/rules/files/backup-file';
 import { readBackupFile } from '@/services/backup';
 import { isSealedWith, unsealBackup } from '@/services/backup-cipher';
 import type { RestorePreview } from '@/services/journal-store';

@@ -1,5 +1,5 @@
 import { toView } from '@/rules/journal-state';
-import { journalCopy, matterCopy } from '@/rules/readable-copy';
+import { journalCopy, matterCopy } from '@/rules/files/readable-copy';
 import { createBackupFile } from '@/services/backup';
 import { readClock } from '@/services/clock';
 import { sendFile } from '@/services/files';

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { entryOn, findMatter } from '@/rules/journal-state';
-import { mattersIn, orderDrafts, orderEntries } from '@/rules/lists';
+import { mattersIn, orderDrafts, orderEntries } from '@/rules/views/lists';
 import type { RootState } from '@/state/store';
 import type { Matter, Segment } from '@/types/journal';
 import { createDateFormats } from '@/utils/date-format';

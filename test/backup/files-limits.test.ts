@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
-import { sealedBackupText } from '@/rules/backup-file';
+import { sealedBackupText } from '@/rules/files/backup-file';
 import { createBackupFile, readBackupFile } from '@/services/backup';
 import { sealBackup } from '@/services/backup-cipher';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { journalCopy } from '@/rules/readable-copy';
+import { journalCopy } from '@/rules/files/readable-copy';
 import { createBackupFile } from '@/services/backup';
 import { createDateFormats } from '@/utils/date-format';
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 
 import { MIGRATIONS } from '@/db/migrations';
-import { plainBackupText } from '@/rules/backup-file';
+import { plainBackupText } from '@/rules/files/backup-file';
 import { createBackupFile } from '@/services/backup';
 import { createRecoveryKey, groupRecoveryKey, parseRecoveryKey } from '@/services/recovery-key';
 import { splitWaiting } from '@/utils/waiting';

@@ -1,4 +1,4 @@
-import { brokenRule } from '@/rules/invariants';
+import { brokenRule } from '@/rules/files/invariants';
 
 import { DAY, twoDevices } from '../support/merge/device';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { mergeJournals } from '@/rules/merge/merge-journals';
+import { mergeJournals } from '@/rules/files/merge/merge-journals';
 
 import { essenceOf, expectSafeRestore } from '../support/merge/any-restore';
 import { copyOf, DAY, Device, newWorld } from '../support/merge/device';

@@ -32,7 +32,7 @@ test.each([
 	],
 	[
 		'imports that run upward',
-		'src/rules/focus.ts',
+		'src/rules/commands/focus.ts',
 		[
 			'import "@/services/clock";',
 			'import "../../dev/chromium";',

@@ -1,4 +1,4 @@
-import { describeEvent } from '@/rules/history';
+import { describeEvent } from '@/rules/views/history';
 import { createDateFormats } from '@/utils/date-format';
 import { diffWording } from '@/utils/word-diff';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import MarkdownIt from 'markdown-it';
 
-import { matterCopy } from '@/rules/readable-copy';
+import { matterCopy } from '@/rules/files/readable-copy';
 import { createDateFormats } from '@/utils/date-format';
 import { escapeMarkdown } from '@/utils/markdown';
 

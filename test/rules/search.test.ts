@@ -1,4 +1,4 @@
-import { noteExcerpt, search } from '@/rules/search';
+import { noteExcerpt, search } from '@/rules/views/search';
 
 const row = (title, note = '') => ({ title, note });
 

@@ -1,7 +1,7 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { AccessibilityInfo } from 'react-native';
 
-import * as history from '@/rules/history';
+import * as history from '@/rules/views/history';
 
 import { addMatter, draftOf } from '../support/journals';
 import { createMemoryStore } from '../support/memory-store';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import MarkdownIt from 'markdown-it';
 import { randomUUID } from 'node:crypto';
 
-import { journalCopy } from '@/rules/readable-copy';
+import { journalCopy } from '@/rules/files/readable-copy';
 import { readRegion } from '@/services/clock';
 import { createDateFormats } from '@/utils/date-format';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { ROOT_KEY, SPARE_KEY } from '@/db/keys';
-import { plainBackupText } from '@/rules/backup-file';
+import { plainBackupText } from '@/rules/files/backup-file';
 
 import { SAMPLE_NOW, sampleJournal } from '../../dev/journals/sample';
 import { device } from '../support/device/lock';

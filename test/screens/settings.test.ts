@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { Uniwind } from 'uniwind';
 
 import { BACKUP_KEYS, ROOT_KEY, SPARE_KEY } from '@/db/keys';
-import { plainBackupText } from '@/rules/backup-file';
+import { plainBackupText } from '@/rules/files/backup-file';
 import { createRecoveryKey } from '@/services/recovery-key';
 
 import { files } from '../support/device/files';

@@ -1,4 +1,4 @@
-import { plainBackupText } from '@/rules/backup-file';
+import { plainBackupText } from '@/rules/files/backup-file';
 import { readBackupFile } from '@/services/backup';
 import { unsealBackup } from '@/services/backup-cipher';
 import { createRecoveryKey } from '@/services/recovery-key';

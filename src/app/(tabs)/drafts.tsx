@@ -11,7 +11,7 @@ import { QuietNotice } from '@/components/ui/quiet-notice';
 import { SearchBox } from '@/components/ui/search-box';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { useSearch } from '@/hooks/use-search';
-import { search } from '@/rules/search';
+import { search } from '@/rules/views/search';
 import { selectDrafts } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { InfoRow } from '@/components/ui/rows';
 import { DAMAGE_WORDS } from '@/constants/words/damage';
-import { describeContents, describePeriod } from '@/rules/damage';
+import { describeContents, describePeriod } from '@/rules/views/damage';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { DamagedValue } from '@/types/damage';

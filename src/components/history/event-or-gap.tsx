@@ -4,7 +4,7 @@ import type { JSX } from 'react';
 import { HistoryRow } from '@/components/history/history-row';
 import { LinkRow } from '@/components/ui/rows';
 import { DAMAGE_WORDS } from '@/constants/words/damage';
-import { describePeriod, type HistoryLine } from '@/rules/damage';
+import { describePeriod, type HistoryLine } from '@/rules/views/damage';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 

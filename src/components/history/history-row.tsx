@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { NoteEdit } from '@/components/history/note-edit';
 import { AppText } from '@/components/ui/app-text';
 import { HISTORY_WORDS } from '@/constants/words/history';
-import { describeEvent, isLongNoteEdit } from '@/rules/history';
+import { describeEvent, isLongNoteEdit } from '@/rules/views/history';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { ChangeEvent } from '@/types/journal';

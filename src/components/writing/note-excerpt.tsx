@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { noteExcerpt } from '@/rules/search';
+import { noteExcerpt } from '@/rules/views/search';
 import type { Draft, Matter } from '@/types/journal';
 
 interface NoteExcerptProps {

@@ -4,7 +4,7 @@ import { RESTORE_WORDS } from '@/constants/words/restore';
 import { useFilePicker } from '@/hooks/backup/use-file-picker';
 import { type Task, useTask } from '@/hooks/use-task';
 import { usePickedFile } from '@/providers/picked-file';
-import type { SealedBackup } from '@/rules/backup-file';
+import type { SealedBackup } from '@/rules/files/backup-file';
 import { parseRecoveryKey } from '@/services/recovery-key';
 import { checkBackupFile, type CheckedBackup, checkSealedBackup } from '@/state/backup-check';
 import { useAppDispatch } from '@/state/store';

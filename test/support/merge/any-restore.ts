@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
-import { brokenRule } from '@/rules/invariants';
-import { mergeJournals } from '@/rules/merge/merge-journals';
+import { brokenRule } from '@/rules/files/invariants';
+import { mergeJournals } from '@/rules/files/merge/merge-journals';
 import { journalSchema } from '@/types/schema';
 import { dayKey } from '@/utils/rows';
 import { splitWaiting } from '@/utils/waiting';

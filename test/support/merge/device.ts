@@ -1,13 +1,13 @@
 import seedrandom from 'seedrandom';
 
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
-import { promoteDraft, saveDraft } from '@/rules/drafts';
-import { recordEntry, removeEntry } from '@/rules/entries';
-import { setFocus } from '@/rules/focus';
+import { promoteDraft, saveDraft } from '@/rules/commands/drafts';
+import { recordEntry, removeEntry } from '@/rules/commands/entries';
+import { setFocus } from '@/rules/commands/focus';
 import { applyChange, toState, toView } from '@/rules/journal-state';
-import { saveMatter } from '@/rules/matters';
-import { mergeJournals } from '@/rules/merge/merge-journals';
-import { setStatus } from '@/rules/status';
+import { saveMatter } from '@/rules/commands/matters';
+import { mergeJournals } from '@/rules/files/merge/merge-journals';
+import { setStatus } from '@/rules/commands/status';
 import { NO_WRITING, toWriting } from '@/rules/writing';
 import { splitWaiting } from '@/utils/waiting';
 

@@ -1,6 +1,6 @@
-import { deleteDraft } from '@/rules/drafts';
-import { deleteMatter } from '@/rules/matters';
-import { ACTIONS_BY_STATUS } from '@/rules/status';
+import { deleteDraft } from '@/rules/commands/drafts';
+import { deleteMatter } from '@/rules/commands/matters';
+import { ACTIONS_BY_STATUS } from '@/rules/commands/status';
 import { MATTER_FIELDS } from '@/rules/writing';
 
 import { DAY, MINUTE } from './device';

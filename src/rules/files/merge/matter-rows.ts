@@ -1,4 +1,4 @@
-import { areSameRows, isSameRow } from '@/rules/merge/same-rows';
+import { areSameRows, isSameRow } from '@/rules/files/merge/same-rows';
 import type { ChangeEvent, DailyEntry, Matter, WholeJournal } from '@/types/journal';
 
 /** A matter with all that belongs to it. Without the matter, the rest waits for it. */

@@ -1,12 +1,12 @@
-import { renameClashingIds } from '@/rules/merge/clashing-ids';
-import { type ChangeCounts, countChanges } from '@/rules/merge/count-changes';
-import { groupBackup, type GroupedJournal, groupByMatter, rowsOf } from '@/rules/merge/matter-rows';
-import { mergeDrafts } from '@/rules/merge/merge-drafts';
-import { mergeEvents } from '@/rules/merge/merge-events';
-import { mergeFocus } from '@/rules/merge/merge-focus';
-import { mergeMatter } from '@/rules/merge/merge-matter';
-import { findPromotedDrafts } from '@/rules/merge/promoted-drafts';
-import { inOurPlaces } from '@/rules/merge/same-rows';
+import { renameClashingIds } from '@/rules/files/merge/clashing-ids';
+import { type ChangeCounts, countChanges } from '@/rules/files/merge/count-changes';
+import { groupBackup, type GroupedJournal, groupByMatter, rowsOf } from '@/rules/files/merge/matter-rows';
+import { mergeDrafts } from '@/rules/files/merge/merge-drafts';
+import { mergeEvents } from '@/rules/files/merge/merge-events';
+import { mergeFocus } from '@/rules/files/merge/merge-focus';
+import { mergeMatter } from '@/rules/files/merge/merge-matter';
+import { findPromotedDrafts } from '@/rules/files/merge/promoted-drafts';
+import { inOurPlaces } from '@/rules/files/merge/same-rows';
 import type { Draft, WholeJournal } from '@/types/journal';
 import { dayKey } from '@/utils/rows';
 

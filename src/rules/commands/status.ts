@@ -1,6 +1,6 @@
 import { RefusalError } from '@/errors/refusal-error';
-import { newEvent, type Stamp } from '@/rules/events';
-import { releaseFocus } from '@/rules/focus';
+import { newEvent, type Stamp } from '@/rules/commands/events';
+import { releaseFocus } from '@/rules/commands/focus';
 import { requireMatter } from '@/rules/journal-state';
 import type { ChangeSet } from '@/types/change-set';
 import type {

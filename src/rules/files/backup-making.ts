@@ -2,8 +2,8 @@ import uniqBy from 'lodash/uniqBy';
 
 import { LIMITS } from '@/constants/limits';
 import { UnmadeBackupError } from '@/errors/backup-error';
-import { type BackupContents, checkContents } from '@/rules/backup-contents';
-import type { Backup } from '@/rules/backup-file';
+import { type BackupContents, checkContents } from '@/rules/files/backup-contents';
+import type { Backup } from '@/rules/files/backup-file';
 import { findMatter } from '@/rules/journal-state';
 import { draftHeadline } from '@/rules/writing';
 import type { RecordName, RowPlace } from '@/types/backup-place';

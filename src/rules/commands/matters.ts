@@ -1,5 +1,5 @@
-import { newEvent, type Stamp } from '@/rules/events';
-import { releaseFocus } from '@/rules/focus';
+import { newEvent, type Stamp } from '@/rules/commands/events';
+import { releaseFocus } from '@/rules/commands/focus';
 import { requireMatter } from '@/rules/journal-state';
 import { editedFields, requireMatterText } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';

@@ -1,6 +1,6 @@
-import { deriveId } from '@/rules/merge/derived-ids';
-import type { History } from '@/rules/merge/event-order';
-import type { Change, Copy, Line, Part } from '@/rules/merge/part';
+import { deriveId } from '@/rules/files/merge/derived-ids';
+import type { History } from '@/rules/files/merge/event-order';
+import type { Change, Copy, Line, Part } from '@/rules/files/merge/part';
 import type { ChangeEvent } from '@/types/journal';
 
 export function isNewerThan<Row>(part: Part<Row>, copy: Copy<Row>, last: Change<unknown>): boolean {

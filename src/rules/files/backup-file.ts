@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import { LARGEST_BACKUP_MB } from '@/constants/limits';
 import { BackupError } from '@/errors/backup-error';
-import { type BackupContents, placeOf } from '@/rules/backup-contents';
-import { readBackupJson } from '@/rules/backup-json';
+import { type BackupContents, placeOf } from '@/rules/files/backup-contents';
+import { readBackupJson } from '@/rules/files/backup-json';
 import type { Instant, WholeJournal } from '@/types/journal';
 import { FORMAT_VERSION } from '@/types/schema';
 import { splitWaiting } from '@/utils/waiting';

@@ -1,5 +1,5 @@
 import { RefusalError } from '@/errors/refusal-error';
-import { newEvent, type Stamp } from '@/rules/events';
+import { newEvent, type Stamp } from '@/rules/commands/events';
 import { requireMatter } from '@/rules/journal-state';
 import type { ChangeSet } from '@/types/change-set';
 import type { JournalState } from '@/types/journal';

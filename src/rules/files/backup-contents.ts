@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { type BrokenRule, brokenRule, type WaitingRows } from '@/rules/invariants';
+import { type BrokenRule, brokenRule, type WaitingRows } from '@/rules/files/invariants';
 import type { FilePart, Place, RowField, RowList, RowPlace } from '@/types/backup-place';
 import type { Instant, WholeJournal } from '@/types/journal';
 import { instant, journalSchema } from '@/types/schema';

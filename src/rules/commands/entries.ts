@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import { RefusalError } from '@/errors/refusal-error';
-import { newEvent, type Stamp } from '@/rules/events';
+import { newEvent, type Stamp } from '@/rules/commands/events';
 import { entryOn } from '@/rules/journal-state';
 import type { ChangeSet } from '@/types/change-set';
 import type { DailyEntry, DayAnswer, JournalState, LocalDate, Outcome } from '@/types/journal';

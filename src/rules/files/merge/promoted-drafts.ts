@@ -1,13 +1,13 @@
 import groupBy from 'lodash/groupBy';
 
-import { draftFamily } from '@/rules/merge/derived-ids';
+import { draftFamily } from '@/rules/files/merge/derived-ids';
 import {
 	type GroupedJournal,
 	type MatterRows,
 	type RowsByMatter,
 	rowsOf,
-} from '@/rules/merge/matter-rows';
-import { holdsWhole } from '@/rules/merge/wording';
+} from '@/rules/files/merge/matter-rows';
+import { holdsWhole } from '@/rules/files/merge/wording';
 import { MATTER_FIELDS } from '@/rules/writing';
 import type { Draft } from '@/types/journal';
 import { filledLines, toOneLine } from '@/utils/text';

@@ -1,5 +1,5 @@
 import type { JournalFault } from '@/errors/backup-error';
-import { draftFault, entryFault, eventFault, matterFault, type RowFault } from '@/rules/row-faults';
+import { draftFault, entryFault, eventFault, matterFault, type RowFault } from '@/rules/files/row-faults';
 import type { Place, RowList, RowPlace } from '@/types/backup-place';
 import type { DailyEntry, WholeJournal } from '@/types/journal';
 import { dayKey, type Row } from '@/utils/rows';

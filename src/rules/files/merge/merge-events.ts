@@ -1,8 +1,8 @@
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 
-import { type History, joinHistories, weave } from '@/rules/merge/event-order';
-import { type GroupedJournal, type RowsByMatter, rowsOf } from '@/rules/merge/matter-rows';
+import { type History, joinHistories, weave } from '@/rules/files/merge/event-order';
+import { type GroupedJournal, type RowsByMatter, rowsOf } from '@/rules/files/merge/matter-rows';
 
 /** Every matter's History as one list. New matters go last, where they disturb no stored page. */
 export function mergeEvents(

@@ -2,13 +2,13 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 
-import { answerAfter, answerBefore, DAY_PARTS } from '@/rules/merge/day-parts';
-import { deriveId } from '@/rules/merge/derived-ids';
-import { type History, idsOf, joinHistories } from '@/rules/merge/event-order';
-import type { MatterRows } from '@/rules/merge/matter-rows';
-import { mergeParts } from '@/rules/merge/merge-parts';
-import type { Side } from '@/rules/merge/part';
-import { areSameRows, isSameRow, reuseIfSame } from '@/rules/merge/same-rows';
+import { answerAfter, answerBefore, DAY_PARTS } from '@/rules/files/merge/day-parts';
+import { deriveId } from '@/rules/files/merge/derived-ids';
+import { type History, idsOf, joinHistories } from '@/rules/files/merge/event-order';
+import type { MatterRows } from '@/rules/files/merge/matter-rows';
+import { mergeParts } from '@/rules/files/merge/merge-parts';
+import type { Side } from '@/rules/files/merge/part';
+import { areSameRows, isSameRow, reuseIfSame } from '@/rules/files/merge/same-rows';
 import type { ChangeEvent, DailyEntry, LocalDate } from '@/types/journal';
 
 type Day = Side<DailyEntry>;

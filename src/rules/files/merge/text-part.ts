@@ -1,4 +1,4 @@
-import type { Part } from '@/rules/merge/part';
+import type { Part } from '@/rules/files/merge/part';
 import { NO_WRITING, unfitField } from '@/rules/writing';
 import type { Matter, MatterField } from '@/types/journal';
 

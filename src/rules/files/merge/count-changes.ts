@@ -1,7 +1,7 @@
 import difference from 'lodash/difference';
 import differenceBy from 'lodash/differenceBy';
 
-import { areSameRows } from '@/rules/merge/same-rows';
+import { areSameRows } from '@/rules/files/merge/same-rows';
 import type { Draft, WholeJournal } from '@/types/journal';
 import { dayKey } from '@/utils/rows';
 import { splitWaiting } from '@/utils/waiting';

@@ -1,11 +1,11 @@
-import { type History, weave } from '@/rules/merge/event-order';
-import type { MatterRows } from '@/rules/merge/matter-rows';
-import { mergeDays } from '@/rules/merge/merge-days';
-import { mergeParts } from '@/rules/merge/merge-parts';
-import type { Side } from '@/rules/merge/part';
-import { reuseIfSame } from '@/rules/merge/same-rows';
-import { ARCHIVED_PART, CLOSING_PART, toStatusFields } from '@/rules/merge/status-parts';
-import { textPart } from '@/rules/merge/text-part';
+import { type History, weave } from '@/rules/files/merge/event-order';
+import type { MatterRows } from '@/rules/files/merge/matter-rows';
+import { mergeDays } from '@/rules/files/merge/merge-days';
+import { mergeParts } from '@/rules/files/merge/merge-parts';
+import type { Side } from '@/rules/files/merge/part';
+import { reuseIfSame } from '@/rules/files/merge/same-rows';
+import { ARCHIVED_PART, CLOSING_PART, toStatusFields } from '@/rules/files/merge/status-parts';
+import { textPart } from '@/rules/files/merge/text-part';
 import type { Matter } from '@/types/journal';
 
 const MATTER_PARTS = {

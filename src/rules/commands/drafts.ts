@@ -1,5 +1,5 @@
 import { RefusalError } from '@/errors/refusal-error';
-import { newEvent, type Stamp } from '@/rules/events';
+import { newEvent, type Stamp } from '@/rules/commands/events';
 import { changedFields, isBlankWriting, overlongField, requireMatterText } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';
 import type { Draft, JournalState, Matter, Submission } from '@/types/journal';

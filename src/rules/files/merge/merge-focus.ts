@@ -1,4 +1,4 @@
-import { type GroupedJournal, type RowsByMatter, rowsOf } from '@/rules/merge/matter-rows';
+import { type GroupedJournal, type RowsByMatter, rowsOf } from '@/rules/files/merge/matter-rows';
 import type { ChangeEvent, EventKind } from '@/types/journal';
 
 const LEAVES_FOCUS: readonly EventKind[] = ['unfocused', 'completed', 'ended', 'archived'];

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
-import type { History } from '@/rules/merge/event-order';
+import type { History } from '@/rules/files/merge/event-order';
 import type { ChangeEvent, DailyEntry, Matter } from '@/types/journal';
 
 /** A record whose changes History tells. */

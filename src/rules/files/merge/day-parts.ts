@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
-import type { History } from '@/rules/merge/event-order';
-import type { Change, Part } from '@/rules/merge/part';
+import type { History } from '@/rules/files/merge/event-order';
+import type { Change, Part } from '@/rules/files/merge/part';
 import type { ChangeEvent, DailyEntry, DayAnswer } from '@/types/journal';
 import { answerTextSchema } from '@/types/schema';
 import { takeCharacters } from '@/utils/characters';

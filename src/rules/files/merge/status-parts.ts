@@ -1,5 +1,5 @@
-import type { History } from '@/rules/merge/event-order';
-import type { Change, Part } from '@/rules/merge/part';
+import type { History } from '@/rules/files/merge/event-order';
+import type { Change, Part } from '@/rules/files/merge/part';
 import type { ChangeEvent, Instant, Matter, MatterStatus } from '@/types/journal';
 
 export interface Closing {

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 
-import { draftFamily, secondWordingId } from '@/rules/merge/derived-ids';
-import { holdsWhole, wordingOf } from '@/rules/merge/wording';
+import { draftFamily, secondWordingId } from '@/rules/files/merge/derived-ids';
+import { holdsWhole, wordingOf } from '@/rules/files/merge/wording';
 import type { Draft } from '@/types/journal';
 
 interface MergedDrafts {
