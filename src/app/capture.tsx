@@ -12,7 +12,7 @@ import { LIMITS } from '@/constants/limits';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { FIELD_NAMES, FIELD_PROMPTS, WRITING_WORDS } from '@/constants/words/writing';
-import { useCapture } from '@/hooks/use-capture';
+import { useCapture } from '@/hooks/draft/use-capture';
 
 /** iOS opens a modal below the status bar. */
 const INSETS = Platform.select({ ios: { top: 0 } });

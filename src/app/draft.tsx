@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 
 import { DraftEditor } from '@/components/draft/draft-editor';
 import { MissingPage } from '@/components/shell/missing-page';
-import { useRoutedRow } from '@/hooks/use-routed-row';
+import { useRoutedRow } from '@/hooks/shell/use-routed-row';
 import { findDraft } from '@/rules/commands/drafts';
 
 export default function DraftRoute(): JSX.Element {

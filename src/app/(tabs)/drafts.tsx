@@ -10,7 +10,7 @@ import { NoMatch } from '@/components/ui/no-match';
 import { QuietNotice } from '@/components/ui/quiet-notice';
 import { SearchBox } from '@/components/ui/search-box';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
-import { useSearch } from '@/hooks/use-search';
+import { useSearch } from '@/hooks/ui/use-search';
 import { search } from '@/rules/views/search';
 import { selectDrafts } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';

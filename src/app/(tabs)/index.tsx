@@ -9,7 +9,7 @@ import { RecentDays } from '@/components/focus/recent-days';
 import { PageBody } from '@/components/layout/page';
 import { CLEAR_OF_PLUS, TabPage, TabTitle } from '@/components/layout/tab-page';
 import { FOCUS_WORDS } from '@/constants/words/focus';
-import { useUnsavedNotes } from '@/hooks/use-unsaved-notes';
+import { useUnsavedNotes } from '@/hooks/focus/use-unsaved-notes';
 import { checkClock } from '@/state/clock-slice';
 import { selectDateFormats, selectFocusedMatter, selectSegment } from '@/state/selectors';
 import { useAppDispatch, useAppSelector } from '@/state/store';

@@ -14,8 +14,8 @@ import { QuietNotice } from '@/components/ui/quiet-notice';
 import { SearchBox } from '@/components/ui/search-box';
 import { Segments } from '@/components/ui/segments';
 import { MATTER_WORDS } from '@/constants/words/matters';
-import { useMatterSearch } from '@/hooks/use-matter-search';
-import { useSearch } from '@/hooks/use-search';
+import { useMatterSearch } from '@/hooks/matter/use-matter-search';
+import { useSearch } from '@/hooks/ui/use-search';
 import type { Segment } from '@/types/journal';
 
 const ICONS = { active: Layers, done: CircleCheck, archived: Archive };

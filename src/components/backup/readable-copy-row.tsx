@@ -8,7 +8,7 @@ import { SwitchRow } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { TaskStatus } from '@/components/ui/task-status';
 import { BACKUP_WORDS, COPY_WORDS } from '@/constants/words/backup';
-import { useTask } from '@/hooks/use-task';
+import { useTask } from '@/hooks/ui/use-task';
 import { sendReadableCopy } from '@/state/exports';
 import { useAppDispatch } from '@/state/store';
 import type { Matter } from '@/types/journal';

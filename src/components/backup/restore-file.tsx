@@ -9,7 +9,7 @@ import { QuietNotice } from '@/components/ui/quiet-notice';
 import { TaskStatus } from '@/components/ui/task-status';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { RESTORE_WORDS } from '@/constants/words/restore';
-import type { Task } from '@/hooks/use-task';
+import type { Task } from '@/hooks/ui/use-task';
 import { selectUnreadableReason } from '@/state/launch-error';
 import { useAppSelector } from '@/state/store';
 

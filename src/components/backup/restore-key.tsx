@@ -7,7 +7,7 @@ import { PillButton } from '@/components/ui/pill-button';
 import { TaskStatus } from '@/components/ui/task-status';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { RESTORE_WORDS } from '@/constants/words/restore';
-import type { Task } from '@/hooks/use-task';
+import type { Task } from '@/hooks/ui/use-task';
 
 interface RestoreKeyProps {
 	readonly task: Task;

@@ -5,7 +5,7 @@ import { ActionRow } from '@/components/ui/rows';
 import { TaskStatus } from '@/components/ui/task-status';
 import { BACKUP_WORDS } from '@/constants/words/backup';
 import { TROUBLE_WORDS } from '@/constants/words/trouble';
-import { useTask } from '@/hooks/use-task';
+import { useTask } from '@/hooks/ui/use-task';
 import { sendStoredValues } from '@/state/exports';
 import { useAppDispatch } from '@/state/store';
 

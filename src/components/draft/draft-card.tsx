@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { SwipeCard } from '@/components/ui/swipe-card';
 import { NoteExcerpt } from '@/components/writing/note-excerpt';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
-import { useDraftDeletion } from '@/hooks/use-draft-deletion';
+import { useDraftDeletion } from '@/hooks/draft/use-draft-deletion';
 import { draftHeadline } from '@/rules/writing';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';

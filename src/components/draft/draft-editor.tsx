@@ -9,7 +9,7 @@ import { NotSaved } from '@/components/writing/not-saved';
 import { WritingFields } from '@/components/writing/writing-fields';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { WRITING_WORDS } from '@/constants/words/writing';
-import { useDraftEditor } from '@/hooks/use-draft-editor';
+import { useDraftEditor } from '@/hooks/draft/use-draft-editor';
 import type { Draft } from '@/types/journal';
 
 interface DraftEditorProps {

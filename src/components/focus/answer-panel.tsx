@@ -7,8 +7,8 @@ import { Field } from '@/components/ui/field';
 import { PillButton } from '@/components/ui/pill-button';
 import { LIMITS } from '@/constants/limits';
 import { FOCUS_WORDS } from '@/constants/words/focus';
-import { useTodaysAnswer } from '@/hooks/use-todays-answer';
-import type { UnsavedNote } from '@/hooks/use-unsaved-notes';
+import { useTodaysAnswer } from '@/hooks/focus/use-todays-answer';
+import type { UnsavedNote } from '@/hooks/focus/use-unsaved-notes';
 import type { Outcome } from '@/types/journal';
 
 const OUTCOMES: readonly Outcome[] = ['stepped', 'skipped'];

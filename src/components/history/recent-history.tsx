@@ -6,7 +6,7 @@ import { Labelled, RowCard } from '@/components/ui/group';
 import { LinkRow } from '@/components/ui/rows';
 import { TaskStatus } from '@/components/ui/task-status';
 import { HISTORY_WORDS } from '@/constants/words/history';
-import { useHistory } from '@/hooks/use-history';
+import { useHistory } from '@/hooks/history/use-history';
 
 const SHOWN = 8;
 

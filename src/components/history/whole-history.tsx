@@ -5,7 +5,7 @@ import { ListPage } from '@/components/layout/list-page';
 import type { MatterProps } from '@/components/matter/routed-matter';
 import { TaskStatus } from '@/components/ui/task-status';
 import { HISTORY_WORDS } from '@/constants/words/history';
-import { useHistory } from '@/hooks/use-history';
+import { useHistory } from '@/hooks/history/use-history';
 
 export function WholeHistory({ matter }: MatterProps): JSX.Element {
 	const { lines, ...status } = useHistory(matter.id);

@@ -11,7 +11,7 @@ import { AppText } from '@/components/ui/app-text';
 import { RowSeparator } from '@/components/ui/group';
 import { IconButton } from '@/components/ui/icon-button';
 import { LOG_WORDS } from '@/constants/words/log';
-import { useCalendar } from '@/hooks/use-calendar';
+import { useCalendar } from '@/hooks/log/use-calendar';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { DailyEntry, LocalDate } from '@/types/journal';

@@ -13,7 +13,7 @@ import type { MatterProps } from '@/components/matter/routed-matter';
 import { Labelled, RowCard } from '@/components/ui/group';
 import { ActionRow } from '@/components/ui/rows';
 import { ACTION_WORDS } from '@/constants/words/matters';
-import { type MatterAction, useMatterActions } from '@/hooks/use-matter-actions';
+import { type MatterAction, useMatterActions } from '@/hooks/matter/use-matter-actions';
 
 const ICONS: Readonly<Record<MatterAction, LucideIcon>> = {
 	focus: CircleDot,

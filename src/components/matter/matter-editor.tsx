@@ -9,7 +9,7 @@ import { WritingFields } from '@/components/writing/writing-fields';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { MATTER_WORDS } from '@/constants/words/matters';
 import { WRITING_WORDS } from '@/constants/words/writing';
-import { useMatterEditor } from '@/hooks/use-matter-editor';
+import { useMatterEditor } from '@/hooks/matter/use-matter-editor';
 
 export function MatterEditor({ matter }: MatterProps): JSX.Element {
 	const editor = useMatterEditor(matter);

@@ -1,7 +1,7 @@
 import type { ComponentType, JSX } from 'react';
 
 import { MissingPage } from '@/components/shell/missing-page';
-import { useRoutedRow } from '@/hooks/use-routed-row';
+import { useRoutedRow } from '@/hooks/shell/use-routed-row';
 import { selectMatter } from '@/state/selectors';
 import type { Matter } from '@/types/journal';
 

@@ -8,7 +8,7 @@ import { Glyph } from '@/components/ui/glyph';
 import { Labelled, RowCard } from '@/components/ui/group';
 import { ActionRow } from '@/components/ui/rows';
 import { SETTINGS_WORDS } from '@/constants/words/settings';
-import { usePreference } from '@/hooks/use-preferences';
+import { usePreference } from '@/hooks/settings/use-preferences';
 
 const CHOICES = [
 	['system', SunMoon],

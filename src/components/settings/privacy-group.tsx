@@ -8,7 +8,7 @@ import { Labelled, RowCard } from '@/components/ui/group';
 import { InfoRow, SwitchRow } from '@/components/ui/rows';
 import { LOCK_WORDS } from '@/constants/words/lock';
 import { SETTINGS_WORDS } from '@/constants/words/settings';
-import { useLockPreference, usePreference } from '@/hooks/use-preferences';
+import { useLockPreference, usePreference } from '@/hooks/settings/use-preferences';
 
 const IS_PHONE = Platform.OS !== 'web';
 

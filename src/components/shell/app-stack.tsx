@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Scene } from '@/components/layout/scene';
 import { JournalGate } from '@/components/shell/journal-gate';
 import { ScreenFrame } from '@/components/shell/screen-frame';
-import { useColour } from '@/hooks/use-colour';
+import { useColour } from '@/hooks/ui/use-colour';
 import { selectUnreadableReason } from '@/state/launch-error';
 import { useAppSelector } from '@/state/store';
 

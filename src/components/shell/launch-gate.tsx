@@ -7,8 +7,8 @@ import { NoticePage } from '@/components/layout/notice-page';
 import { Page, PageBody } from '@/components/layout/page';
 import { TaskStatus } from '@/components/ui/task-status';
 import { TROUBLE_WORDS } from '@/constants/words/trouble';
-import { useAppliedPreferences } from '@/hooks/use-applied-preferences';
-import { useLaunch } from '@/hooks/use-launch';
+import { useAppliedPreferences } from '@/hooks/shell/use-applied-preferences';
+import { useLaunch } from '@/hooks/shell/use-launch';
 import { LockProvider } from '@/providers/lock';
 
 export function ThemedStatusBar(): JSX.Element {

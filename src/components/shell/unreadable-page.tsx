@@ -15,7 +15,7 @@ import { TaskStatus } from '@/components/ui/task-status';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { TROUBLE_WORDS, UNREADABLE_CAUSES } from '@/constants/words/trouble';
 import type { UnreadableReason } from '@/errors/unreadable-error';
-import { useTask } from '@/hooks/use-task';
+import { useTask } from '@/hooks/ui/use-task';
 import { launch, openWhatRemains } from '@/state/launch';
 import { WAYS_OUT } from '@/state/launch-error';
 import { type AppThunk, useAppDispatch } from '@/state/store';

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type JSX, memo } from 'react';
 import { View } from 'react-native';
 
-import { type Colour, useColour } from '@/hooks/use-colour';
+import { type Colour, useColour } from '@/hooks/ui/use-colour';
 
 interface GlyphProps {
 	readonly icon: LucideIcon;

@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Message } from '@/components/ui/message';
-import type { Task } from '@/hooks/use-task';
+import type { Task } from '@/hooks/ui/use-task';
 import { classNames } from '@/utils/class-names';
 
 interface TaskStatusProps extends Pick<Task, 'progress' | 'failure'> {

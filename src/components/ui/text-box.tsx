@@ -3,7 +3,7 @@ import { type ComponentRef, type JSX, useEffect, useRef, useState } from 'react'
 import { Platform } from 'react-native';
 
 import { LONGEST_PASTE } from '@/constants/limits';
-import { usePasteGuard } from '@/hooks/use-paste-guard';
+import { usePasteGuard } from '@/hooks/ui/use-paste-guard';
 import { classNames } from '@/utils/class-names';
 import { isRightToLeft } from '@/utils/direction';
 

@@ -5,7 +5,7 @@ import { Message } from '@/components/ui/message';
 import { PillButton } from '@/components/ui/pill-button';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { WRITING_WORDS } from '@/constants/words/writing';
-import type { DraftForm } from '@/hooks/use-draft-form';
+import type { DraftForm } from '@/hooks/draft/use-draft-form';
 
 interface NotSavedProps {
 	readonly form: DraftForm;

@@ -3,7 +3,7 @@ import type { JSX } from 'react';
 import { Field } from '@/components/ui/field';
 import { LIMITS } from '@/constants/limits';
 import { FIELD_NAMES, FIELD_PROMPTS, WRITING_WORDS } from '@/constants/words/writing';
-import type { Objection } from '@/hooks/use-matter-submission';
+import type { Objection } from '@/hooks/writing/use-matter-submission';
 import { MATTER_FIELDS } from '@/rules/writing';
 import type { MatterField, Writing } from '@/types/journal';
 import { classNames } from '@/utils/class-names';

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 're
 
 import { RESTORE_WORDS } from '@/constants/words/restore';
 import { useFilePicker } from '@/hooks/backup/use-file-picker';
-import { type Task, useTask } from '@/hooks/use-task';
+import { type Task, useTask } from '@/hooks/ui/use-task';
 import { usePickedFile } from '@/providers/picked-file';
 import type { SealedBackup } from '@/rules/files/backup-file';
 import { parseRecoveryKey } from '@/services/recovery-key';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { BACKUP_WORDS } from '@/constants/words/backup';
-import { type Task, useTask } from '@/hooks/use-task';
+import { type Task, useTask } from '@/hooks/ui/use-task';
 import { adoptRecoveryKey, selectRecoveryKey } from '@/state/backup-slice';
 import { sendBackup } from '@/state/exports';
 import { useAppDispatch, useAppSelector } from '@/state/store';

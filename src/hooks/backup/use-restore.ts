@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { RESTORE_WORDS } from '@/constants/words/restore';
-import { type Task, useTask } from '@/hooks/use-task';
+import { type Task, useTask } from '@/hooks/ui/use-task';
 import { useShowToast } from '@/providers/toast';
 import { useAppDispatch } from '@/state/store';
 import { restore } from '@/state/writes';

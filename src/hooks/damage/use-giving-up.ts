@@ -1,5 +1,5 @@
 import { DAMAGE_WORDS } from '@/constants/words/damage';
-import { useAttempt } from '@/hooks/use-attempt';
+import { useAttempt } from '@/hooks/ui/use-attempt';
 import { useAsk } from '@/providers/questions';
 import { useAppDispatch } from '@/state/store';
 import { giveUpDamage } from '@/state/writes';

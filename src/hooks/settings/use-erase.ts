@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { ERASE_WORDS } from '@/constants/words/settings';
-import { useAttempt } from '@/hooks/use-attempt';
+import { useAttempt } from '@/hooks/ui/use-attempt';
 import { loadBackupState } from '@/state/backup-slice';
 import { useAppDispatch } from '@/state/store';
 import { eraseAll } from '@/state/writes';

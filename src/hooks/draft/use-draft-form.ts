@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { DRAFT_WORDS } from '@/constants/words/drafts';
-import { useAppStateChange } from '@/hooks/use-app-state-change';
-import { useDraftSaving } from '@/hooks/use-draft-saving';
-import { type Leave, useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
+import { useDraftSaving } from '@/hooks/draft/use-draft-saving';
+import { type Leave, useLeaveGuard } from '@/hooks/writing/use-leave-guard';
 import { useAsk } from '@/providers/questions';
 import { changedFields, overlongField } from '@/rules/writing';
 import type { MatterField, Submission, Writing } from '@/types/journal';

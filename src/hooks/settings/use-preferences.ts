@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { LOCK_WORDS } from '@/constants/words/lock';
-import { useAttempt } from '@/hooks/use-attempt';
+import { useAttempt } from '@/hooks/ui/use-attempt';
 import { useLock } from '@/providers/lock';
 import { useShowToast } from '@/providers/toast';
 import { hasDeviceLock } from '@/services/device-lock';

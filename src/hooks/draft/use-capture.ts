@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { DRAFT_WORDS } from '@/constants/words/drafts';
-import { type DraftForm, useDraftForm } from '@/hooks/use-draft-form';
+import { type DraftForm, useDraftForm } from '@/hooks/draft/use-draft-form';
 import { useShowToast } from '@/providers/toast';
 import { isBlankWriting, NO_WRITING, spillTitle } from '@/rules/writing';
 

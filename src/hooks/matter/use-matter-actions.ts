@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { ACTION_WORDS } from '@/constants/words/matters';
 import { useDeletionQuestion } from '@/hooks/damage/use-deletion-question';
-import { useAttempt } from '@/hooks/use-attempt';
+import { useAttempt } from '@/hooks/ui/use-attempt';
 import { ACTIONS_BY_STATUS } from '@/rules/commands/status';
 import { tick } from '@/services/feedback';
 import { type AppThunk, useAppDispatch } from '@/state/store';

@@ -6,7 +6,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
-import { useAppStateChange } from '@/hooks/use-app-state-change';
+import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
 import { checkClock } from '@/state/clock-slice';
 import { launch } from '@/state/launch';
 import { type RootState, useAppDispatch, useAppSelector } from '@/state/store';

@@ -1,6 +1,6 @@
 import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { useDeletionQuestion } from '@/hooks/damage/use-deletion-question';
-import { useAttempt } from '@/hooks/use-attempt';
+import { useAttempt } from '@/hooks/ui/use-attempt';
 import { useAppDispatch } from '@/state/store';
 import { deleteDraft } from '@/state/writes';
 

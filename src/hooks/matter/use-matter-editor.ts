@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { MATTER_WORDS } from '@/constants/words/matters';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { type Objection, useMatterSubmission } from '@/hooks/use-matter-submission';
+import { useLeaveGuard } from '@/hooks/writing/use-leave-guard';
+import { type Objection, useMatterSubmission } from '@/hooks/writing/use-matter-submission';
 import { useAsk } from '@/providers/questions';
 import { editedFields, toWriting } from '@/rules/writing';
 import { useAppDispatch } from '@/state/store';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { useAttempt } from '@/hooks/use-attempt';
+import { useAttempt } from '@/hooks/ui/use-attempt';
 import { tick } from '@/services/feedback';
 import { useAppDispatch } from '@/state/store';
 import { setFocus } from '@/state/writes';

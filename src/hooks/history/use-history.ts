@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { HISTORY_WORDS } from '@/constants/words/history';
 import { UNREADABLE_CAUSES } from '@/constants/words/trouble';
-import type { Task } from '@/hooks/use-task';
+import type { Task } from '@/hooks/ui/use-task';
 import { type HistoryLine, historyLines } from '@/rules/views/damage';
 import { listEvents } from '@/state/reads';
 import { useAppDispatch, useAppSelector } from '@/state/store';

@@ -1,7 +1,7 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useRef, useState } from 'react';
 
-import { useAppStateChange } from '@/hooks/use-app-state-change';
+import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
 import { useShowToast } from '@/providers/toast';
 import { fittingPart } from '@/rules/writing';
 import { useAppDispatch } from '@/state/store';

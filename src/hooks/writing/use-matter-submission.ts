@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAttempt } from '@/hooks/use-attempt';
+import { useAttempt } from '@/hooks/ui/use-attempt';
 import { toMatterText, unfitField } from '@/rules/writing';
 import type { MatterField, Writing } from '@/types/journal';
 

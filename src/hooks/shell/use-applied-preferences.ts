@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect } from 'react';
 import { Uniwind } from 'uniwind';
 
 import { LOCK_WORDS } from '@/constants/words/lock';
-import { useColour } from '@/hooks/use-colour';
+import { useColour } from '@/hooks/ui/use-colour';
 import { useShowToast } from '@/providers/toast';
 import { hideInSwitcher } from '@/services/app-switcher';
 import { useAppSelector } from '@/state/store';

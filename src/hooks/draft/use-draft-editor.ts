@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { useDraftDeletion } from '@/hooks/use-draft-deletion';
-import { type DraftForm, useDraftForm } from '@/hooks/use-draft-form';
-import { type Objection, useMatterSubmission } from '@/hooks/use-matter-submission';
+import { useDraftDeletion } from '@/hooks/draft/use-draft-deletion';
+import { type DraftForm, useDraftForm } from '@/hooks/draft/use-draft-form';
+import { type Objection, useMatterSubmission } from '@/hooks/writing/use-matter-submission';
 import { titleFromNote } from '@/rules/writing';
 import { useAppDispatch } from '@/state/store';
 import { promoteDraft } from '@/state/writes';

@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { LIMITS } from '@/constants/limits';
 import { FOCUS_WORDS } from '@/constants/words/focus';
-import { useAppStateChange } from '@/hooks/use-app-state-change';
-import { useAttempt } from '@/hooks/use-attempt';
-import type { UnsavedNote } from '@/hooks/use-unsaved-notes';
+import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
+import { useAttempt } from '@/hooks/ui/use-attempt';
+import type { UnsavedNote } from '@/hooks/focus/use-unsaved-notes';
 import { entryOn } from '@/rules/journal-state';
 import { announce, tick } from '@/services/feedback';
 import { useAppDispatch, useAppSelector } from '@/state/store';
