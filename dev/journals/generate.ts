@@ -45,10 +45,10 @@ export function generateJournal(recipe: JournalRecipe): WholeJournal {
 
 	function closeOldest(): void {
 		const id = active.shift()!;
-		recorder.run((state, stamp) =>
-			setStatus(state, id, pick(['complete', 'complete', 'end']), stamp),
+		recorder.run((state, context) =>
+			setStatus(state, id, pick(['complete', 'complete', 'end']), context),
 		);
-		if (random() < 0.3) recorder.run((state, stamp) => setStatus(state, id, 'archive', stamp));
+		if (random() < 0.3) recorder.run((state, context) => setStatus(state, id, 'archive', context));
 	}
 
 	function addMatter(): void {
@@ -59,15 +59,15 @@ export function generateJournal(recipe: JournalRecipe): WholeJournal {
 		});
 		if (active.push(id) > MOST_ACTIVE) closeOldest();
 		if (!recorder.state.focusMatterId || random() < 0.4)
-			recorder.run((state, stamp) => setFocus(state, id, stamp));
+			recorder.run((state, context) => setFocus(state, id, context));
 	}
 
 	function edit(): void {
 		const id = pick(active);
 		const field = habit === 'heavy' ? 'note' : pick(MATTER_FIELDS);
 		const writing = toWriting(recorder.state.matters.findLast((matter) => matter.id === id)!);
-		recorder.run((state, stamp) =>
-			saveMatter(state, { id, ...writing, [field]: prose(lengths[field]) }, stamp),
+		recorder.run((state, context) =>
+			saveMatter(state, { id, ...writing, [field]: prose(lengths[field]) }, context),
 		);
 	}
 
@@ -79,8 +79,8 @@ export function generateJournal(recipe: JournalRecipe): WholeJournal {
 			outcome: pick(['stepped', 'stepped', 'skipped'] as const),
 			note: random() < 0.6 ? prose(55) : '',
 		};
-		recorder.run((state, stamp) =>
-			recordEntry(state, { matterId: state.focusMatterId!, ...answer }, stamp),
+		recorder.run((state, context) =>
+			recordEntry(state, { matterId: state.focusMatterId!, ...answer }, context),
 		);
 	}
 	repeat(3, () => recorder.addDraft({ title: prose(lengths.title), note: prose(lengths.note) }));

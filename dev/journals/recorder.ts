@@ -2,7 +2,7 @@ import seedrandom from 'seedrandom';
 
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
 import { promoteDraft, saveDraft } from '@/rules/commands/drafts';
-import type { Stamp } from '@/rules/commands/events';
+import type { CommandContext } from '@/rules/commands/events';
 import { applyChange, toState, toView } from '@/rules/journal-state';
 import { NO_WRITING } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';
@@ -36,7 +36,7 @@ export class Recorder {
 		this.time = Date.parse(`${date}T08:00:00Z`);
 	}
 
-	run(rule: (state: JournalState, stamp: Stamp) => ChangeSet): ChangeSet {
+	run(rule: (state: JournalState, context: CommandContext) => ChangeSet): ChangeSet {
 		this.time += Math.ceil(this.random() * 40) * MINUTE;
 		const at = new Date(this.time).toISOString();
 		const change = rule(this.state, { at, localDate: at.slice(0, 10), newId: this.newId });
@@ -47,14 +47,14 @@ export class Recorder {
 
 	addDraft(writing: Partial<Writing>): Submission {
 		const draft = { id: this.newId(), ...NO_WRITING, ...writing };
-		this.run((state, stamp) => saveDraft(state, draft, stamp, new Set()));
+		this.run((state, context) => saveDraft(state, draft, context, new Set()));
 		return draft;
 	}
 
 	/** Returns the matter's id. */
 	addMatter(writing: Partial<Writing>): string {
 		const draft = this.addDraft(writing);
-		return this.run((state, stamp) => promoteDraft(state, draft, stamp)).matter!.id;
+		return this.run((state, context) => promoteDraft(state, draft, context)).matter!.id;
 	}
 
 	private readonly newId = (): string =>

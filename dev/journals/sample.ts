@@ -35,9 +35,9 @@ export function sampleJournal(): WholeJournal {
 	const reunion = recorder.addMatter({ title: 'Whether to go to the reunion' });
 	const piano = recorder.addMatter({ title: 'Selling Dad’s piano', note: 'Not this year.' });
 	recorder.startDay('2027-01-30');
-	recorder.run((state, stamp) => setStatus(state, tax, 'complete', stamp));
-	recorder.run((state, stamp) => setStatus(state, reunion, 'end', stamp));
-	recorder.run((state, stamp) => setStatus(state, piano, 'archive', stamp));
+	recorder.run((state, context) => setStatus(state, tax, 'complete', context));
+	recorder.run((state, context) => setStatus(state, reunion, 'end', context));
+	recorder.run((state, context) => setStatus(state, piano, 'archive', context));
 	recorder.addMatter({
 		title: 'The tooth I keep ignoring',
 		firstStep: 'Look up when the surgery opens',
@@ -59,17 +59,17 @@ export function sampleJournal(): WholeJournal {
 		firstStep: 'Find the lease',
 	};
 	const id = recorder.addMatter(first);
-	recorder.run((state, stamp) => setFocus(state, id, stamp));
+	recorder.run((state, context) => setFocus(state, id, context));
 	for (const [day, outcome, note] of DAYS) {
 		recorder.startDay(`2027-${day}`);
-		recorder.run((state, stamp) => recordEntry(state, { matterId: id, outcome, note }, stamp));
+		recorder.run((state, context) => recordEntry(state, { matterId: id, outcome, note }, context));
 	}
 	const reworded = {
 		title: 'Talk to the landlord about the damp',
 		note: 'The patch behind the wardrobe is getting bigger. I kept putting it off because I hate asking for things, but the lease is on my side.',
 		firstStep: 'Offer him two mornings',
 	};
-	recorder.run((state, stamp) => saveMatter(state, { id, ...reworded }, stamp));
+	recorder.run((state, context) => saveMatter(state, { id, ...reworded }, context));
 
 	recorder.addDraft({ note: 'Something about how tired Mum sounded on the phone' });
 	recorder.startDay('2027-03-18');

@@ -20,15 +20,15 @@ export function divergedJournal(device: 'this' | 'other', rewordedDrafts: number
 	const promoted = recorder.addDraft({ title: 'Book the eye test' });
 	const matterId = recorder.addMatter({ title: 'Sort the parking fine' });
 	recorder.startDay('2027-02-01');
-	recorder.run((state, stamp) => setFocus(state, matterId, stamp));
-	recorder.run((state, stamp) => recordEntry(state, { matterId, outcome: 'stepped' }, stamp));
+	recorder.run((state, context) => setFocus(state, matterId, context));
+	recorder.run((state, context) => recordEntry(state, { matterId, outcome: 'stepped' }, context));
 
 	if (device === 'other') {
-		recorder.run((state, stamp) => removeEntry(state, { matterId }, stamp));
-		recorder.run((state, stamp) => promoteDraft(state, promoted, stamp));
+		recorder.run((state, context) => removeEntry(state, { matterId }, context));
+		recorder.run((state, context) => promoteDraft(state, promoted, context));
 	}
 	const note = device === 'this' ? 'It can wait until Monday.' : 'Ask Priya what she would do.';
 	for (const draft of drafts)
-		recorder.run((state, stamp) => saveDraft(state, { ...draft, note }, stamp, new Set()));
+		recorder.run((state, context) => saveDraft(state, { ...draft, note }, context, new Set()));
 	return recorder.journal;
 }

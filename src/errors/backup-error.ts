@@ -4,7 +4,7 @@ import type { Place, RecordName } from '@/types/backup-place';
 export type JournalFault =
 	| 'malformed'
 	| 'far-date'
-	| 'unfit-text'
+	| 'invalid-text'
 	| 'repeated-id'
 	| 'repeated-day'
 	| 'orphan'

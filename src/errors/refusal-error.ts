@@ -2,7 +2,7 @@ export type RefusalReason =
 	/** The draft, matter or entry was promoted, deleted or erased in the meantime. */
 	| 'gone'
 	/** A title is blank, or a field is past its limit. */
-	| 'unfit-text'
+	| 'invalid-text'
 	/** The matter's status doesn't allow this. */
 	| 'wrong-status'
 	| 'not-in-focus'

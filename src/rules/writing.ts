@@ -41,13 +41,13 @@ export function overlongField(text: MatterText): MatterField | undefined {
 }
 
 /** The first field that keeps this text from being a matter. */
-export function unfitField(text: MatterText): MatterField | undefined {
+export function invalidField(text: MatterText): MatterField | undefined {
 	return isBlank(text.title) ? 'title' : overlongField(text);
 }
 
 export function requireMatterText(writing: Writing): MatterText {
 	const text = toMatterText(writing);
-	if (unfitField(text)) throw new RefusalError('unfit-text');
+	if (invalidField(text)) throw new RefusalError('invalid-text');
 	return text;
 }
 

@@ -6,7 +6,7 @@ import type { JournalDb } from '@/db/journal-db';
 import { UnreadableError } from '@/errors/unreadable-error';
 import { deleteDraft, promoteDraft, saveDraft } from '@/rules/commands/drafts';
 import { recordEntry, removeEntry } from '@/rules/commands/entries';
-import type { Stamp } from '@/rules/commands/events';
+import type { CommandContext } from '@/rules/commands/events';
 import { setFocus } from '@/rules/commands/focus';
 import { applyChange, toState } from '@/rules/journal-state';
 import { mattersIn } from '@/rules/views/lists';
@@ -21,7 +21,7 @@ import type { JournalState, WholeJournal } from '@/types/journal';
 import { createQueue, succeeds } from '@/utils/async';
 import { hasDamage, splitWaiting } from '@/utils/waiting';
 
-type Rule = (stamp: Stamp) => ChangeSet;
+type Rule = (context: CommandContext) => ChangeSet;
 
 /** Resolves to false where a deletion left something in storage. */
 type Save = (change: ChangeSet) => Promise<boolean | void>;
@@ -58,9 +58,9 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 
 	/** The clock is read at the call, and the journal inside the queue. */
 	function write(rule: Rule, save: Save = db.commit): Promise<Commit> {
-		const stamp = { ...readClock(), newId: randomUUID };
+		const context = { ...readClock(), newId: randomUUID };
 		return enqueue(async () => {
-			const change = rule(stamp);
+			const change = rule(context);
 			if (Object.keys(change).length === 0) return { change, hasLeftovers: false };
 			return apply(change, await save(change));
 		});
@@ -76,13 +76,13 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 				return journal();
 			}),
 
-		saveDraft: (draft) => write((stamp) => saveDraft(journal(), draft, stamp, retiredDraftIds)),
-		promoteDraft: (draft) => write((stamp) => promoteDraft(journal(), draft, stamp)),
-		saveMatter: (matter) => write((stamp) => saveMatter(journal(), matter, stamp)),
-		setStatus: (id, action) => write((stamp) => setStatus(journal(), id, action, stamp)),
-		setFocus: (id) => write((stamp) => setFocus(journal(), id, stamp)),
-		recordEntry: (entry) => write((stamp) => recordEntry(journal(), entry, stamp)),
-		removeEntry: (target) => write((stamp) => removeEntry(journal(), target, stamp)),
+		saveDraft: (draft) => write((context) => saveDraft(journal(), draft, context, retiredDraftIds)),
+		promoteDraft: (draft) => write((context) => promoteDraft(journal(), draft, context)),
+		saveMatter: (matter) => write((context) => saveMatter(journal(), matter, context)),
+		setStatus: (id, action) => write((context) => setStatus(journal(), id, action, context)),
+		setFocus: (id) => write((context) => setFocus(journal(), id, context)),
+		recordEntry: (entry) => write((context) => recordEntry(journal(), entry, context)),
+		removeEntry: (target) => write((context) => removeEntry(journal(), target, context)),
 		restore: (backup) =>
 			enqueue(async () => {
 				const merged = (await mergeWith(backup)).journal;

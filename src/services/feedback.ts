@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { succeeds } from '@/utils/async';
 
 /** A light tick, on a phone that can give one. */
-export function tick(): void {
+export function playHaptic(): void {
 	if (Platform.OS !== 'web') void succeeds(selectionAsync());
 }
 

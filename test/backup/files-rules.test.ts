@@ -42,10 +42,10 @@ test.each([
 	],
 	['malformed', "21st History line's time", ({ events }) => (events[20].at = '03/04/2027')],
 	['malformed', "first History line's time", ({ events }) => (events[0].at = events[0].id)],
-	['unfit-text', "first matter's title", ({ matters }) => (matters[0].title = ' ')],
-	['unfit-text', "first draft's note", ({ drafts }) => (drafts[0].note = 'a'.repeat(2001))],
+	['invalid-text', "first matter's title", ({ matters }) => (matters[0].title = ' ')],
+	['invalid-text', "first draft's note", ({ drafts }) => (drafts[0].note = 'a'.repeat(2001))],
 	[
-		'unfit-text',
+		'invalid-text',
 		"first daily entry's note",
 		({ entries }) => (entries[0].note = 'a'.repeat(281)),
 	],

@@ -1,4 +1,4 @@
-import { fittingPart, spillTitle, titleFromNote, toMatterText, unfitField } from '@/rules/writing';
+import { fittingPart, spillTitle, titleFromNote, toMatterText, invalidField } from '@/rules/writing';
 import { countExcess } from '@/utils/characters';
 
 const FAMILY = '👨‍👩‍👧‍👦';
@@ -9,14 +9,14 @@ describe('a character is what a person sees as one', () => {
 		'%s fits whole as the 120th, and is left out whole as the 121st',
 		(character) => {
 			const full = 'a'.repeat(119) + character;
-			expect(unfitField(writing({ title: full }))).toBeUndefined();
+			expect(invalidField(writing({ title: full }))).toBeUndefined();
 			expect(countExcess(full + character, 120)).toBe(1);
 			expect(fittingPart(writing({ title: full + character })).title).toBe(full);
 		},
 	);
 
 	test('an endless pile of accents is not one character', () => {
-		expect(unfitField(writing({ title: 'a' + '\u0301'.repeat(500_000) }))).toBe('title');
+		expect(invalidField(writing({ title: 'a' + '\u0301'.repeat(500_000) }))).toBe('title');
 	});
 
 	test('counting stops well short of a megabyte', () => {
@@ -60,7 +60,7 @@ describe("a matter's text", () => {
 		'%j is no title and no first step',
 		(blank) => {
 			const text = toMatterText(writing({ title: blank, firstStep: blank }));
-			expect(unfitField(text)).toBe('title');
+			expect(invalidField(text)).toBe('title');
 			expect(text.firstStep).toBeNull();
 		},
 	);

@@ -63,7 +63,7 @@ describe.each([
 			await store.saveDraft(draftOf({ [field]: '👍🏽'.repeat(limit) }));
 			await refused(
 				store.saveDraft(draftOf({ [field]: 'a'.repeat(limit + 1) })),
-				'unfit-text',
+				'invalid-text',
 			);
 			expect((await store.open()).drafts).toHaveLength(1);
 		});
@@ -71,7 +71,7 @@ describe.each([
 		test('promoting uses the submitted text, and acts once', async () => {
 			const draft = draftOf({ title: 'Ren' });
 			await store.saveDraft(draft);
-			await refused(store.promoteDraft({ ...draft, title: ' ' }), 'unfit-text');
+			await refused(store.promoteDraft({ ...draft, title: ' ' }), 'invalid-text');
 			const typed = { ...draft, title: ' Rent\nfor March ' };
 			await Promise.allSettled([store.promoteDraft(typed), store.promoteDraft(typed)]);
 
@@ -266,7 +266,7 @@ describe.each([
 					outcome: 'stepped',
 					note: 'a'.repeat(281),
 				}),
-				'unfit-text',
+				'invalid-text',
 			);
 			await store.recordEntry({ matterId: second.id, outcome: 'skipped' });
 			expect((await store.readAll()).entries).toMatchObject([

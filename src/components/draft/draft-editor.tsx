@@ -33,7 +33,7 @@ export function DraftEditor({ draft }: DraftEditorProps): JSX.Element {
 				<PageTitle title={DRAFT_WORDS.editorTitle} line={DRAFT_WORDS.autosaves} />
 				<WritingFields
 					writing={editor.writing}
-					objection={editor.objection}
+					fieldError={editor.fieldError}
 					isTitleOffered={editor.isTitleOffered}
 					consequence={WRITING_WORDS.restUnsaved}
 					onEdit={editor.edit}

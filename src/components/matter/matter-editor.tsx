@@ -33,7 +33,7 @@ export function MatterEditor({ matter }: MatterProps): JSX.Element {
 				<PageTitle title={MATTER_WORDS.editorTitle} line={MATTER_WORDS.editorLine} />
 				<WritingFields
 					writing={editor.writing}
-					objection={editor.objection}
+					fieldError={editor.fieldError}
 					onEdit={editor.edit}
 				/>
 			</PageBody>

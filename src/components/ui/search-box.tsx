@@ -16,11 +16,11 @@ interface SearchBoxProps extends Pick<TextBoxProps, 'text' | 'onEdit' | 'variant
 
 export function SearchBox({ label, ...box }: SearchBoxProps): JSX.Element {
 	const [isRefused, setIsRefused] = useState(false);
-	const [summons, setSummons] = useState<object | null>(null);
+	const [focusRequest, setFocusRequest] = useState<object | null>(null);
 
 	function handleClear(): void {
 		box.onEdit('');
-		setSummons({});
+		setFocusRequest({});
 	}
 
 	return (
@@ -33,7 +33,7 @@ export function SearchBox({ label, ...box }: SearchBoxProps): JSX.Element {
 					enterKeyHint="search"
 					autoCapitalize="none"
 					autoCorrect={false}
-					summons={summons}
+					focusRequest={focusRequest}
 					onRefusal={setIsRefused}
 					className={box.text ? 'pr-12 pl-11' : 'pl-11'}
 					{...box}

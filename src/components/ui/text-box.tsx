@@ -13,7 +13,7 @@ export interface TextBoxProps extends Omit<InputProps, 'value' | 'defaultValue' 
 	/** Says whether the latest edit was a paste too long to take. The box then stays as it was. */
 	readonly onRefusal: (isRefused: boolean) => void;
 	/** Each new object here brings the caret to this box. */
-	readonly summons?: object | null;
+	readonly focusRequest?: object | null;
 }
 
 /**
@@ -24,7 +24,7 @@ export function TextBox({
 	text,
 	onEdit,
 	onRefusal,
-	summons,
+	focusRequest,
 	className,
 	...props
 }: TextBoxProps): JSX.Element {
@@ -34,8 +34,8 @@ export function TextBox({
 	if (text !== box.typed) startAfresh();
 
 	useEffect(() => {
-		if (summons) input.current?.focus();
-	}, [summons]);
+		if (focusRequest) input.current?.focus();
+	}, [focusRequest]);
 
 	usePasteGuard(input, () => onRefusal(true));
 

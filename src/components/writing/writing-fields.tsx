@@ -3,7 +3,7 @@ import type { JSX } from 'react';
 import { Field } from '@/components/ui/field';
 import { LIMITS } from '@/constants/limits';
 import { FIELD_NAMES, FIELD_PROMPTS, WRITING_WORDS } from '@/constants/words/writing';
-import type { Objection } from '@/hooks/writing/use-matter-submission';
+import type { FieldError } from '@/hooks/writing/use-matter-submission';
 import { MATTER_FIELDS } from '@/rules/writing';
 import type { MatterField, Writing } from '@/types/journal';
 import { classNames } from '@/utils/class-names';
@@ -11,7 +11,7 @@ import { isBlank } from '@/utils/text';
 
 interface WritingFieldsProps {
 	readonly writing: Writing;
-	readonly objection: Objection | null;
+	readonly fieldError: FieldError | null;
 	readonly isTitleOffered?: boolean;
 	/** What going past a limit means in this editor. */
 	readonly consequence?: string;
@@ -21,13 +21,13 @@ interface WritingFieldsProps {
 /** The three fields of the Draft Editor and the Matter Editor. */
 export function WritingFields({
 	writing,
-	objection,
+	fieldError,
 	isTitleOffered,
 	consequence,
 	onEdit,
 }: WritingFieldsProps): JSX.Element[] {
 	return MATTER_FIELDS.map((field) => {
-		const summons = objection?.field === field ? objection : null;
+		const focusRequest = fieldError?.field === field ? fieldError : null;
 		const isTitle = field === 'title';
 		return (
 			<Field
@@ -38,8 +38,8 @@ export function WritingFields({
 				text={writing[field]}
 				limit={LIMITS[field]}
 				consequence={consequence}
-				summons={summons}
-				problem={isTitle && summons && isBlank(writing.title) && WRITING_WORDS.titleNeeded}
+				focusRequest={focusRequest}
+				problem={isTitle && focusRequest && isBlank(writing.title) && WRITING_WORDS.titleNeeded}
 				hint={isTitle && isTitleOffered && WRITING_WORDS.titleOffered}
 				onEdit={(text) => onEdit(field, text)}
 				className={classNames(

@@ -32,7 +32,7 @@ export const BACKUP_FAULTS: Readonly<Record<BackupFault, string>> = {
 	'key-differs': "That's a different key from the one just shown.",
 	malformed: 'Something in this backup is missing or in the wrong form.',
 	'far-date': `This backup holds a date outside the years ${YEARS.first} to ${YEARS.last}.`,
-	'unfit-text': 'This backup holds a matter with no title, or text that is past its limit.',
+	'invalid-text': 'This backup holds a matter with no title, or text that is past its limit.',
 	'repeated-id': 'This backup holds two records with the same id.',
 	'repeated-day': 'This backup holds two entries for one matter on the same day.',
 	orphan: 'This backup holds entries or History for a matter that it lacks.',
@@ -50,7 +50,7 @@ export const UNMADE_FAULTS: Readonly<Record<UnmadeFault, string>> = {
 	'far-clock': `No backup was made, because this device's clock is outside the years ${YEARS.first} to ${YEARS.last}. Set its date, then try again.`,
 	malformed: "No backup was made, because a record is damaged and couldn't be restored.",
 	'far-date': `No backup was made, because a date outside the years ${YEARS.first} to ${YEARS.last} couldn't be restored.`,
-	'unfit-text':
+	'invalid-text':
 		"No backup was made, because a matter with no title, or text that is past its limit, couldn't be restored.",
 	'repeated-id': "No backup was made, because two records with the same id couldn't be restored.",
 	'repeated-day':

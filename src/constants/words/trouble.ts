@@ -35,7 +35,7 @@ export const UNREADABLE_CAUSES: Readonly<Record<UnreadableReason, string>> = {
 
 export const REFUSALS: Readonly<Record<RefusalReason, string>> = {
 	gone: "That isn't here any more.",
-	'unfit-text': 'That text is past its limit, so nothing was saved.',
+	'invalid-text': 'That text is past its limit, so nothing was saved.',
 	'wrong-status': 'This matter has changed since, so nothing was done.',
 	'not-in-focus': "This matter isn't in Focus any more.",
 	'day-ended': 'A new day has begun, so the earlier one stays as it was.',

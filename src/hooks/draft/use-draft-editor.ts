@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useDraftDeletion } from '@/hooks/draft/use-draft-deletion';
 import { type DraftForm, useDraftForm } from '@/hooks/draft/use-draft-form';
-import { type Objection, useMatterSubmission } from '@/hooks/writing/use-matter-submission';
+import { type FieldError, useMatterSubmission } from '@/hooks/writing/use-matter-submission';
 import { titleFromNote } from '@/rules/writing';
 import { useAppDispatch } from '@/state/store';
 import { promoteDraft } from '@/state/writes';
@@ -11,7 +11,7 @@ import type { Draft } from '@/types/journal';
 import { isBlank } from '@/utils/text';
 
 interface DraftEditor extends DraftForm {
-	readonly objection: Objection | null;
+	readonly fieldError: FieldError | null;
 	readonly isTitleOffered: boolean;
 	readonly promote: () => Promise<void>;
 	readonly remove: () => Promise<void>;
@@ -20,7 +20,7 @@ interface DraftEditor extends DraftForm {
 export function useDraftEditor(draft: Draft): DraftEditor {
 	const dispatch = useAppDispatch();
 	const form = useDraftForm(draft);
-	const { objection, submit } = useMatterSubmission(form.writing);
+	const { fieldError, submit } = useMatterSubmission(form.writing);
 	const confirmAndDelete = useDraftDeletion(draft.id);
 	const [offeredTitle, setOfferedTitle] = useState<string | null>(null);
 
@@ -43,7 +43,7 @@ export function useDraftEditor(draft: Draft): DraftEditor {
 
 	return {
 		...form,
-		objection,
+		fieldError,
 		isTitleOffered: form.writing.title === offeredTitle,
 		promote,
 		remove,

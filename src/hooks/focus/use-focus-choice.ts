@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useAttempt } from '@/hooks/ui/use-attempt';
-import { tick } from '@/services/feedback';
+import { playHaptic } from '@/services/feedback';
 import { useAppDispatch } from '@/state/store';
 import { setFocus } from '@/state/writes';
 
@@ -12,7 +12,7 @@ export function useFocusChoice(): (id: string) => Promise<void> {
 
 	return async (id) => {
 		if (!(await attempt(() => dispatch(setFocus(id))))) return;
-		tick();
+		playHaptic();
 		router.back();
 	};
 }

@@ -7,7 +7,7 @@ import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
 import { useAttempt } from '@/hooks/ui/use-attempt';
 import type { UnsavedNote } from '@/hooks/focus/use-unsaved-notes';
 import { entryOn } from '@/rules/journal-state';
-import { announce, tick } from '@/services/feedback';
+import { announce, playHaptic } from '@/services/feedback';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 import { recordEntry, removeEntry } from '@/state/writes';
 import type { DailyEntry, Outcome } from '@/types/journal';
@@ -49,7 +49,7 @@ export function useTodaysAnswer(matterId: string, unsaved: UnsavedNote): TodaysA
 	async function answer(outcome: Outcome): Promise<void> {
 		if (!(await record(outcome))) return;
 		setChangingId(null);
-		tick();
+		playHaptic();
 		announce(FOCUS_WORDS.results[outcome]);
 	}
 

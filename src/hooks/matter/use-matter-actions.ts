@@ -4,7 +4,7 @@ import { ACTION_WORDS } from '@/constants/words/matters';
 import { useDeletionQuestion } from '@/hooks/damage/use-deletion-question';
 import { useAttempt } from '@/hooks/ui/use-attempt';
 import { ACTIONS_BY_STATUS } from '@/rules/commands/status';
-import { tick } from '@/services/feedback';
+import { playHaptic } from '@/services/feedback';
 import { type AppThunk, useAppDispatch } from '@/state/store';
 import { deleteMatter, setFocus, setStatus } from '@/state/writes';
 import type { Matter, StatusAction } from '@/types/journal';
@@ -39,7 +39,7 @@ export function useMatterActions({ id, status }: Matter, isInFocus: boolean): Ma
 		if (action === 'delete' && !(await askToDelete())) return;
 		if (!(await attempt(() => dispatch(writeFor(action, id)), ACTION_WORDS[action].result)))
 			return;
-		tick();
+		playHaptic();
 		if (action === 'delete') router.dismissTo('/matters');
 	}
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { MATTER_WORDS } from '@/constants/words/matters';
 import { useLeaveGuard } from '@/hooks/writing/use-leave-guard';
-import { type Objection, useMatterSubmission } from '@/hooks/writing/use-matter-submission';
+import { type FieldError, useMatterSubmission } from '@/hooks/writing/use-matter-submission';
 import { useAsk } from '@/providers/questions';
 import { editedFields, toWriting } from '@/rules/writing';
 import { useAppDispatch } from '@/state/store';
@@ -12,7 +12,7 @@ import type { Matter, MatterField, Writing } from '@/types/journal';
 
 interface MatterEditor {
 	readonly writing: Writing;
-	readonly objection: Objection | null;
+	readonly fieldError: FieldError | null;
 	readonly hasFailed: boolean;
 	readonly edit: (field: MatterField, text: string) => void;
 	readonly save: () => Promise<void>;
@@ -23,7 +23,7 @@ export function useMatterEditor(matter: Matter): MatterEditor {
 	const dispatch = useAppDispatch();
 	const ask = useAsk();
 	const [writing, setWriting] = useState(() => toWriting(matter));
-	const { objection, hasFailed, submit } = useMatterSubmission(writing);
+	const { fieldError, hasFailed, submit } = useMatterSubmission(writing);
 	const leave = useLeaveGuard(editedFields(matter, writing).length > 0, () =>
 		ask(MATTER_WORDS.askDiscard),
 	);
@@ -31,7 +31,7 @@ export function useMatterEditor(matter: Matter): MatterEditor {
 
 	return {
 		writing,
-		objection,
+		fieldError,
 		hasFailed,
 		close,
 		edit: (field, text) => setWriting((current) => ({ ...current, [field]: text })),

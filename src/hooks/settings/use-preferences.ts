@@ -5,7 +5,7 @@ import { useAttempt } from '@/hooks/ui/use-attempt';
 import { useLock } from '@/providers/lock';
 import { useShowToast } from '@/providers/toast';
 import { hasDeviceLock } from '@/services/device-lock';
-import { tick } from '@/services/feedback';
+import { playHaptic } from '@/services/feedback';
 import { setPreference } from '@/state/preferences-slice';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 import type { Preferences } from '@/types/preferences';
@@ -18,7 +18,7 @@ export function usePreference<Name extends keyof Preferences>(
 	const attempt = useAttempt();
 	return [
 		useAppSelector((state) => state.preferences[name]),
-		(value) => attempt(() => dispatch(setPreference(name, value)).then(tick)),
+		(value) => attempt(() => dispatch(setPreference(name, value)).then(playHaptic)),
 	];
 }
 

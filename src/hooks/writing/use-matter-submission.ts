@@ -1,16 +1,16 @@
 import { useState } from 'react';
 
 import { useAttempt } from '@/hooks/ui/use-attempt';
-import { toMatterText, unfitField } from '@/rules/writing';
+import { toMatterText, invalidField } from '@/rules/writing';
 import type { MatterField, Writing } from '@/types/journal';
 
 /** A new object at each refusal, so that the field takes the caret each time. */
-export interface Objection {
+export interface FieldError {
 	readonly field: MatterField;
 }
 
 interface MatterSubmission {
-	readonly objection: Objection | null;
+	readonly fieldError: FieldError | null;
 	readonly hasFailed: boolean;
 	readonly submit: (write: () => Promise<void>) => Promise<void>;
 }
@@ -18,12 +18,12 @@ interface MatterSubmission {
 /** Checks that the text can be a matter before it is written. */
 export function useMatterSubmission(writing: Writing): MatterSubmission {
 	const attempt = useAttempt();
-	const [objection, setObjection] = useState<Objection | null>(null);
+	const [fieldError, setFieldError] = useState<FieldError | null>(null);
 	const [hasFailed, setHasFailed] = useState(false);
 
 	async function submit(write: () => Promise<void>): Promise<void> {
-		const field = unfitField(toMatterText(writing));
-		setObjection(field ? { field } : null);
+		const field = invalidField(toMatterText(writing));
+		setFieldError(field ? { field } : null);
 		if (field) return;
 		await attempt(() =>
 			write().catch((error: unknown) => {
@@ -33,5 +33,5 @@ export function useMatterSubmission(writing: Writing): MatterSubmission {
 		);
 	}
 
-	return { objection, hasFailed, submit };
+	return { fieldError, hasFailed, submit };
 }

@@ -1,5 +1,5 @@
 import { RefusalError } from '@/errors/refusal-error';
-import { newEvent, type Stamp } from '@/rules/commands/events';
+import { newEvent, type CommandContext } from '@/rules/commands/events';
 import { changedFields, isBlankWriting, overlongField, requireMatterText } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';
 import type { Draft, JournalState, Matter, Submission } from '@/types/journal';
@@ -12,13 +12,13 @@ export function findDraft(journal: JournalState, id: string): Draft | undefined 
 export function saveDraft(
 	journal: JournalState,
 	submission: Submission,
-	{ at }: Stamp,
+	{ at }: CommandContext,
 	retiredIds: ReadonlySet<string>,
 ): ChangeSet {
 	const { id, title, note, firstStep } = submission;
 	const existing = findDraft(journal, id);
 	if (!existing && retiredIds.has(id)) throw new RefusalError('gone');
-	if (overlongField(submission)) throw new RefusalError('unfit-text');
+	if (overlongField(submission)) throw new RefusalError('invalid-text');
 	if (existing ? changedFields(existing, submission).length === 0 : isBlankWriting(submission))
 		return {};
 
@@ -35,22 +35,22 @@ export function deleteDraft(journal: JournalState, id: string): ChangeSet {
 export function promoteDraft(
 	journal: JournalState,
 	submission: Submission,
-	stamp: Stamp,
+	context: CommandContext,
 ): ChangeSet {
 	if (!findDraft(journal, submission.id)) throw new RefusalError('gone');
 	const matter: Matter = {
-		id: stamp.newId(),
+		id: context.newId(),
 		...requireMatterText(submission),
 		status: 'active',
 		statusBeforeArchive: null,
-		createdAt: stamp.at,
-		updatedAt: stamp.at,
+		createdAt: context.at,
+		updatedAt: context.at,
 		closedAt: null,
 		sourceDraftId: submission.id,
 	};
 	return {
 		matter,
-		events: [newEvent(stamp, matter.id, 'created')],
+		events: [newEvent(context, matter.id, 'created')],
 		removedDraftId: submission.id,
 	};
 }

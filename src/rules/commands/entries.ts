@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import { RefusalError } from '@/errors/refusal-error';
-import { newEvent, type Stamp } from '@/rules/commands/events';
+import { newEvent, type CommandContext } from '@/rules/commands/events';
 import { entryOn } from '@/rules/journal-state';
 import type { ChangeSet } from '@/types/change-set';
 import type { DailyEntry, DayAnswer, JournalState, LocalDate, Outcome } from '@/types/journal';
@@ -26,7 +26,7 @@ function answerText({ localDate, outcome, note }: DayAnswer): string {
 function todaysEntry(
 	journal: JournalState,
 	{ matterId, shownDate }: EntryTarget,
-	{ localDate }: Stamp,
+	{ localDate }: CommandContext,
 ): DailyEntry | undefined {
 	if (shownDate && shownDate !== localDate) throw new RefusalError('day-ended');
 	if (journal.focusMatterId !== matterId) throw new RefusalError('not-in-focus');
@@ -36,37 +36,37 @@ function todaysEntry(
 export function recordEntry(
 	journal: JournalState,
 	submission: EntrySubmission,
-	stamp: Stamp,
+	context: CommandContext,
 ): ChangeSet {
 	const { matterId, outcome } = submission;
-	const existing = todaysEntry(journal, submission, stamp);
+	const existing = todaysEntry(journal, submission, context);
 	const note = toOneLine(submission.note ?? existing?.note ?? '');
-	if (countExcess(note, LIMITS.entryNote) > 0) throw new RefusalError('unfit-text');
+	if (countExcess(note, LIMITS.entryNote) > 0) throw new RefusalError('invalid-text');
 	if (existing?.outcome === outcome && existing.note === note) return {};
 
 	const entry: DailyEntry = {
-		id: existing?.id ?? stamp.newId(),
+		id: existing?.id ?? context.newId(),
 		matterId,
-		localDate: stamp.localDate,
+		localDate: context.localDate,
 		outcome,
 		note,
-		recordedAt: existing?.recordedAt ?? stamp.at,
-		updatedAt: stamp.at,
+		recordedAt: existing?.recordedAt ?? context.at,
+		updatedAt: context.at,
 	};
 	const details = { before: existing ? answerText(existing) : null, after: answerText(entry) };
 	return {
 		entry,
 		replacedId: existing?.id,
-		events: [newEvent(stamp, matterId, existing ? 'entry_changed' : 'entry_recorded', details)],
+		events: [newEvent(context, matterId, existing ? 'entry_changed' : 'entry_recorded', details)],
 	};
 }
 
-export function removeEntry(journal: JournalState, target: EntryTarget, stamp: Stamp): ChangeSet {
-	const removedEntry = todaysEntry(journal, target, stamp);
+export function removeEntry(journal: JournalState, target: EntryTarget, context: CommandContext): ChangeSet {
+	const removedEntry = todaysEntry(journal, target, context);
 	if (!removedEntry) return {};
 	const before = answerText(removedEntry);
 	return {
 		removedEntry,
-		events: [newEvent(stamp, target.matterId, 'entry_removed', { before })],
+		events: [newEvent(context, target.matterId, 'entry_removed', { before })],
 	};
 }

@@ -1,22 +1,22 @@
 import type { ChangeEvent, EventKind, Moment } from '@/types/journal';
 
 /** All that a rule takes from the world: the moment of the command, and a source of ids. */
-export interface Stamp extends Moment {
+export interface CommandContext extends Moment {
 	readonly newId: () => string;
 }
 
 type Details = Partial<Pick<ChangeEvent, 'field' | 'before' | 'after'>>;
 
 export function newEvent(
-	stamp: Stamp,
+	context: CommandContext,
 	matterId: string,
 	kind: EventKind,
 	details?: Details,
 ): ChangeEvent {
 	return {
-		id: stamp.newId(),
+		id: context.newId(),
 		matterId,
-		at: stamp.at,
+		at: context.at,
 		kind,
 		field: null,
 		before: null,

@@ -1,18 +1,18 @@
 import { RefusalError } from '@/errors/refusal-error';
-import { newEvent, type Stamp } from '@/rules/commands/events';
+import { newEvent, type CommandContext } from '@/rules/commands/events';
 import { requireMatter } from '@/rules/journal-state';
 import type { ChangeSet } from '@/types/change-set';
 import type { JournalState } from '@/types/journal';
 
-export function setFocus(journal: JournalState, id: string | null, stamp: Stamp): ChangeSet {
+export function setFocus(journal: JournalState, id: string | null, context: CommandContext): ChangeSet {
 	const { focusMatterId: oldId } = journal;
 	if (id === oldId) return {};
 	if (id !== null && requireMatter(journal, id).status !== 'active')
 		throw new RefusalError('wrong-status');
 
 	const events = [];
-	if (oldId !== null) events.push(newEvent(stamp, oldId, 'unfocused'));
-	if (id !== null) events.push(newEvent(stamp, id, 'focused'));
+	if (oldId !== null) events.push(newEvent(context, oldId, 'unfocused'));
+	if (id !== null) events.push(newEvent(context, id, 'focused'));
 	return { focus: { focusMatterId: id }, events };
 }
 

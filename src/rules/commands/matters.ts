@@ -1,22 +1,22 @@
-import { newEvent, type Stamp } from '@/rules/commands/events';
+import { newEvent, type CommandContext } from '@/rules/commands/events';
 import { releaseFocus } from '@/rules/commands/focus';
 import { requireMatter } from '@/rules/journal-state';
 import { editedFields, requireMatterText } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';
 import type { JournalState, Submission } from '@/types/journal';
 
-export function saveMatter(journal: JournalState, submission: Submission, stamp: Stamp): ChangeSet {
+export function saveMatter(journal: JournalState, submission: Submission, context: CommandContext): ChangeSet {
 	const matter = requireMatter(journal, submission.id);
 	const text = requireMatterText(submission);
 	const events = editedFields(matter, submission).map((field) =>
-		newEvent(stamp, matter.id, 'field_edited', {
+		newEvent(context, matter.id, 'field_edited', {
 			field,
 			before: matter[field],
 			after: text[field],
 		}),
 	);
 	return events.length > 0
-		? { matter: { ...matter, ...text, updatedAt: stamp.at }, replacedId: matter.id, events }
+		? { matter: { ...matter, ...text, updatedAt: context.at }, replacedId: matter.id, events }
 		: {};
 }
 

@@ -1,5 +1,5 @@
 import { RefusalError } from '@/errors/refusal-error';
-import { newEvent, type Stamp } from '@/rules/commands/events';
+import { newEvent, type CommandContext } from '@/rules/commands/events';
 import { releaseFocus } from '@/rules/commands/focus';
 import { requireMatter } from '@/rules/journal-state';
 import type { ChangeSet } from '@/types/change-set';
@@ -44,16 +44,16 @@ export function setStatus(
 	journal: JournalState,
 	id: string,
 	action: StatusAction,
-	stamp: Stamp,
+	context: CommandContext,
 ): ChangeSet {
 	const matter = requireMatter(journal, id);
 	if (!ACTIONS_BY_STATUS[matter.status].includes(action)) throw new RefusalError('wrong-status');
 
-	const [kind, fields] = transition(matter, action, stamp.at);
+	const [kind, fields] = transition(matter, action, context.at);
 	return {
-		matter: { ...matter, ...fields, updatedAt: stamp.at },
+		matter: { ...matter, ...fields, updatedAt: context.at },
 		replacedId: id,
-		events: [newEvent(stamp, id, kind)],
+		events: [newEvent(context, id, kind)],
 		...releaseFocus(journal, id),
 	};
 }

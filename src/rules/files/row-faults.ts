@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
 import type { JournalFault } from '@/errors/backup-error';
-import { overlongField, unfitField } from '@/rules/writing';
+import { overlongField, invalidField } from '@/rules/writing';
 import type { RowField } from '@/types/backup-place';
 import type { ChangeEvent, DailyEntry, Draft, Matter } from '@/types/journal';
 import { answerTextSchema } from '@/types/schema';
@@ -24,7 +24,7 @@ function farDate<Field extends RowField>(
 }
 
 function unfitText(field: RowField | undefined): RowFault | null {
-	return field ? { fault: 'unfit-text', field } : null;
+	return field ? { fault: 'invalid-text', field } : null;
 }
 
 function hasSoundStatus({ status, statusBeforeArchive, closedAt }: Matter): boolean {
@@ -40,7 +40,7 @@ export function draftFault(draft: Draft): RowFault | null {
 
 export function matterFault(matter: Matter): RowFault | null {
 	if (!hasSoundStatus(matter)) return { fault: 'wrong-status', field: 'status' };
-	return farDate(matter, ['createdAt', 'updatedAt', 'closedAt']) ?? unfitText(unfitField(matter));
+	return farDate(matter, ['createdAt', 'updatedAt', 'closedAt']) ?? unfitText(invalidField(matter));
 }
 
 export function entryFault(entry: DailyEntry): RowFault | null {

@@ -58,36 +58,36 @@ export class Device {
 
 	saveDraft(fields, id = this.newId()) {
 		const writing = { id, ...NO_WRITING, ...this.draft(id), ...fields };
-		this.run((state, stamp) => saveDraft(state, writing, stamp, new Set()));
+		this.run((state, context) => saveDraft(state, writing, context, new Set()));
 		return id;
 	}
 
 	/** Returns the matter's id. */
 	promote(id, fields) {
 		const writing = { ...this.draft(id), ...fields };
-		return this.run((state, stamp) => promoteDraft(state, writing, stamp)).matter.id;
+		return this.run((state, context) => promoteDraft(state, writing, context)).matter.id;
 	}
 
 	edit(id, fields) {
 		const writing = { id, ...toWriting(this.matter(id)), ...fields };
-		this.run((state, stamp) => saveMatter(state, writing, stamp));
+		this.run((state, context) => saveMatter(state, writing, context));
 	}
 
 	setStatus(id, action) {
-		this.run((state, stamp) => setStatus(state, id, action, stamp));
+		this.run((state, context) => setStatus(state, id, action, context));
 	}
 
 	focus(id) {
-		this.run((state, stamp) => setFocus(state, id, stamp));
+		this.run((state, context) => setFocus(state, id, context));
 	}
 
 	record(outcome, note) {
 		const answer = { matterId: this.journal.focusMatterId, outcome, note };
-		this.run((state, stamp) => recordEntry(state, answer, stamp));
+		this.run((state, context) => recordEntry(state, answer, context));
 	}
 
 	undo() {
-		this.run((state, stamp) => removeEntry(state, { matterId: state.focusMatterId }, stamp));
+		this.run((state, context) => removeEntry(state, { matterId: state.focusMatterId }, context));
 	}
 
 	/** Returns the summary. */

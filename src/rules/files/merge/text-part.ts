@@ -1,10 +1,10 @@
 import type { Part } from '@/rules/files/merge/part';
-import { NO_WRITING, unfitField } from '@/rules/writing';
+import { NO_WRITING, invalidField } from '@/rules/writing';
 import type { Matter, MatterField } from '@/types/journal';
 
 /** A line edited by hand may hold what no matter can, such as a blank title. */
 function canHold(field: MatterField, text: string | null): boolean {
-	return !unfitField({ ...NO_WRITING, title: 'Any', [field]: text ?? '' });
+	return !invalidField({ ...NO_WRITING, title: 'Any', [field]: text ?? '' });
 }
 
 export function textPart<Field extends MatterField>(
