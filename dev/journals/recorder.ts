@@ -3,15 +3,15 @@ import seedrandom from 'seedrandom';
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
 import { promoteDraft, saveDraft } from '@/rules/commands/drafts';
 import type { CommandContext } from '@/rules/commands/events';
-import { applyChange, toState, toView } from '@/rules/journal-state';
+import { applyChange, toOpenJournal, toJournal } from '@/rules/open-journal';
 import { NO_WRITING } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';
 import type {
 	ChangeEvent,
-	JournalState,
+	OpenJournal,
 	LocalDate,
 	Submission,
-	WholeJournal,
+	Journal,
 	Writing,
 } from '@/types/journal';
 
@@ -20,7 +20,7 @@ const MINUTE = 60_000;
 /** Builds a journal by running the app's own rules on a made-up clock, with seeded ids. */
 export class Recorder {
 	readonly random: () => number;
-	state = toState(EMPTY_JOURNAL);
+	state = toOpenJournal(EMPTY_JOURNAL);
 	private readonly events: ChangeEvent[] = [];
 	private time = 0;
 
@@ -28,15 +28,15 @@ export class Recorder {
 		this.random = seedrandom.alea(String(seed));
 	}
 
-	get journal(): WholeJournal {
-		return { ...toView(this.state), events: [...this.events] };
+	get journal(): Journal {
+		return { ...toJournal(this.state), events: [...this.events] };
 	}
 
 	startDay(date: LocalDate): void {
 		this.time = Date.parse(`${date}T08:00:00Z`);
 	}
 
-	run(rule: (state: JournalState, context: CommandContext) => ChangeSet): ChangeSet {
+	run(rule: (state: OpenJournal, context: CommandContext) => ChangeSet): ChangeSet {
 		this.time += Math.ceil(this.random() * 40) * MINUTE;
 		const at = new Date(this.time).toISOString();
 		const change = rule(this.state, { at, localDate: at.slice(0, 10), newId: this.newId });

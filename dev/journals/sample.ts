@@ -2,7 +2,7 @@ import { recordEntry } from '@/rules/commands/entries';
 import { setFocus } from '@/rules/commands/focus';
 import { saveMatter } from '@/rules/commands/matters';
 import { setStatus } from '@/rules/commands/status';
-import type { Outcome, WholeJournal } from '@/types/journal';
+import type { Outcome, Journal } from '@/types/journal';
 
 import { Recorder } from './recorder';
 
@@ -24,7 +24,7 @@ const DAYS: readonly (readonly [string, Outcome, string?])[] = [
 ];
 
 /** A few weeks in the life of someone made up. */
-export function sampleJournal(): WholeJournal {
+export function sampleJournal(): Journal {
 	const recorder = new Recorder('sample');
 
 	recorder.startDay('2027-01-19');

@@ -1,8 +1,8 @@
 import type { BackupState } from '@/types/backup-state';
 import type { Damage } from '@/types/damage';
-import type { WholeJournal } from '@/types/journal';
+import type { Journal } from '@/types/journal';
 
-export const EMPTY_JOURNAL: WholeJournal = {
+export const EMPTY_JOURNAL: Journal = {
 	drafts: [],
 	matters: [],
 	entries: [],

@@ -14,7 +14,7 @@ import { dump, journalOf, readAll, readEventsOf, readHistory, type Reading } fro
 import { emptyRoot, type Root } from '@/db/root';
 import type { Writer } from '@/db/writer';
 import { UnreadableError } from '@/errors/unreadable-error';
-import type { WholeJournal } from '@/types/journal';
+import type { Journal } from '@/types/journal';
 import { createQueue, succeeds } from '@/utils/async';
 import { hasDamage, splitWaiting } from '@/utils/waiting';
 
@@ -62,7 +62,7 @@ export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): 
 		if (!isEqual(current, damage)) damage = current;
 	}
 
-	async function planFor(writer: Writer, journal: WholeJournal): Promise<Plan> {
+	async function planFor(writer: Writer, journal: Journal): Promise<Plan> {
 		const history = await read(writer, readHistory(writer.root, writer.root.volumes));
 		return planRewrite(writer.root, history, journal);
 	}

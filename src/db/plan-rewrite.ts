@@ -8,7 +8,7 @@ import { type Plan, planWithSpill } from '@/db/plan';
 import type { Root } from '@/db/root';
 import { type AnyRow, buildTables, joinTables, rowsOf, type Tables } from '@/db/tables';
 import { createVolumes, joinVolumes, type NewVolumes, type Volume } from '@/db/volumes';
-import type { ChangeEvent, WholeJournal } from '@/types/journal';
+import type { ChangeEvent, Journal } from '@/types/journal';
 import { without } from '@/utils/rows';
 
 /** Deals rows out to places. A new row joins the row that follows it, or else the last place. */
@@ -42,7 +42,7 @@ function withFigures(
 export async function planRewrite(
 	root: Root,
 	history: readonly ChangeEvent[][],
-	{ focusMatterId, ...journal }: WholeJournal,
+	{ focusMatterId, ...journal }: Journal,
 ): Promise<Plan> {
 	const stored = root.volumes
 		.map(({ rows }, index) => joinTables([rows, { events: history[index] }]))

@@ -2,10 +2,10 @@ import compact from 'lodash/compact';
 import minBy from 'lodash/minBy';
 
 import type { ChangeSet } from '@/types/change-set';
-import type { Instant, WholeJournal } from '@/types/journal';
+import type { Instant, Journal } from '@/types/journal';
 import { type Removal, removalOf, type Row, without } from '@/utils/rows';
 
-export type Tables = Omit<WholeJournal, 'focusMatterId'>;
+export type Tables = Omit<Journal, 'focusMatterId'>;
 
 export type AnyRow = Tables[keyof Tables][number];
 

@@ -8,7 +8,7 @@ import { deleteDraft, promoteDraft, saveDraft } from '@/rules/commands/drafts';
 import { recordEntry, removeEntry } from '@/rules/commands/entries';
 import type { CommandContext } from '@/rules/commands/events';
 import { setFocus } from '@/rules/commands/focus';
-import { applyChange, toState } from '@/rules/journal-state';
+import { applyChange, toOpenJournal } from '@/rules/open-journal';
 import { mattersIn } from '@/rules/views/lists';
 import { deleteMatter, saveMatter } from '@/rules/commands/matters';
 import { mergeJournals } from '@/rules/files/merge/merge-journals';
@@ -17,7 +17,7 @@ import { setStatus } from '@/rules/commands/status';
 import { readClock } from '@/services/clock';
 import type { JournalStore } from '@/services/journal-store';
 import type { ChangeSet, Commit } from '@/types/change-set';
-import type { JournalState, WholeJournal } from '@/types/journal';
+import type { OpenJournal, Journal } from '@/types/journal';
 import { createQueue, succeeds } from '@/utils/async';
 import { hasDamage, splitWaiting } from '@/utils/waiting';
 
@@ -29,27 +29,27 @@ type Save = (change: ChangeSet) => Promise<boolean | void>;
 export function createJournalStore(db: JournalDb = createJournalDb()): JournalStore {
 	const enqueue = createQueue();
 	const retiredDraftIds = new Set<string>();
-	let opened: JournalState | null = null;
+	let opened: OpenJournal | null = null;
 
-	function journal(): JournalState {
+	function journal(): OpenJournal {
 		if (!opened) throw new UnreadableError('unavailable');
 		return opened;
 	}
 
-	async function open(maySalvage: boolean): Promise<JournalState> {
+	async function open(maySalvage: boolean): Promise<OpenJournal> {
 		opened = null;
-		opened = toState(await db.open(readClock().localDate, maySalvage));
+		opened = toOpenJournal(await db.open(readClock().localDate, maySalvage));
 		return opened;
 	}
 
 	/** A journal that failed to open may be whole, so a restore never starts without it. */
-	async function mergeWith(backup: WholeJournal): Promise<ReturnType<typeof mergeJournals>> {
+	async function mergeWith(backup: Journal): Promise<ReturnType<typeof mergeJournals>> {
 		if (!opened) await open(true);
 		return mergeJournals(await db.readAll(), backup);
 	}
 
 	function apply(change: ChangeSet, isClean: boolean | void): Commit {
-		const before = opened ?? toState(EMPTY_JOURNAL);
+		const before = opened ?? toOpenJournal(EMPTY_JOURNAL);
 		if (change.removedDraftId) retiredDraftIds.add(change.removedDraftId);
 		if (change.replacement) before.drafts.forEach((draft) => retiredDraftIds.add(draft.id));
 		opened = applyChange(before, change);

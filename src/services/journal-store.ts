@@ -5,12 +5,12 @@ import type { Commit } from '@/types/change-set';
 import type { Damage } from '@/types/damage';
 import type {
 	ChangeEvent,
-	JournalState,
+	OpenJournal,
 	Matter,
 	Segment,
 	StatusAction,
 	Submission,
-	WholeJournal,
+	Journal,
 } from '@/types/journal';
 
 /**
@@ -30,7 +30,7 @@ export interface JournalWrites {
 	readonly removeEntry: (target: EntryTarget) => Promise<Commit>;
 	readonly deleteMatter: (id: string) => Promise<Commit>;
 	/** Joins a backup to all that can be read, and drops the damaged values that it makes up for. */
-	readonly restore: (backup: WholeJournal) => Promise<Commit>;
+	readonly restore: (backup: Journal) => Promise<Commit>;
 	/** Removes the damaged values, and the rows that wait for them. */
 	readonly giveUpDamage: () => Promise<Commit>;
 	/** Also forgets the `BackupState`, and works where the journal can't be opened. */
@@ -46,15 +46,15 @@ export interface RestorePreview extends MergeSummary {
  * `knownDamage`. They reject with an `UnreadableError` where storage itself fails.
  */
 export interface JournalStore extends JournalWrites {
-	readonly open: () => Promise<JournalState>;
+	readonly open: () => Promise<OpenJournal>;
 	/** Where `open` finds both the root and its spare bad, opens what the pages hold. */
-	readonly openWhatRemains: () => Promise<JournalState>;
+	readonly openWhatRemains: () => Promise<OpenJournal>;
 	readonly listMatters: (status: Segment, query: string) => Promise<readonly Matter[]>;
 	/** In order of writing: all of the matter's events, or only the `latest` so many. */
 	readonly listEvents: (matterId: string, latest?: number) => Promise<readonly ChangeEvent[]>;
 	/** Includes the entries and History that wait for a matter that can't be read. */
-	readonly readAll: () => Promise<WholeJournal>;
-	readonly previewRestore: (backup: WholeJournal) => Promise<RestorePreview>;
+	readonly readAll: () => Promise<Journal>;
+	readonly previewRestore: (backup: Journal) => Promise<RestorePreview>;
 	/** The stored values as they are, whether or not they make sense. */
 	readonly readStored: () => Promise<Record<string, string | null>>;
 	/** The same object until the damage changes. */

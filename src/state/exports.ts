@@ -1,4 +1,4 @@
-import { toView } from '@/rules/journal-state';
+import { toJournal } from '@/rules/open-journal';
 import { journalCopy, matterCopy } from '@/rules/files/readable-copy';
 import { createBackupFile } from '@/services/backup';
 import { readClock } from '@/services/clock';
@@ -32,7 +32,7 @@ export function sendReadableCopy(hasHistory: boolean, matter?: Matter): AppThunk
 			text = matterCopy(matter, selectEntriesOf(state, matter.id), events, dates);
 		} else {
 			text = journalCopy(
-				hasHistory ? await dispatch(readAll()) : { ...toView(state.journal), events: [] },
+				hasHistory ? await dispatch(readAll()) : toJournal(state.journal),
 				dates,
 			);
 		}

@@ -1,11 +1,11 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
-import { applyChange, toState } from '@/rules/journal-state';
+import { applyChange, toOpenJournal } from '@/rules/open-journal';
 import type { ChangeSet } from '@/types/change-set';
-import type { JournalState } from '@/types/journal';
+import type { OpenJournal } from '@/types/journal';
 
-export const opened = createAction<JournalState>('journal/opened');
+export const opened = createAction<OpenJournal>('journal/opened');
 
 export const committed = createAction<ChangeSet>('journal/committed');
 
@@ -14,9 +14,9 @@ export const erased = createAction('journal/erased');
 
 /** Not a slice: the rules already copy on write, and Immer would walk every row to freeze it. */
 export function journalReducer(
-	state: JournalState = toState(EMPTY_JOURNAL),
+	state: OpenJournal = toOpenJournal(EMPTY_JOURNAL),
 	action: UnknownAction,
-): JournalState {
+): OpenJournal {
 	if (opened.match(action)) return action.payload;
 	return committed.match(action) ? applyChange(state, action.payload) : state;
 }

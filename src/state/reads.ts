@@ -1,17 +1,17 @@
 import type { RestorePreview } from '@/services/journal-store';
 import { callStore } from '@/state/damage-slice';
 import type { AppThunk } from '@/state/store';
-import type { ChangeEvent, WholeJournal } from '@/types/journal';
+import type { ChangeEvent, Journal } from '@/types/journal';
 
 export function listEvents(matterId: string, latest?: number): AppThunk<readonly ChangeEvent[]> {
 	return callStore((store) => store.listEvents(matterId, latest));
 }
 
-export function readAll(): AppThunk<WholeJournal> {
+export function readAll(): AppThunk<Journal> {
 	return callStore((store) => store.readAll());
 }
 
-export function previewRestore(backup: WholeJournal): AppThunk<RestorePreview> {
+export function previewRestore(backup: Journal): AppThunk<RestorePreview> {
 	return callStore((store) => store.previewRestore(backup));
 }
 

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { entryOn, findMatter } from '@/rules/journal-state';
+import { entryOn, findMatter } from '@/rules/open-journal';
 import { mattersIn, orderDrafts, orderEntries } from '@/rules/views/lists';
 import type { RootState } from '@/state/store';
 import type { Matter, Segment } from '@/types/journal';

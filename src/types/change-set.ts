@@ -1,4 +1,4 @@
-import type { ChangeEvent, DailyEntry, Draft, Matter, WholeJournal } from '@/types/journal';
+import type { ChangeEvent, DailyEntry, Draft, Matter, Journal } from '@/types/journal';
 
 /** All that one command changes. Storage commits it whole, then Redux applies it. */
 export interface ChangeSet {
@@ -14,7 +14,7 @@ export interface ChangeSet {
 	readonly removedMatterId?: string;
 	readonly focus?: { readonly focusMatterId: string | null };
 	/** Stands in for the whole journal, and comes alone. */
-	readonly replacement?: WholeJournal;
+	readonly replacement?: Journal;
 }
 
 export interface Commit {

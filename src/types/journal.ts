@@ -9,15 +9,15 @@ export type Instant = string;
 export type LocalDate = string;
 
 /** Every row and the focus. Its events are in order of writing. */
-export type WholeJournal = Readonly<InferOutput<typeof journalSchema>>;
+export type Journal = Readonly<InferOutput<typeof journalSchema>>;
 
-export type Draft = WholeJournal['drafts'][number];
+export type Draft = Journal['drafts'][number];
 
-export type Matter = WholeJournal['matters'][number];
+export type Matter = Journal['matters'][number];
 
-export type DailyEntry = WholeJournal['entries'][number];
+export type DailyEntry = Journal['entries'][number];
 
-export type ChangeEvent = WholeJournal['events'][number];
+export type ChangeEvent = Journal['events'][number];
 
 /** One day's answer. The `entry_*` events hold its JSON text in `before` and `after`. */
 export type DayAnswer = Readonly<InferOutput<typeof answerTextSchema>>;
@@ -43,11 +43,9 @@ export interface Submission extends Writing {
 	readonly id: string;
 }
 
-/** The journal without its History: what launch reads. */
-export type JournalView = Omit<WholeJournal, 'events'>;
-
-/** The view as the rules and Redux hold it. Recording a day touches one year, however many exist. */
-export interface JournalState extends Omit<JournalView, 'entries'> {
+/** The journal as the rules and Redux hold it, which is without its History. */
+export interface OpenJournal extends Omit<Journal, 'entries' | 'events'> {
+	/** So that recording a day touches one year, however many exist. */
 	readonly entriesByYear: Readonly<Record<string, readonly DailyEntry[]>>;
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { toState, toView } from '@/rules/journal-state';
+import { toOpenJournal, toJournal } from '@/rules/open-journal';
 import { launch } from '@/state/launch';
 import { createAppStore } from '@/state/store';
 
@@ -57,7 +57,7 @@ test('overlapping commands, some failing, keep the rules, and Redux, the store a
 					const { events } = journal;
 					journal = await store.readAll();
 					expectInvariants(journal, events);
-					expect(toView(app.getState().journal)).toEqual(toView(toState(journal)));
+					expect(toJournal(app.getState().journal)).toEqual(toJournal(toOpenJournal(journal)));
 					journal.events.forEach((event) => kindsSeen.add(event.kind));
 				}
 				storage().relaunch();

@@ -1,12 +1,12 @@
 import { EMPTY_JOURNAL, NO_BACKUPS, NO_DAMAGE } from '@/constants/empty-journal';
-import { applyChange, toState, toView } from '@/rules/journal-state';
+import { applyChange, toOpenJournal, toJournal } from '@/rules/open-journal';
 import { removalOf, without } from '@/utils/rows';
 
 const { createJournalStore } = jest.requireActual('@/services/create-journal-store');
 
 /** A `JournalStore` that keeps everything in memory, and can be told to throw. */
 export function createMemoryStore(journal = EMPTY_JOURNAL) {
-	let state = toState(journal);
+	let state = toOpenJournal(journal);
 	let { events } = journal;
 	let backupState = NO_BACKUPS;
 	const failures = { open: 0, write: 0 };
@@ -26,12 +26,12 @@ export function createMemoryStore(journal = EMPTY_JOURNAL) {
 		return true;
 	};
 
-	const readAll = async () => ({ ...toView(state), events });
+	const readAll = async () => ({ ...toJournal(state), events });
 
 	const store = createJournalStore({
 		open: async () => {
 			failIfTold('open');
-			return toView(state);
+			return toJournal(state);
 		},
 		commit,
 		commitDeletion: commit,

@@ -5,7 +5,7 @@ import { type Task, useTask } from '@/hooks/ui/use-task';
 import { useShowToast } from '@/providers/toast';
 import { useAppDispatch } from '@/state/store';
 import { restore } from '@/state/writes';
-import type { WholeJournal } from '@/types/journal';
+import type { Journal } from '@/types/journal';
 import { describeFailure } from '@/utils/describe-failure';
 
 interface Restore {
@@ -15,7 +15,7 @@ interface Restore {
 }
 
 /** A restore that was agreed to goes on if the person leaves, and then a toast says how it ended. */
-export function useRestore(backup: WholeJournal): Restore {
+export function useRestore(backup: Journal): Restore {
 	const dispatch = useAppDispatch();
 	const showToast = useShowToast();
 	const task = useTask();

@@ -6,7 +6,7 @@ import { FOCUS_WORDS } from '@/constants/words/focus';
 import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
 import { useAttempt } from '@/hooks/ui/use-attempt';
 import type { UnsavedNote } from '@/hooks/focus/use-unsaved-notes';
-import { entryOn } from '@/rules/journal-state';
+import { entryOn } from '@/rules/open-journal';
 import { announce, playHaptic } from '@/services/feedback';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 import { recordEntry, removeEntry } from '@/state/writes';

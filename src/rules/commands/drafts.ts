@@ -2,15 +2,15 @@ import { RefusalError } from '@/errors/refusal-error';
 import { newEvent, type CommandContext } from '@/rules/commands/events';
 import { changedFields, isBlankWriting, overlongField, requireMatterText } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';
-import type { Draft, JournalState, Matter, Submission } from '@/types/journal';
+import type { Draft, OpenJournal, Matter, Submission } from '@/types/journal';
 
-export function findDraft(journal: JournalState, id: string): Draft | undefined {
+export function findDraft(journal: OpenJournal, id: string): Draft | undefined {
 	return journal.drafts.find((draft) => draft.id === id);
 }
 
 /** `retiredIds` are the drafts that have gone, which a late autosave must not bring back. */
 export function saveDraft(
-	journal: JournalState,
+	journal: OpenJournal,
 	submission: Submission,
 	{ at }: CommandContext,
 	retiredIds: ReadonlySet<string>,
@@ -28,12 +28,12 @@ export function saveDraft(
 	};
 }
 
-export function deleteDraft(journal: JournalState, id: string): ChangeSet {
+export function deleteDraft(journal: OpenJournal, id: string): ChangeSet {
 	return findDraft(journal, id) ? { removedDraftId: id } : {};
 }
 
 export function promoteDraft(
-	journal: JournalState,
+	journal: OpenJournal,
 	submission: Submission,
 	context: CommandContext,
 ): ChangeSet {

@@ -1,9 +1,9 @@
 import { LIMITS } from '@/constants/limits';
 import { RefusalError } from '@/errors/refusal-error';
 import { newEvent, type CommandContext } from '@/rules/commands/events';
-import { entryOn } from '@/rules/journal-state';
+import { entryOn } from '@/rules/open-journal';
 import type { ChangeSet } from '@/types/change-set';
-import type { DailyEntry, DayAnswer, JournalState, LocalDate, Outcome } from '@/types/journal';
+import type { DailyEntry, DayAnswer, OpenJournal, LocalDate, Outcome } from '@/types/journal';
 import { countExcess } from '@/utils/characters';
 import { toOneLine } from '@/utils/text';
 
@@ -24,7 +24,7 @@ function answerText({ localDate, outcome, note }: DayAnswer): string {
 }
 
 function todaysEntry(
-	journal: JournalState,
+	journal: OpenJournal,
 	{ matterId, shownDate }: EntryTarget,
 	{ localDate }: CommandContext,
 ): DailyEntry | undefined {
@@ -34,7 +34,7 @@ function todaysEntry(
 }
 
 export function recordEntry(
-	journal: JournalState,
+	journal: OpenJournal,
 	submission: EntrySubmission,
 	context: CommandContext,
 ): ChangeSet {
@@ -61,7 +61,7 @@ export function recordEntry(
 	};
 }
 
-export function removeEntry(journal: JournalState, target: EntryTarget, context: CommandContext): ChangeSet {
+export function removeEntry(journal: OpenJournal, target: EntryTarget, context: CommandContext): ChangeSet {
 	const removedEntry = todaysEntry(journal, target, context);
 	if (!removedEntry) return {};
 	const before = answerText(removedEntry);

@@ -1,10 +1,10 @@
 import { RefusalError } from '@/errors/refusal-error';
 import { newEvent, type CommandContext } from '@/rules/commands/events';
-import { requireMatter } from '@/rules/journal-state';
+import { requireMatter } from '@/rules/open-journal';
 import type { ChangeSet } from '@/types/change-set';
-import type { JournalState } from '@/types/journal';
+import type { OpenJournal } from '@/types/journal';
 
-export function setFocus(journal: JournalState, id: string | null, context: CommandContext): ChangeSet {
+export function setFocus(journal: OpenJournal, id: string | null, context: CommandContext): ChangeSet {
 	const { focusMatterId: oldId } = journal;
 	if (id === oldId) return {};
 	if (id !== null && requireMatter(journal, id).status !== 'active')
@@ -17,6 +17,6 @@ export function setFocus(journal: JournalState, id: string | null, context: Comm
 }
 
 /** Clears the focus, with no event of its own, if it is on this matter. */
-export function releaseFocus(journal: JournalState, id: string): ChangeSet {
+export function releaseFocus(journal: OpenJournal, id: string): ChangeSet {
 	return journal.focusMatterId === id ? { focus: { focusMatterId: null } } : {};
 }

@@ -1,11 +1,11 @@
 import { newEvent, type CommandContext } from '@/rules/commands/events';
 import { releaseFocus } from '@/rules/commands/focus';
-import { requireMatter } from '@/rules/journal-state';
+import { requireMatter } from '@/rules/open-journal';
 import { editedFields, requireMatterText } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';
-import type { JournalState, Submission } from '@/types/journal';
+import type { OpenJournal, Submission } from '@/types/journal';
 
-export function saveMatter(journal: JournalState, submission: Submission, context: CommandContext): ChangeSet {
+export function saveMatter(journal: OpenJournal, submission: Submission, context: CommandContext): ChangeSet {
 	const matter = requireMatter(journal, submission.id);
 	const text = requireMatterText(submission);
 	const events = editedFields(matter, submission).map((field) =>
@@ -20,6 +20,6 @@ export function saveMatter(journal: JournalState, submission: Submission, contex
 		: {};
 }
 
-export function deleteMatter(journal: JournalState, id: string): ChangeSet {
+export function deleteMatter(journal: OpenJournal, id: string): ChangeSet {
 	return { removedMatterId: requireMatter(journal, id).id, ...releaseFocus(journal, id) };
 }

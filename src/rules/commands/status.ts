@@ -1,12 +1,12 @@
 import { RefusalError } from '@/errors/refusal-error';
 import { newEvent, type CommandContext } from '@/rules/commands/events';
 import { releaseFocus } from '@/rules/commands/focus';
-import { requireMatter } from '@/rules/journal-state';
+import { requireMatter } from '@/rules/open-journal';
 import type { ChangeSet } from '@/types/change-set';
 import type {
 	EventKind,
 	Instant,
-	JournalState,
+	OpenJournal,
 	Matter,
 	MatterStatus,
 	StatusAction,
@@ -41,7 +41,7 @@ function transition(
 }
 
 export function setStatus(
-	journal: JournalState,
+	journal: OpenJournal,
 	id: string,
 	action: StatusAction,
 	context: CommandContext,

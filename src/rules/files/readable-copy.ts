@@ -8,7 +8,7 @@ import { MATTER_WORDS } from '@/constants/words/matters';
 import { FIELD_NAMES } from '@/constants/words/writing';
 import { describeEvent } from '@/rules/views/history';
 import { mattersIn, orderDrafts, orderEntries, SEGMENTS } from '@/rules/views/lists';
-import type { ChangeEvent, DailyEntry, Draft, Matter, WholeJournal } from '@/types/journal';
+import type { ChangeEvent, DailyEntry, Draft, Matter, Journal } from '@/types/journal';
 import type { DateFormats } from '@/utils/date-format';
 import { escapeMarkdown } from '@/utils/markdown';
 import { toOneLine } from '@/utils/text';
@@ -72,7 +72,7 @@ export function matterCopy(
 	]);
 }
 
-export function journalCopy(journal: WholeJournal, dates: DateFormats): string {
+export function journalCopy(journal: Journal, dates: DateFormats): string {
 	const entries = groupBy(journal.entries, (entry) => entry.matterId);
 	const events = groupBy(journal.events, (event) => event.matterId);
 	const matters = SEGMENTS.flatMap((segment) =>

@@ -4,7 +4,7 @@ import { EMPTY_JOURNAL } from '@/constants/empty-journal';
 import { promoteDraft, saveDraft } from '@/rules/commands/drafts';
 import { recordEntry, removeEntry } from '@/rules/commands/entries';
 import { setFocus } from '@/rules/commands/focus';
-import { applyChange, toState, toView } from '@/rules/journal-state';
+import { applyChange, toOpenJournal, toJournal } from '@/rules/open-journal';
 import { saveMatter } from '@/rules/commands/matters';
 import { mergeJournals } from '@/rules/files/merge/merge-journals';
 import { setStatus } from '@/rules/commands/status';
@@ -39,12 +39,12 @@ export class Device {
 	run(rule) {
 		this.world.now += MINUTE;
 		const at = new Date(this.world.now + this.clockError).toISOString();
-		const shown = toState(splitWaiting(this.journal).journal);
+		const shown = toOpenJournal(splitWaiting(this.journal).journal);
 		const change = rule(shown, { at, localDate: at.slice(0, 10), newId: this.newId });
 		const events = this.journal.events
 			.filter((event) => event.matterId !== change.removedMatterId)
 			.concat(change.events ?? []);
-		this.journal = { ...toView(applyChange(toState(this.journal), change)), events };
+		this.journal = { ...toJournal(applyChange(toOpenJournal(this.journal), change)), events };
 		return change;
 	}
 

@@ -7,7 +7,7 @@ import { mergeFocus } from '@/rules/files/merge/merge-focus';
 import { mergeMatter } from '@/rules/files/merge/merge-matter';
 import { findPromotedDrafts } from '@/rules/files/merge/promoted-drafts';
 import { inOurPlaces } from '@/rules/files/merge/same-rows';
-import type { Draft, WholeJournal } from '@/types/journal';
+import type { Draft, Journal } from '@/types/journal';
 import { dayKey } from '@/utils/rows';
 
 export interface MergeSummary extends ChangeCounts {
@@ -16,7 +16,7 @@ export interface MergeSummary extends ChangeCounts {
 }
 
 interface Merge {
-	readonly journal: WholeJournal;
+	readonly journal: Journal;
 	readonly summary: MergeSummary;
 }
 
@@ -46,7 +46,7 @@ function mergeGrouped(ours: GroupedJournal, theirs: GroupedJournal): Merge {
 	return { journal, summary: { ...countChanges(ours, journal, promoted), twoWordings } };
 }
 
-function isEmpty({ drafts, matters, entries, events, focusMatterId }: WholeJournal): boolean {
+function isEmpty({ drafts, matters, entries, events, focusMatterId }: Journal): boolean {
 	return !focusMatterId && [drafts, matters, entries, events].every((rows) => rows.length === 0);
 }
 
@@ -54,7 +54,7 @@ function isEmpty({ drafts, matters, entries, events, focusMatterId }: WholeJourn
  * Joins a backup to the journal and loses no wording of either. Our rows keep their places, and
  * unchanged ones their identity, so that storage can tell which pages to rewrite.
  */
-export function mergeJournals(ours: WholeJournal, theirs: WholeJournal): Merge {
+export function mergeJournals(ours: Journal, theirs: Journal): Merge {
 	if (isEmpty(ours)) {
 		const summary = { ...countChanges(ours, theirs, new Set()), twoWordings: [] };
 		return { journal: theirs, summary };

@@ -2,11 +2,11 @@ import groupBy from 'lodash/groupBy';
 
 import { RefusalError } from '@/errors/refusal-error';
 import type { ChangeSet } from '@/types/change-set';
-import type { DailyEntry, JournalState, JournalView, LocalDate, Matter } from '@/types/journal';
+import type { DailyEntry, OpenJournal, Journal, LocalDate, Matter } from '@/types/journal';
 import { yearOf } from '@/utils/local-date';
 import { removalOf, type Row, without } from '@/utils/rows';
 
-export function toState({ drafts, matters, entries, focusMatterId }: JournalView): JournalState {
+export function toOpenJournal({ drafts, matters, entries, focusMatterId }: Journal): OpenJournal {
 	return {
 		drafts,
 		matters,
@@ -15,27 +15,27 @@ export function toState({ drafts, matters, entries, focusMatterId }: JournalView
 	};
 }
 
-export function toView({
+export function toJournal({
 	drafts,
 	matters,
 	entriesByYear,
 	focusMatterId,
-}: JournalState): JournalView {
-	return { drafts, matters, entries: Object.values(entriesByYear).flat(), focusMatterId };
+}: OpenJournal): Journal {
+	return { drafts, matters, entries: Object.values(entriesByYear).flat(), events: [], focusMatterId };
 }
 
 export function findMatter(matters: readonly Matter[], id: string | null): Matter | undefined {
 	return matters.findLast((matter) => matter.id === id);
 }
 
-export function requireMatter(journal: JournalState, id: string): Matter {
+export function requireMatter(journal: OpenJournal, id: string): Matter {
 	const matter = findMatter(journal.matters, id);
 	if (!matter) throw new RefusalError('gone');
 	return matter;
 }
 
 export function entryOn(
-	{ entriesByYear }: Pick<JournalState, 'entriesByYear'>,
+	{ entriesByYear }: Pick<OpenJournal, 'entriesByYear'>,
 	matterId: string,
 	date: LocalDate,
 ): DailyEntry | undefined {
@@ -45,8 +45,8 @@ export function entryOn(
 }
 
 /** Lists that a change doesn't touch keep their identity, so nothing is derived from them again. */
-export function applyChange(journal: JournalState, change: ChangeSet): JournalState {
-	if (change.replacement) return toState(change.replacement);
+export function applyChange(journal: OpenJournal, change: ChangeSet): OpenJournal {
+	if (change.replacement) return toOpenJournal(change.replacement);
 
 	const { draft, matter, entry, removedDraftId, removedEntry, removedMatterId } = change;
 	const removal = removalOf(change);
