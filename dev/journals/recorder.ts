@@ -36,13 +36,12 @@ export class Recorder {
 		this.time = Date.parse(`${date}T08:00:00Z`);
 	}
 
-	run(rule: (state: OpenJournal, context: CommandContext) => ChangeSet): ChangeSet {
+	run(rule: (state: OpenJournal, context: CommandContext) => ChangeSet): void {
 		this.time += Math.ceil(this.random() * 40) * MINUTE;
 		const at = new Date(this.time).toISOString();
 		const change = rule(this.state, { at, localDate: at.slice(0, 10), newId: this.newId });
 		this.state = applyChange(this.state, change);
-		this.events.push(...(change.events ?? []));
-		return change;
+		this.events.push(...(change.added?.events ?? []));
 	}
 
 	addDraft(writing: Partial<Writing>): Submission {
@@ -54,7 +53,8 @@ export class Recorder {
 	/** Returns the matter's id. */
 	addMatter(writing: Partial<Writing>): string {
 		const draft = this.addDraft(writing);
-		return this.run((state, context) => promoteDraft(state, draft, context)).matter!.id;
+		this.run((state, context) => promoteDraft(state, draft, context));
+		return this.state.matters.at(-1)!.id;
 	}
 
 	private readonly newId = (): string =>

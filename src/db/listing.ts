@@ -2,7 +2,8 @@ import compact from 'lodash/compact';
 import max from 'lodash/max';
 import min from 'lodash/min';
 
-import { rowsOf, TABLE_NAMES, type Tables, timeOf } from '@/db/tables';
+import { rowsOf, TABLE_NAMES, timeOf } from '@/db/tables';
+import type { Rows } from '@/types/journal';
 import type { PageSummary } from '@/types/damage';
 
 /** A `PageSummary` as the root stores it: two times in milliseconds, then a count for each table. */
@@ -20,7 +21,7 @@ export function pagesOf([rowsPage, historyPage]: Listing): string[] {
 	return compact([rowsPage, historyPage]);
 }
 
-export function figuresOf(tables: Partial<Tables>): Figures {
+export function figuresOf(tables: Partial<Rows>): Figures {
 	const times = rowsOf(tables).map(timeOf);
 	const span = [min(times), max(times)].map((time) => (time ? Date.parse(time) : 0));
 	return span.concat(TABLE_NAMES.map((name) => tables[name]?.length ?? 0));

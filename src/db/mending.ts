@@ -2,7 +2,8 @@ import once from 'lodash/once';
 
 import { awaitedMatterIds, readDamaged } from '@/db/damage';
 import type { Root } from '@/db/root';
-import { type AnyRow, rowsOf, type Tables, timeOf } from '@/db/tables';
+import { type AnyRow, rowsOf, timeOf } from '@/db/tables';
+import type { Rows } from '@/types/journal';
 import type { DamagedValue } from '@/types/damage';
 
 const ROW_START = '{"id":"';
@@ -12,7 +13,7 @@ const WORDING = /"(?:title|note|firstStep|before|after)":("[^"\\]*(?:\\.[^"\\]*)
  * Makes a test of whether a damaged text shows any words that these tables lack. Damage may fall on
  * a row's words or on what identifies it, so either is enough to recognise the row.
  */
-export function holdsMoreThan(tables: Tables): (text: string) => boolean {
+export function holdsMoreThan(tables: Rows): (text: string) => boolean {
 	const rows = new Map(rowsOf(tables).map((row) => [row.id, row]));
 	const allText = once(() => JSON.stringify(tables));
 
@@ -25,12 +26,12 @@ export function holdsMoreThan(tables: Tables): (text: string) => boolean {
 	return (text) => !text.split(ROW_START).every(isKnown);
 }
 
-function rowsOfKind({ events, ...rest }: Tables, kind: DamagedValue['kind']): AnyRow[] {
+function rowsOfKind({ events, ...rest }: Rows, kind: DamagedValue['kind']): AnyRow[] {
 	return rowsOf({ ...(kind !== 'history' && rest), ...(kind !== 'rows' && { events }) });
 }
 
 /** Whether the rows that a restore added reach to the end of what the value held. */
-function isMadeUpFor({ kind, summary }: DamagedValue, all: Tables, added: Tables): boolean {
+function isMadeUpFor({ kind, summary }: DamagedValue, all: Rows, added: Rows): boolean {
 	const brought = rowsOfKind(added, kind);
 	if (!summary) return brought.length > 0;
 
@@ -47,8 +48,8 @@ function isMadeUpFor({ kind, summary }: DamagedValue, all: Tables, added: Tables
 /** The damaged values that are no loss, now that the journal has `all` these rows. In doubt, none. */
 export async function mendedValues(
 	root: Root,
-	all: Tables,
-	added: Tables,
+	all: Rows,
+	added: Rows,
 ): Promise<DamagedValue[]> {
 	const madeUpFor = root.damaged.filter((value) => isMadeUpFor(value, all, added));
 	if (madeUpFor.length === 0) return [];

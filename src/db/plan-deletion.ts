@@ -1,5 +1,3 @@
-import compact from 'lodash/compact';
-
 import { awaitedMatterIds, damageMentioning, withoutDamage } from '@/db/damage';
 import type { Page } from '@/db/pages';
 import { type Plan, planChange, planRoot, withoutMatters } from '@/db/plan';
@@ -8,11 +6,12 @@ import type { Root } from '@/db/root';
 import { tablesWithout } from '@/db/tables';
 import { createVolumes, swapVolume, type Volume } from '@/db/volumes';
 import type { ChangeSet } from '@/types/change-set';
+import { removalOf } from '@/utils/rows';
 import { splitWaiting } from '@/utils/waiting';
 
 /** Also gives up each damaged value that may mention what is deleted. */
 export async function planDeletion(root: Root, change: ChangeSet): Promise<Plan> {
-	const ids = compact([change.removedDraftId, change.removedMatterId]);
+	const ids = Object.values(removalOf(change)).flat();
 	return planChange(withoutDamage(root, await damageMentioning(root, ids)), change);
 }
 

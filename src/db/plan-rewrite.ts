@@ -6,9 +6,9 @@ import { figuresOf, pagesOf } from '@/db/listing';
 import { mendedValues } from '@/db/mending';
 import { type Plan, planWithSpill } from '@/db/plan';
 import type { Root } from '@/db/root';
-import { type AnyRow, buildTables, joinTables, rowsOf, type Tables } from '@/db/tables';
+import { type AnyRow, buildTables, joinTables, rowsOf } from '@/db/tables';
 import { createVolumes, joinVolumes, type NewVolumes, type Volume } from '@/db/volumes';
-import type { ChangeEvent, Journal } from '@/types/journal';
+import type { ChangeEvent, Journal, Rows } from '@/types/journal';
 import { without } from '@/utils/rows';
 
 /** Deals rows out to places. A new row joins the row that follows it, or else the last place. */
@@ -29,7 +29,7 @@ function dealOut(
 /** Format 1 lists no figures. */
 function withFigures(
 	{ listing: [rowsPage, historyPage], rows }: Volume,
-	{ events }: Tables,
+	{ events }: Rows,
 ): Volume {
 	const historyFigures = historyPage ? figuresOf({ events }) : null;
 	return { listing: [rowsPage, historyPage, figuresOf(rows), historyFigures], rows };
@@ -57,7 +57,7 @@ export async function planRewrite(
 	const dealt = new Map(
 		Object.entries(journal).map(([name, rows]) => [name, dealOut(rows, homes, last)]),
 	);
-	const tablesAt = (place: number): Tables =>
+	const tablesAt = (place: number): Rows =>
 		buildTables((name) => dealt.get(name)?.[place] ?? []);
 
 	// A damaged page leaves its volume for good, since its rows may now be elsewhere too.

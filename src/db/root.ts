@@ -2,10 +2,10 @@ import * as v from 'valibot';
 
 import { type Listing, pagesOf } from '@/db/listing';
 import { CHECKSUM_LENGTH, checksumOf, pageKey, pageNamesIn } from '@/db/pages';
-import { NO_ROWS, type Tables } from '@/db/tables';
+import { NO_ROWS } from '@/db/tables';
 import type { Volume } from '@/db/volumes';
 import type { DamagedValue } from '@/types/damage';
-import type { LocalDate } from '@/types/journal';
+import type { LocalDate, Rows } from '@/types/journal';
 import { journalSchema, rowsSchema } from '@/types/schema';
 
 export interface AppState {
@@ -23,7 +23,7 @@ export interface Root {
 	readonly isErasing: boolean;
 	/** Kept in storage, whether or not a volume still lists them. */
 	readonly damaged: readonly DamagedValue[];
-	readonly recent: Tables;
+	readonly recent: Rows;
 	/** Oldest first. */
 	readonly volumes: readonly Volume[];
 }

@@ -4,9 +4,9 @@ import { unlistedDamage, withDamage } from '@/db/damage';
 import { figuresOf } from '@/db/listing';
 import { pageNamesIn, readPages } from '@/db/pages';
 import type { Root } from '@/db/root';
-import { rowsOf, type Tables } from '@/db/tables';
+import { rowsOf } from '@/db/tables';
 import { onlyHistory, type RowsPage, type Volume } from '@/db/volumes';
-import type { ChangeEvent } from '@/types/journal';
+import type { ChangeEvent, Rows } from '@/types/journal';
 import { dayKey } from '@/utils/rows';
 
 type Content = RowsPage | ChangeEvent[];
@@ -21,7 +21,7 @@ function toVolume(name: string, content: Content): Volume {
 }
 
 function keysIn(content: Content): string[] {
-	const tables: Partial<Tables> = Array.isArray(content) ? { events: content } : content;
+	const tables: Partial<Rows> = Array.isArray(content) ? { events: content } : content;
 	return rowsOf(tables).map((row) => ('localDate' in row ? dayKey(row) : row.id));
 }
 

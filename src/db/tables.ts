@@ -1,27 +1,24 @@
-import compact from 'lodash/compact';
 import minBy from 'lodash/minBy';
 
 import type { ChangeSet } from '@/types/change-set';
-import type { Instant, Journal } from '@/types/journal';
+import type { Instant, Rows } from '@/types/journal';
 import { type Removal, removalOf, type Row, without } from '@/utils/rows';
 
-export type Tables = Omit<Journal, 'focusMatterId'>;
-
-export type AnyRow = Tables[keyof Tables][number];
+export type AnyRow = Rows[keyof Rows][number];
 
 export const TABLE_NAMES = ['drafts', 'matters', 'entries', 'events'] as const;
 
-export function buildTables(fill: (name: keyof Tables) => readonly Row[]): Tables {
-	return Object.fromEntries(TABLE_NAMES.map((name) => [name, fill(name)])) as Tables;
+export function buildTables(fill: (name: keyof Rows) => readonly Row[]): Rows {
+	return Object.fromEntries(TABLE_NAMES.map((name) => [name, fill(name)])) as Rows;
 }
 
 export const NO_ROWS = buildTables(() => []);
 
-export function joinTables(parts: readonly Partial<Tables>[]): Tables {
+export function joinTables(parts: readonly Partial<Rows>[]): Rows {
 	return buildTables((name) => ([] as Row[]).concat(...parts.map((part) => part[name] ?? [])));
 }
 
-export function rowsOf(tables: Partial<Tables>): AnyRow[] {
+export function rowsOf(tables: Partial<Rows>): AnyRow[] {
 	return TABLE_NAMES.flatMap<AnyRow>((name) => tables[name] ?? []);
 }
 
@@ -30,38 +27,31 @@ export function timeOf(row: AnyRow): Instant {
 	return 'at' in row ? row.at : row.updatedAt;
 }
 
-export function tablesWithout(tables: Partial<Tables>, removal: Removal): Tables {
+export function tablesWithout(tables: Partial<Rows>, removal: Removal): Rows {
 	return buildTables((name) => without<Row>(tables[name] ?? [], removal));
 }
 
 export function holdsRow(
-	{ drafts, matters, entries }: Omit<Tables, 'events'>,
+	{ drafts, matters, entries }: Omit<Rows, 'events'>,
 	id: string,
 ): boolean {
 	return [drafts, matters, entries].some((rows) => rows.some((row) => row.id === id));
 }
 
-export function applyToTables(tables: Tables, change: ChangeSet): Tables {
-	const { draft, matter, entry, events } = change;
-	const added = {
-		drafts: compact([draft]),
-		matters: compact([matter]),
-		entries: compact([entry]),
-		events,
-	};
-	return joinTables([tablesWithout(tables, removalOf(change)), added]);
+export function applyToTables(tables: Rows, change: ChangeSet): Rows {
+	return joinTables([tablesWithout(tables, removalOf(change)), change.added ?? {}]);
 }
 
 /**
  * Cuts the rows into runs of at most `size` characters, keeping each table's order. A larger row
  * stands alone. Each run covers a period, so that no page holds every matter.
  */
-export function splitTables(tables: Tables, size: number): Tables[] {
+export function splitTables(tables: Rows, size: number): Rows[] {
 	const queues = TABLE_NAMES.map((name) => ({ name, rows: [...tables[name]].reverse() }));
 	const earliest = (): (typeof queues)[number] | undefined =>
 		minBy(queues, ({ rows }) => (rows.length > 0 ? timeOf(rows.at(-1) as AnyRow) : undefined));
 
-	const runs: Record<keyof Tables, Row[]>[] = [];
+	const runs: Record<keyof Rows, Row[]>[] = [];
 	let room = 0;
 	for (let queue = earliest(); queue; queue = earliest()) {
 		const row = queue.rows.pop() as AnyRow;

@@ -3,10 +3,10 @@ import compact from 'lodash/compact';
 import { figuresOf, type Listing, pagesOf } from '@/db/listing';
 import { createPage, type Page } from '@/db/pages';
 import { VOLUME_SIZE } from '@/db/sizes';
-import { splitTables, type Tables, tablesWithout } from '@/db/tables';
-import type { ChangeEvent } from '@/types/journal';
+import { splitTables, tablesWithout } from '@/db/tables';
+import type { ChangeEvent, Rows } from '@/types/journal';
 
-export interface RowsPage extends Omit<Tables, 'events'> {
+export interface RowsPage extends Omit<Rows, 'events'> {
 	/** The matters that have events on this volume's History page. */
 	readonly historyOf: readonly string[];
 }
@@ -50,7 +50,7 @@ export function mentions({ rows }: Volume, matterId: string): boolean {
 
 async function withRows(
 	[, historyPage, , historyFigures]: Listing,
-	{ drafts, matters, entries }: Tables,
+	{ drafts, matters, entries }: Rows,
 	historyOf: readonly string[],
 ): Promise<NewVolumes> {
 	const rows = { drafts, matters, entries, historyOf };
@@ -60,7 +60,7 @@ async function withRows(
 	return { volumes: [{ listing, rows }], pages: [page] };
 }
 
-async function createVolume(tables: Tables): Promise<NewVolumes> {
+async function createVolume(tables: Rows): Promise<NewVolumes> {
 	const { events } = tables;
 	const history = events.length > 0 ? await createPage(events) : null;
 	const listing: Listing = [
@@ -74,7 +74,7 @@ async function createVolume(tables: Tables): Promise<NewVolumes> {
 }
 
 /** As many volumes as these rows need, which may be none. */
-export async function createVolumes(tables: Tables): Promise<NewVolumes> {
+export async function createVolumes(tables: Rows): Promise<NewVolumes> {
 	return joinVolumes(await Promise.all(splitTables(tables, VOLUME_SIZE).map(createVolume)));
 }
 

@@ -6,12 +6,16 @@ import type { DailyEntry, OpenJournal, Journal, LocalDate, Matter } from '@/type
 import { yearOf } from '@/utils/local-date';
 import { removalOf, type Row, without } from '@/utils/rows';
 
+function byYear(entries: readonly DailyEntry[] = []): OpenJournal['entriesByYear'] {
+	return groupBy(entries, (entry) => yearOf(entry.localDate));
+}
+
 export function toOpenJournal({ drafts, matters, entries, focusMatterId }: Journal): OpenJournal {
 	return {
 		drafts,
 		matters,
 		focusMatterId,
-		entriesByYear: groupBy(entries, (entry) => yearOf(entry.localDate)),
+		entriesByYear: byYear(entries),
 	};
 }
 
@@ -48,22 +52,20 @@ export function entryOn(
 export function applyChange(journal: OpenJournal, change: ChangeSet): OpenJournal {
 	if (change.replacement) return toOpenJournal(change.replacement);
 
-	const { draft, matter, entry, removedDraftId, removedEntry, removedMatterId } = change;
+	const { added = {}, removed = {}, deletedMatterId } = change;
 	const removal = removalOf(change);
-	const revise = <Kind extends Row>(rows: readonly Kind[] = [], added?: Kind): Kind[] =>
-		without(rows, removal).concat(added ?? []);
+	const revise = <Kind extends Row>(rows: readonly Kind[] = [], more: readonly Kind[] = []): Kind[] =>
+		without(rows, removal).concat(more);
 
 	const next = { ...journal, ...change.focus };
-	if (draft || removedDraftId) next.drafts = revise(journal.drafts, draft);
-	if (matter || removedMatterId) next.matters = revise(journal.matters, matter);
+	if (added.drafts || removed.drafts) next.drafts = revise(journal.drafts, added.drafts);
+	if (added.matters || deletedMatterId) next.matters = revise(journal.matters, added.matters);
 
-	const touched = entry ?? removedEntry;
-	if (touched || removedMatterId) {
-		const years = touched ? [yearOf(touched.localDate)] : Object.keys(journal.entriesByYear);
-		const revised = years.map(
-			(year) => [year, revise(journal.entriesByYear[year], entry)] as const,
-		);
-		next.entriesByYear = { ...journal.entriesByYear, ...Object.fromEntries(revised) };
+	const addedByYear = byYear(added.entries);
+	const touched = deletedMatterId ? journal.entriesByYear : { ...byYear(removed.entries), ...addedByYear };
+	for (const year of Object.keys(touched)) {
+		const entries = revise(journal.entriesByYear[year], addedByYear[year]);
+		next.entriesByYear = { ...next.entriesByYear, [year]: entries };
 	}
 	return next;
 }

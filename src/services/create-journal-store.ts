@@ -50,8 +50,8 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 
 	function apply(change: ChangeSet, isClean: boolean | void): Commit {
 		const before = opened ?? toOpenJournal(EMPTY_JOURNAL);
-		if (change.removedDraftId) retiredDraftIds.add(change.removedDraftId);
-		if (change.replacement) before.drafts.forEach((draft) => retiredDraftIds.add(draft.id));
+		const leaving = change.replacement ? before.drafts : change.removed?.drafts;
+		leaving?.forEach((draft) => retiredDraftIds.add(draft.id));
 		opened = applyChange(before, change);
 		return { change, hasLeftovers: isClean === false };
 	}

@@ -1,17 +1,12 @@
-import type { ChangeEvent, DailyEntry, Draft, Matter, Journal } from '@/types/journal';
+import type { Journal, Rows } from '@/types/journal';
 
 /** All that one command changes. Storage commits it whole, then Redux applies it. */
 export interface ChangeSet {
-	readonly draft?: Draft;
-	readonly matter?: Matter;
-	readonly entry?: DailyEntry;
-	/** Set where one of those three is not new, so that a new row costs no search for an old one. */
-	readonly replacedId?: string;
-	readonly events?: readonly ChangeEvent[];
-	readonly removedDraftId?: string;
-	readonly removedEntry?: DailyEntry;
-	/** Takes the matter's entries and History with it. */
-	readonly removedMatterId?: string;
+	readonly added?: Partial<Rows>;
+	/** Rows that go, or that an added row replaces. So a new row costs no search for an old one. */
+	readonly removed?: Partial<Rows>;
+	/** Takes all that belongs to the matter with it. */
+	readonly deletedMatterId?: string;
 	readonly focus?: { readonly focusMatterId: string | null };
 	/** Stands in for the whole journal, and comes alone. */
 	readonly replacement?: Journal;

@@ -11,6 +11,8 @@ export type LocalDate = string;
 /** Every row and the focus. Its events are in order of writing. */
 export type Journal = Readonly<InferOutput<typeof journalSchema>>;
 
+export type Rows = Omit<Journal, 'focusMatterId'>;
+
 export type Draft = Journal['drafts'][number];
 
 export type Matter = Journal['matters'][number];

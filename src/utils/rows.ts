@@ -16,11 +16,10 @@ export interface Removal {
 }
 
 /** The rows that a change removes, or replaces with newer ones. */
-export function removalOf(change: ChangeSet): Required<Removal> {
-	const { replacedId, removedDraftId, removedEntry, removedMatterId } = change;
+export function removalOf({ removed = {}, deletedMatterId }: ChangeSet): Required<Removal> {
 	return {
-		rowIds: compact([replacedId, removedDraftId, removedEntry?.id]),
-		matterIds: compact([removedMatterId]),
+		rowIds: Object.values(removed).flatMap((rows) => rows.map((row) => row.id)),
+		matterIds: compact([deletedMatterId]),
 	};
 }
 

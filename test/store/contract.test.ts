@@ -235,9 +235,9 @@ describe.each([
 	describe('entries', () => {
 		test('a new answer keeps the id, note and time of recording', async () => {
 			const { id: matterId } = await focused();
-			const { entry } = (
+			const [entry] = (
 				await store.recordEntry({ matterId, outcome: 'skipped', note: 'Too\ntired ' })
-			).change;
+			).change.added.entries;
 			at('2027-04-03T20:00:00Z');
 			await store.recordEntry({ matterId, outcome: 'stepped' });
 			await store.recordEntry({ matterId, outcome: 'stepped', note: 'Too tired' });
@@ -299,7 +299,7 @@ describe.each([
 			at('2027-04-03T10:30:00Z');
 			setRegion({ timeZone, languageTag });
 			expect(
-				(await store.recordEntry({ matterId, outcome: 'stepped' })).change.entry,
+				(await store.recordEntry({ matterId, outcome: 'stepped' })).change.added.entries[0],
 			).toMatchObject({ localDate });
 		});
 	});

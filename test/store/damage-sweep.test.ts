@@ -69,7 +69,7 @@ async function expectNoSpread(whole, key, change) {
 	expect(rowTexts(await store.readAll()).join()).toBe(outside.join());
 	expect(store.knownDamage().values.length).toBe(isLoss ? 1 : 0);
 
-	const { draft } = (await store.saveDraft(LATER_DRAFT)).change;
+	const [draft] = (await store.saveDraft(LATER_DRAFT)).change.added.drafts;
 	const readable = await store.readAll();
 	const withDraft = (rows) => [...rows, JSON.stringify(draft)].sort().join();
 	expect(rowTexts(await storedJournal()).join()).toBe(withDraft(outside));

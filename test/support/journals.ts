@@ -36,5 +36,5 @@ export const storedJournal = async (migrations) => (await openStore(migrations))
 export async function addMatter(store, fields) {
 	const draft = draftOf(fields);
 	await store.saveDraft(draft);
-	return (await store.promoteDraft(draft)).change.matter;
+	return (await store.promoteDraft(draft)).change.added.matters[0];
 }

@@ -22,7 +22,7 @@ export function createMemoryStore(journal = EMPTY_JOURNAL) {
 		state = applyChange(state, change);
 		events =
 			change.replacement?.events ??
-			without(events, removalOf(change)).concat(change.events ?? []);
+			without(events, removalOf(change)).concat(change.added?.events ?? []);
 		return true;
 	};
 

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import { RefusalError } from '@/errors/refusal-error';
 import { newEvent, type CommandContext } from '@/rules/commands/events';
 import { changedFields, isBlankWriting, overlongField, requireMatterText } from '@/rules/writing';
@@ -22,14 +24,13 @@ export function saveDraft(
 	if (existing ? changedFields(existing, submission).length === 0 : isBlankWriting(submission))
 		return {};
 
-	return {
-		draft: { id, title, note, firstStep, createdAt: existing?.createdAt ?? at, updatedAt: at },
-		replacedId: existing?.id,
-	};
+	const draft = { id, title, note, firstStep, createdAt: existing?.createdAt ?? at, updatedAt: at };
+	return { added: { drafts: [draft] }, removed: { drafts: compact([existing]) } };
 }
 
 export function deleteDraft(journal: OpenJournal, id: string): ChangeSet {
-	return findDraft(journal, id) ? { removedDraftId: id } : {};
+	const draft = findDraft(journal, id);
+	return draft ? { removed: { drafts: [draft] } } : {};
 }
 
 export function promoteDraft(
@@ -37,7 +38,8 @@ export function promoteDraft(
 	submission: Submission,
 	context: CommandContext,
 ): ChangeSet {
-	if (!findDraft(journal, submission.id)) throw new RefusalError('gone');
+	const draft = findDraft(journal, submission.id);
+	if (!draft) throw new RefusalError('gone');
 	const matter: Matter = {
 		id: context.newId(),
 		...requireMatterText(submission),
@@ -49,8 +51,7 @@ export function promoteDraft(
 		sourceDraftId: submission.id,
 	};
 	return {
-		matter,
-		events: [newEvent(context, matter.id, 'created')],
-		removedDraftId: submission.id,
+		added: { matters: [matter], events: [newEvent(context, matter.id, 'created')] },
+		removed: { drafts: [draft] },
 	};
 }

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import { LIMITS } from '@/constants/limits';
 import { RefusalError } from '@/errors/refusal-error';
 import { newEvent, type CommandContext } from '@/rules/commands/events';
@@ -54,11 +56,8 @@ export function recordEntry(
 		updatedAt: context.at,
 	};
 	const details = { before: existing ? answerText(existing) : null, after: answerText(entry) };
-	return {
-		entry,
-		replacedId: existing?.id,
-		events: [newEvent(context, matterId, existing ? 'entry_changed' : 'entry_recorded', details)],
-	};
+	const event = newEvent(context, matterId, existing ? 'entry_changed' : 'entry_recorded', details);
+	return { added: { entries: [entry], events: [event] }, removed: { entries: compact([existing]) } };
 }
 
 export function removeEntry(journal: OpenJournal, target: EntryTarget, context: CommandContext): ChangeSet {
@@ -66,7 +65,7 @@ export function removeEntry(journal: OpenJournal, target: EntryTarget, context: 
 	if (!removedEntry) return {};
 	const before = answerText(removedEntry);
 	return {
-		removedEntry,
-		events: [newEvent(context, target.matterId, 'entry_removed', { before })],
+		added: { events: [newEvent(context, target.matterId, 'entry_removed', { before })] },
+		removed: { entries: [removedEntry] },
 	};
 }

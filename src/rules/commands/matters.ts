@@ -15,11 +15,11 @@ export function saveMatter(journal: OpenJournal, submission: Submission, context
 			after: text[field],
 		}),
 	);
-	return events.length > 0
-		? { matter: { ...matter, ...text, updatedAt: context.at }, replacedId: matter.id, events }
-		: {};
+	if (events.length === 0) return {};
+	const edited = { ...matter, ...text, updatedAt: context.at };
+	return { added: { matters: [edited], events }, removed: { matters: [matter] } };
 }
 
 export function deleteMatter(journal: OpenJournal, id: string): ChangeSet {
-	return { removedMatterId: requireMatter(journal, id).id, ...releaseFocus(journal, id) };
+	return { deletedMatterId: requireMatter(journal, id).id, ...releaseFocus(journal, id) };
 }

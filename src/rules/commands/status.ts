@@ -51,9 +51,11 @@ export function setStatus(
 
 	const [kind, fields] = transition(matter, action, context.at);
 	return {
-		matter: { ...matter, ...fields, updatedAt: context.at },
-		replacedId: id,
-		events: [newEvent(context, id, kind)],
+		added: {
+			matters: [{ ...matter, ...fields, updatedAt: context.at }],
+			events: [newEvent(context, id, kind)],
+		},
+		removed: { matters: [matter] },
 		...releaseFocus(journal, id),
 	};
 }

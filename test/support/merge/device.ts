@@ -42,8 +42,8 @@ export class Device {
 		const shown = toOpenJournal(splitWaiting(this.journal).journal);
 		const change = rule(shown, { at, localDate: at.slice(0, 10), newId: this.newId });
 		const events = this.journal.events
-			.filter((event) => event.matterId !== change.removedMatterId)
-			.concat(change.events ?? []);
+			.filter((event) => event.matterId !== change.deletedMatterId)
+			.concat(change.added?.events ?? []);
 		this.journal = { ...toJournal(applyChange(toOpenJournal(this.journal), change)), events };
 		return change;
 	}
@@ -65,7 +65,7 @@ export class Device {
 	/** Returns the matter's id. */
 	promote(id, fields) {
 		const writing = { ...this.draft(id), ...fields };
-		return this.run((state, context) => promoteDraft(state, writing, context)).matter.id;
+		return this.run((state, context) => promoteDraft(state, writing, context)).added.matters[0].id;
 	}
 
 	edit(id, fields) {
