@@ -31,6 +31,7 @@ const ZONES = [
 		except: ['./ui', './layout'],
 		message: 'Shared parts know nothing of the features built from them.',
 	},
+	{ target: './src/rules', from: './src/db', message: 'Rules know nothing of storage.' },
 	{ target: './src', from: ['./dev', './test'], message: 'The app ships without these.' },
 ];
 

@@ -35,6 +35,7 @@ test.each([
 		'src/rules/commands/focus.ts',
 		[
 			'import "@/services/clock";',
+			'import "@/db/keys";',
 			'import "../../dev/chromium";',
 			'import "@react-native-async-storage/async-storage";',
 		],
