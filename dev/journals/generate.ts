@@ -48,7 +48,8 @@ export function generateJournal(recipe: JournalRecipe): Journal {
 		recorder.run((state, context) =>
 			setStatus(state, id, pick(['complete', 'complete', 'end']), context),
 		);
-		if (random() < 0.3) recorder.run((state, context) => setStatus(state, id, 'archive', context));
+		if (random() < 0.3)
+			recorder.run((state, context) => setStatus(state, id, 'archive', context));
 	}
 
 	function addMatter(): void {

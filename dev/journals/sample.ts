@@ -62,7 +62,9 @@ export function sampleJournal(): Journal {
 	recorder.run((state, context) => setFocus(state, id, context));
 	for (const [day, outcome, note] of DAYS) {
 		recorder.startDay(`2027-${day}`);
-		recorder.run((state, context) => recordEntry(state, { matterId: id, outcome, note }, context));
+		recorder.run((state, context) =>
+			recordEntry(state, { matterId: id, outcome, note }, context),
+		);
 	}
 	const reworded = {
 		title: 'Talk to the landlord about the damp',

@@ -3,8 +3,8 @@ import max from 'lodash/max';
 import min from 'lodash/min';
 
 import { rowsOf, TABLE_NAMES, timeOf } from '@/db/tables';
-import type { Rows } from '@/types/journal';
 import type { PageSummary } from '@/types/damage';
+import type { Rows } from '@/types/journal';
 
 /** A `PageSummary` as the root stores it: two times in milliseconds, then a count for each table. */
 type Figures = readonly number[];

@@ -3,8 +3,8 @@ import once from 'lodash/once';
 import { awaitedMatterIds, readDamaged } from '@/db/damage';
 import type { Root } from '@/db/root';
 import { type AnyRow, rowsOf, timeOf } from '@/db/tables';
-import type { Rows } from '@/types/journal';
 import type { DamagedValue } from '@/types/damage';
+import type { Rows } from '@/types/journal';
 
 const ROW_START = '{"id":"';
 const WORDING = /"(?:title|note|firstStep|before|after)":("[^"\\]*(?:\\.[^"\\]*)*"?)/g;
@@ -46,11 +46,7 @@ function isMadeUpFor({ kind, summary }: DamagedValue, all: Rows, added: Rows): b
 }
 
 /** The damaged values that are no loss, now that the journal has `all` these rows. In doubt, none. */
-export async function mendedValues(
-	root: Root,
-	all: Rows,
-	added: Rows,
-): Promise<DamagedValue[]> {
+export async function mendedValues(root: Root, all: Rows, added: Rows): Promise<DamagedValue[]> {
 	const madeUpFor = root.damaged.filter((value) => isMadeUpFor(value, all, added));
 	if (madeUpFor.length === 0) return [];
 

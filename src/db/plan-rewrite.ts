@@ -27,10 +27,7 @@ function dealOut(
 }
 
 /** Format 1 lists no figures. */
-function withFigures(
-	{ listing: [rowsPage, historyPage], rows }: Volume,
-	{ events }: Rows,
-): Volume {
+function withFigures({ listing: [rowsPage, historyPage], rows }: Volume, { events }: Rows): Volume {
 	const historyFigures = historyPage ? figuresOf({ events }) : null;
 	return { listing: [rowsPage, historyPage, figuresOf(rows), historyFigures], rows };
 }
@@ -57,8 +54,7 @@ export async function planRewrite(
 	const dealt = new Map(
 		Object.entries(journal).map(([name, rows]) => [name, dealOut(rows, homes, last)]),
 	);
-	const tablesAt = (place: number): Rows =>
-		buildTables((name) => dealt.get(name)?.[place] ?? []);
+	const tablesAt = (place: number): Rows => buildTables((name) => dealt.get(name)?.[place] ?? []);
 
 	// A damaged page leaves its volume for good, since its rows may now be elsewhere too.
 	const damagedNames = root.damaged.map(({ name }) => name);

@@ -31,10 +31,7 @@ export function tablesWithout(tables: Partial<Rows>, removal: Removal): Rows {
 	return buildTables((name) => without<Row>(tables[name] ?? [], removal));
 }
 
-export function holdsRow(
-	{ drafts, matters, entries }: Omit<Rows, 'events'>,
-	id: string,
-): boolean {
+export function holdsRow({ drafts, matters, entries }: Omit<Rows, 'events'>, id: string): boolean {
 	return [drafts, matters, entries].some((rows) => rows.some((row) => row.id === id));
 }
 

@@ -19,13 +19,14 @@ export function toOpenJournal({ drafts, matters, entries, focusMatterId }: Journ
 	};
 }
 
-export function toJournal({
-	drafts,
-	matters,
-	entriesByYear,
-	focusMatterId,
-}: OpenJournal): Journal {
-	return { drafts, matters, entries: Object.values(entriesByYear).flat(), events: [], focusMatterId };
+export function toJournal({ drafts, matters, entriesByYear, focusMatterId }: OpenJournal): Journal {
+	return {
+		drafts,
+		matters,
+		entries: Object.values(entriesByYear).flat(),
+		events: [],
+		focusMatterId,
+	};
 }
 
 export function findMatter(matters: readonly Matter[], id: string | null): Matter | undefined {
@@ -54,15 +55,19 @@ export function applyChange(journal: OpenJournal, change: ChangeSet): OpenJourna
 
 	const { added = {}, removed = {}, deletedMatterId } = change;
 	const removal = removalOf(change);
-	const revise = <Kind extends Row>(rows: readonly Kind[] = [], more: readonly Kind[] = []): Kind[] =>
-		without(rows, removal).concat(more);
+	const revise = <Kind extends Row>(
+		rows: readonly Kind[] = [],
+		more: readonly Kind[] = [],
+	): Kind[] => without(rows, removal).concat(more);
 
 	const next = { ...journal, ...change.focus };
 	if (added.drafts || removed.drafts) next.drafts = revise(journal.drafts, added.drafts);
 	if (added.matters || deletedMatterId) next.matters = revise(journal.matters, added.matters);
 
 	const addedByYear = byYear(added.entries);
-	const touched = deletedMatterId ? journal.entriesByYear : { ...byYear(removed.entries), ...addedByYear };
+	const touched = deletedMatterId
+		? journal.entriesByYear
+		: { ...byYear(removed.entries), ...addedByYear };
 	for (const year of Object.keys(touched)) {
 		const entries = revise(journal.entriesByYear[year], addedByYear[year]);
 		next.entriesByYear = { ...next.entriesByYear, [year]: entries };

@@ -1,7 +1,12 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
 import { BackupError } from '@/errors/backup-error';
-import { type Backup, parseBackup, type SealedBackup, sealedBackupText } from '@/rules/files/backup-file';
+import {
+	type Backup,
+	parseBackup,
+	type SealedBackup,
+	sealedBackupText,
+} from '@/rules/files/backup-file';
 import { openBackup } from '@/services/backup-opening';
 import { toBase64 } from '@/services/sealed-text';
 import { sha256 } from '@/utils/sha256';

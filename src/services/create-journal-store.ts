@@ -8,12 +8,12 @@ import { deleteDraft, promoteDraft, saveDraft } from '@/rules/commands/drafts';
 import { recordEntry, removeEntry } from '@/rules/commands/entries';
 import type { CommandContext } from '@/rules/commands/events';
 import { setFocus } from '@/rules/commands/focus';
+import { deleteMatter, saveMatter } from '@/rules/commands/matters';
+import { setStatus } from '@/rules/commands/status';
+import { mergeJournals } from '@/rules/files/merge/merge-journals';
 import { applyChange, toOpenJournal } from '@/rules/open-journal';
 import { mattersIn } from '@/rules/views/lists';
-import { deleteMatter, saveMatter } from '@/rules/commands/matters';
-import { mergeJournals } from '@/rules/files/merge/merge-journals';
 import { search } from '@/rules/views/search';
-import { setStatus } from '@/rules/commands/status';
 import { readClock } from '@/services/clock';
 import type { JournalStore } from '@/services/journal-store';
 import type { ChangeSet, Commit } from '@/types/change-set';
@@ -76,7 +76,8 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 				return journal();
 			}),
 
-		saveDraft: (draft) => write((context) => saveDraft(journal(), draft, context, retiredDraftIds)),
+		saveDraft: (draft) =>
+			write((context) => saveDraft(journal(), draft, context, retiredDraftIds)),
 		promoteDraft: (draft) => write((context) => promoteDraft(journal(), draft, context)),
 		saveMatter: (matter) => write((context) => saveMatter(journal(), matter, context)),
 		setStatus: (id, action) => write((context) => setStatus(journal(), id, action, context)),

@@ -1,5 +1,5 @@
-import { toJournal } from '@/rules/open-journal';
 import { journalCopy, matterCopy } from '@/rules/files/readable-copy';
+import { toJournal } from '@/rules/open-journal';
 import { createBackupFile } from '@/services/backup';
 import { readClock } from '@/services/clock';
 import { sendFile } from '@/services/files';

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import { BACKUP_FAULTS, UNMADE_FAULTS } from '@/constants/words/backup-faults';
 import { PLACE_WORDS, RECORD_WORDS } from '@/constants/words/backup-places';
 import { REFUSALS, TROUBLE_WORDS, UNREADABLE_CAUSES } from '@/constants/words/trouble';
@@ -34,4 +36,14 @@ export function describeFailure(
 	if (error instanceof UnmadeBackupError)
 		return sentences(UNMADE_FAULTS[error.fault], error.record && describeRecord(error.record));
 	return otherwise;
+}
+
+/** As a browser, SQLite and Cocoa each say it. */
+const NO_ROOM = /quota|is full|SQLITE_FULL|Code=640|No space left/i;
+
+/** Where storage refused the write, it adds a line for what didn't happen, and one if it is full. */
+export function describeWriteFailure(error: unknown, notDone?: string): string {
+	const isFull = NO_ROOM.test(String(error));
+	const lines = compact([TROUBLE_WORDS.saveFailed, notDone, isFull && TROUBLE_WORDS.full]);
+	return describeFailure(error, lines.join('\n'));
 }

@@ -1,4 +1,10 @@
-import { fittingPart, spillTitle, titleFromNote, toMatterText, invalidField } from '@/rules/writing';
+import {
+	fittingPart,
+	spillTitle,
+	titleFromNote,
+	toMatterText,
+	invalidField,
+} from '@/rules/writing';
 import { countExcess } from '@/utils/characters';
 
 const FAMILY = '👨‍👩‍👧‍👦';

@@ -57,7 +57,9 @@ test('overlapping commands, some failing, keep the rules, and Redux, the store a
 					const { events } = journal;
 					journal = await store.readAll();
 					expectInvariants(journal, events);
-					expect(toJournal(app.getState().journal)).toEqual(toJournal(toOpenJournal(journal)));
+					expect(toJournal(app.getState().journal)).toEqual(
+						toJournal(toOpenJournal(journal)),
+					);
 					journal.events.forEach((event) => kindsSeen.add(event.kind));
 				}
 				storage().relaunch();

@@ -39,7 +39,9 @@ export function WritingFields({
 				limit={LIMITS[field]}
 				consequence={consequence}
 				focusRequest={focusRequest}
-				problem={isTitle && focusRequest && isBlank(writing.title) && WRITING_WORDS.titleNeeded}
+				problem={
+					isTitle && focusRequest && isBlank(writing.title) && WRITING_WORDS.titleNeeded
+				}
 				hint={isTitle && isTitleOffered && WRITING_WORDS.titleOffered}
 				onEdit={(text) => onEdit(field, text)}
 				className={classNames(

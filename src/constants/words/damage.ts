@@ -26,6 +26,7 @@ export const DAMAGE_WORDS = {
 		body: "The damaged part is removed from this device, and so are the daily log and History of any matter that was in it. The rest of your journal stays. This can't be undone.",
 		verb: 'Give it up',
 	},
+	givingUp: { notDone: 'Nothing was given up.' },
 	none: 'Nothing is damaged',
 	noneLine: 'Everything that is stored can be read.',
 	alsoGivesUp:

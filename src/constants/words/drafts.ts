@@ -13,7 +13,7 @@ export const DRAFT_WORDS = {
 	autosaves: 'Kept as you type',
 	promote: 'Save as matter',
 	delete: 'Delete draft',
-	deleted: 'Draft deleted',
+	deleting: { done: 'Draft deleted', notDone: "The draft wasn't deleted." },
 	askDelete: {
 		title: 'Delete this draft?',
 		body: "This can't be undone.",

@@ -17,7 +17,7 @@ export const FOCUS_WORDS = {
 	change: "Change today's answer",
 	keep: 'Keep my answer',
 	undo: 'Undo',
-	undone: "Today's answer is removed",
+	undoing: { done: "Today's answer is removed", notDone: "Today's answer wasn't removed." },
 	note: 'Note for today',
 	notePrompt: 'A line about today, if you like',
 	noteWaits: 'This is saved with your answer.',

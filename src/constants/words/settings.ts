@@ -2,6 +2,7 @@ export const SETTINGS_WORDS = {
 	title: 'Settings',
 	appearance: 'Appearance',
 	appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+	changing: { notDone: "The setting wasn't changed." },
 	privacy: 'Privacy',
 	statement: 'All your data is stored only on this device. It is never synced or collected.',
 	removal: {
@@ -35,4 +36,5 @@ export const ERASE_WORDS = {
 	field: 'Type ERASE',
 	word: 'ERASE',
 	done: 'Everything is erased',
+	notDone: 'Nothing was erased.',
 } as const;

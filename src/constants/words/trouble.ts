@@ -3,6 +3,7 @@ import type { UnreadableReason } from '@/errors/unreadable-error';
 
 export const TROUBLE_WORDS = {
 	saveFailed: "Couldn't save — your text is still here",
+	full: 'Storage is full.',
 	leftovers:
 		"It's removed, but some of it couldn't be cleared from storage. Setdown will try again when it next opens.",
 	opening: 'Opening your journal',

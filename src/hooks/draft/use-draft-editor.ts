@@ -32,8 +32,8 @@ export function useDraftEditor(draft: Draft): DraftEditor {
 			setOfferedTitle(offer);
 		}
 		return submit(async () => {
-			const { matter } = await dispatch(promoteDraft({ ...form.writing, id: draft.id }));
-			form.leave(() => router.replace(`/matter?id=${matter?.id}`));
+			const { added } = await dispatch(promoteDraft({ ...form.writing, id: draft.id }));
+			form.leave(() => router.replace(`/matter?id=${added?.matters?.[0]?.id}`));
 		});
 	}
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { DRAFT_WORDS } from '@/constants/words/drafts';
-import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
 import { useDraftSaving } from '@/hooks/draft/use-draft-saving';
+import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
 import { type Leave, useLeaveGuard } from '@/hooks/writing/use-leave-guard';
 import { useAsk } from '@/providers/questions';
 import { changedFields, overlongField } from '@/rules/writing';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
-import { useAttempt } from '@/hooks/ui/use-attempt';
+import { ACTION_WORDS } from '@/constants/words/matters';
+import { useTask } from '@/hooks/ui/use-task';
 import { playHaptic } from '@/services/feedback';
 import { useAppDispatch } from '@/state/store';
 import { setFocus } from '@/state/writes';
@@ -8,10 +9,13 @@ import { setFocus } from '@/state/writes';
 /** Focuses on a matter, then closes the picker. */
 export function useFocusChoice(): (id: string) => Promise<void> {
 	const dispatch = useAppDispatch();
-	const attempt = useAttempt();
+	const task = useTask();
 
 	return async (id) => {
-		if (!(await attempt(() => dispatch(setFocus(id))))) return;
+		if (
+			!(await task.run({ notDone: ACTION_WORDS.focus.notDone }, () => dispatch(setFocus(id))))
+		)
+			return;
 		playHaptic();
 		router.back();
 	};

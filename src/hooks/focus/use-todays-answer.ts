@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { LIMITS } from '@/constants/limits';
 import { FOCUS_WORDS } from '@/constants/words/focus';
-import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
-import { useAttempt } from '@/hooks/ui/use-attempt';
 import type { UnsavedNote } from '@/hooks/focus/use-unsaved-notes';
+import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
+import { useTask } from '@/hooks/ui/use-task';
 import { entryOn } from '@/rules/open-journal';
 import { announce, playHaptic } from '@/services/feedback';
 import { useAppDispatch, useAppSelector } from '@/state/store';
@@ -27,7 +27,7 @@ export interface TodaysAnswer {
 
 export function useTodaysAnswer(matterId: string, unsaved: UnsavedNote): TodaysAnswer {
 	const dispatch = useAppDispatch();
-	const attempt = useAttempt();
+	const task = useTask();
 	const entry = useAppSelector((state) => entryOn(state.journal, matterId, state.clock.today));
 	const [changingId, setChangingId] = useState<string | null>(null);
 
@@ -37,12 +37,10 @@ export function useTodaysAnswer(matterId: string, unsaved: UnsavedNote): TodaysA
 	const target = { matterId, shownDate: entry?.localDate };
 
 	function record(outcome: Outcome, result?: string): Promise<boolean> {
-		return attempt(
-			() =>
-				dispatch(recordEntry({ ...target, outcome, note: unsaved.text })).then(
-					unsaved.markSaved,
-				),
-			result,
+		return task.run({ done: result }, () =>
+			dispatch(recordEntry({ ...target, outcome, note: unsaved.text })).then(
+				unsaved.markSaved,
+			),
 		);
 	}
 
@@ -60,7 +58,7 @@ export function useTodaysAnswer(matterId: string, unsaved: UnsavedNote): TodaysA
 	}
 
 	async function undo(): Promise<void> {
-		if (await attempt(() => dispatch(removeEntry(target)), FOCUS_WORDS.undone))
+		if (await task.run(FOCUS_WORDS.undoing, () => dispatch(removeEntry(target))))
 			unsaved.set(note);
 	}
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { ACTION_WORDS } from '@/constants/words/matters';
 import { useDeletionQuestion } from '@/hooks/damage/use-deletion-question';
-import { useAttempt } from '@/hooks/ui/use-attempt';
+import { useTask } from '@/hooks/ui/use-task';
 import { ACTIONS_BY_STATUS } from '@/rules/commands/status';
 import { playHaptic } from '@/services/feedback';
 import { type AppThunk, useAppDispatch } from '@/state/store';
@@ -31,14 +31,13 @@ function writeFor(action: MatterAction, id: string): AppThunk<unknown> {
 
 export function useMatterActions({ id, status }: Matter, isInFocus: boolean): MatterActions {
 	const dispatch = useAppDispatch();
-	const attempt = useAttempt();
+	const task = useTask();
 	const askToDelete = useDeletionQuestion(id, ACTION_WORDS.askDelete);
 	const focusing: MatterAction[] = status === 'active' ? [isInFocus ? 'unfocus' : 'focus'] : [];
 
 	async function perform(action: MatterAction): Promise<void> {
 		if (action === 'delete' && !(await askToDelete())) return;
-		if (!(await attempt(() => dispatch(writeFor(action, id)), ACTION_WORDS[action].result)))
-			return;
+		if (!(await task.run(ACTION_WORDS[action], () => dispatch(writeFor(action, id))))) return;
 		playHaptic();
 		if (action === 'delete') router.dismissTo('/matters');
 	}

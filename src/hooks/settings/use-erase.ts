@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { ERASE_WORDS } from '@/constants/words/settings';
-import { useAttempt } from '@/hooks/ui/use-attempt';
+import { useTask } from '@/hooks/ui/use-task';
 import { loadBackupState } from '@/state/backup-slice';
 import { useAppDispatch } from '@/state/store';
 import { eraseAll } from '@/state/writes';
@@ -18,7 +18,7 @@ interface Erase {
 
 export function useErase(): Erase {
 	const dispatch = useAppDispatch();
-	const attempt = useAttempt();
+	const task = useTask();
 	const [isLastStep, setIsLastStep] = useState(false);
 	const [typed, setTyped] = useState('');
 	const canProceed = !isLastStep || typed.normalize('NFKC').trim() === ERASE_WORDS.word;
@@ -28,7 +28,7 @@ export function useErase(): Erase {
 
 	async function proceed(): Promise<void> {
 		if (!isLastStep) setIsLastStep(true);
-		else if (canProceed && (await attempt(() => dispatch(eraseAll()), ERASE_WORDS.done)))
+		else if (canProceed && (await task.run(ERASE_WORDS, () => dispatch(eraseAll()))))
 			router.dismissTo('/');
 	}
 

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { LOCK_WORDS } from '@/constants/words/lock';
-import { useAttempt } from '@/hooks/ui/use-attempt';
+import { SETTINGS_WORDS } from '@/constants/words/settings';
+import { useTask } from '@/hooks/ui/use-task';
 import { useLock } from '@/providers/lock';
 import { useShowToast } from '@/providers/toast';
 import { hasDeviceLock } from '@/services/device-lock';
@@ -15,10 +16,13 @@ export function usePreference<Name extends keyof Preferences>(
 	name: Name,
 ): [Preferences[Name], (value: Preferences[Name]) => void] {
 	const dispatch = useAppDispatch();
-	const attempt = useAttempt();
+	const task = useTask();
 	return [
 		useAppSelector((state) => state.preferences[name]),
-		(value) => attempt(() => dispatch(setPreference(name, value)).then(playHaptic)),
+		(value) =>
+			task.run(SETTINGS_WORDS.changing, () =>
+				dispatch(setPreference(name, value)).then(playHaptic),
+			),
 	];
 }
 

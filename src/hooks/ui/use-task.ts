@@ -1,11 +1,23 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { CleanupError } from '@/errors/cleanup-error';
+import { useShowToast } from '@/providers/toast';
 import { afterPaint } from '@/utils/async';
-import { describeFailure } from '@/utils/describe-failure';
+import { describeFailure, describeWriteFailure } from '@/utils/describe-failure';
 
-interface TaskWords {
+/** Work that takes a while. Its progress and failure stay in view, where a toast would pass. */
+interface LongWork {
 	readonly working: string;
 	readonly failed: string;
+}
+
+/** One write, whose outcome is a toast. */
+interface Write {
+	readonly done?: string;
+	/** What didn't happen, for a write that wasn't saving text. */
+	readonly notDone?: string;
+	/** Nobody asked for it. It waits for no other, and a run of failures shows one toast. */
+	readonly isAutomatic?: boolean;
 }
 
 /** Its signal is aborted once the person has left the screen. */
@@ -15,15 +27,18 @@ export interface Task {
 	/** What is under way. */
 	readonly progress: string | null;
 	readonly failure: string | null;
-	readonly run: (words: TaskWords, work: Work) => Promise<void>;
+	/** Resolves to whether the work took effect. */
+	readonly run: (kind: LongWork | Write, work: Work) => Promise<boolean>;
 	readonly forgetFailure: () => void;
 }
 
-/** Longer work whose progress and failure stay in view, where a toast would pass. */
+/** Runs one thing at a time, so that a double tap acts once, and tracks whether it failed. */
 export function useTask(): Task {
+	const showToast = useShowToast();
 	const [progress, setProgress] = useState<string | null>(null);
 	const [failure, setFailure] = useState<string | null>(null);
 	const isBusy = useRef(false);
+	const isFailing = useRef(false);
 	const visit = useRef(new AbortController());
 
 	useEffect(() => {
@@ -32,20 +47,45 @@ export function useTask(): Task {
 		return () => controller.abort();
 	}, []);
 
-	async function run({ working, failed }: TaskWords, work: Work): Promise<void> {
-		if (isBusy.current) return;
-		isBusy.current = true;
+	async function runLong({ working, failed }: LongWork, work: Work): Promise<boolean> {
 		setFailure(null);
 		setProgress(working);
 		try {
 			await afterPaint();
 			await work(visit.current.signal);
+			return true;
 		} catch (error) {
 			setFailure(describeFailure(error, failed));
+			return false;
 		} finally {
-			isBusy.current = false;
 			setProgress(null);
 		}
+	}
+
+	async function runWrite({ done, notDone, isAutomatic }: Write, work: Work): Promise<boolean> {
+		let trouble = null;
+		let isDone = true;
+		try {
+			await work(visit.current.signal);
+		} catch (error) {
+			trouble = describeWriteFailure(error, notDone);
+			isDone = error instanceof CleanupError;
+		}
+		if (!isAutomatic || isFailing.current === isDone) {
+			showToast(trouble ?? done ?? null);
+			setFailure(isDone ? null : trouble);
+		}
+		isFailing.current = !isDone;
+		return isDone;
+	}
+
+	async function run(kind: LongWork | Write, work: Work): Promise<boolean> {
+		if ('isAutomatic' in kind) return runWrite(kind, work);
+		if (isBusy.current) return false;
+		isBusy.current = true;
+		const isDone = await ('working' in kind ? runLong(kind, work) : runWrite(kind, work));
+		isBusy.current = false;
+		return isDone;
 	}
 
 	return { progress, failure, run, forgetFailure: () => setFailure(null) };

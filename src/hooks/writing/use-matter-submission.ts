@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAttempt } from '@/hooks/ui/use-attempt';
+import { useTask } from '@/hooks/ui/use-task';
 import { toMatterText, invalidField } from '@/rules/writing';
 import type { MatterField, Writing } from '@/types/journal';
 
@@ -17,21 +17,14 @@ interface MatterSubmission {
 
 /** Checks that the text can be a matter before it is written. */
 export function useMatterSubmission(writing: Writing): MatterSubmission {
-	const attempt = useAttempt();
+	const task = useTask();
 	const [fieldError, setFieldError] = useState<FieldError | null>(null);
-	const [hasFailed, setHasFailed] = useState(false);
 
 	async function submit(write: () => Promise<void>): Promise<void> {
 		const field = invalidField(toMatterText(writing));
 		setFieldError(field ? { field } : null);
-		if (field) return;
-		await attempt(() =>
-			write().catch((error: unknown) => {
-				setHasFailed(true);
-				throw error;
-			}),
-		);
+		if (!field) await task.run({}, write);
 	}
 
-	return { fieldError, hasFailed, submit };
+	return { fieldError, hasFailed: task.failure !== null, submit };
 }

@@ -24,7 +24,14 @@ export function saveDraft(
 	if (existing ? changedFields(existing, submission).length === 0 : isBlankWriting(submission))
 		return {};
 
-	const draft = { id, title, note, firstStep, createdAt: existing?.createdAt ?? at, updatedAt: at };
+	const draft = {
+		id,
+		title,
+		note,
+		firstStep,
+		createdAt: existing?.createdAt ?? at,
+		updatedAt: at,
+	};
 	return { added: { drafts: [draft] }, removed: { drafts: compact([existing]) } };
 }
 

@@ -56,11 +56,23 @@ export function recordEntry(
 		updatedAt: context.at,
 	};
 	const details = { before: existing ? answerText(existing) : null, after: answerText(entry) };
-	const event = newEvent(context, matterId, existing ? 'entry_changed' : 'entry_recorded', details);
-	return { added: { entries: [entry], events: [event] }, removed: { entries: compact([existing]) } };
+	const event = newEvent(
+		context,
+		matterId,
+		existing ? 'entry_changed' : 'entry_recorded',
+		details,
+	);
+	return {
+		added: { entries: [entry], events: [event] },
+		removed: { entries: compact([existing]) },
+	};
 }
 
-export function removeEntry(journal: OpenJournal, target: EntryTarget, context: CommandContext): ChangeSet {
+export function removeEntry(
+	journal: OpenJournal,
+	target: EntryTarget,
+	context: CommandContext,
+): ChangeSet {
 	const removedEntry = todaysEntry(journal, target, context);
 	if (!removedEntry) return {};
 	const before = answerText(removedEntry);

@@ -5,7 +5,11 @@ import { editedFields, requireMatterText } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';
 import type { OpenJournal, Submission } from '@/types/journal';
 
-export function saveMatter(journal: OpenJournal, submission: Submission, context: CommandContext): ChangeSet {
+export function saveMatter(
+	journal: OpenJournal,
+	submission: Submission,
+	context: CommandContext,
+): ChangeSet {
 	const matter = requireMatter(journal, submission.id);
 	const text = requireMatterText(submission);
 	const events = editedFields(matter, submission).map((field) =>

@@ -1,5 +1,11 @@
 import type { JournalFault } from '@/errors/backup-error';
-import { draftFault, entryFault, eventFault, matterFault, type RowFault } from '@/rules/files/row-faults';
+import {
+	draftFault,
+	entryFault,
+	eventFault,
+	matterFault,
+	type RowFault,
+} from '@/rules/files/row-faults';
 import type { Place, RowList, RowPlace } from '@/types/backup-place';
 import type { DailyEntry, Journal } from '@/types/journal';
 import { dayKey, type Row } from '@/utils/rows';

@@ -40,7 +40,9 @@ export function draftFault(draft: Draft): RowFault | null {
 
 export function matterFault(matter: Matter): RowFault | null {
 	if (!hasSoundStatus(matter)) return { fault: 'wrong-status', field: 'status' };
-	return farDate(matter, ['createdAt', 'updatedAt', 'closedAt']) ?? unfitText(invalidField(matter));
+	return (
+		farDate(matter, ['createdAt', 'updatedAt', 'closedAt']) ?? unfitText(invalidField(matter))
+	);
 }
 
 export function entryFault(entry: DailyEntry): RowFault | null {

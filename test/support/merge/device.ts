@@ -4,10 +4,10 @@ import { EMPTY_JOURNAL } from '@/constants/empty-journal';
 import { promoteDraft, saveDraft } from '@/rules/commands/drafts';
 import { recordEntry, removeEntry } from '@/rules/commands/entries';
 import { setFocus } from '@/rules/commands/focus';
-import { applyChange, toOpenJournal, toJournal } from '@/rules/open-journal';
 import { saveMatter } from '@/rules/commands/matters';
-import { mergeJournals } from '@/rules/files/merge/merge-journals';
 import { setStatus } from '@/rules/commands/status';
+import { mergeJournals } from '@/rules/files/merge/merge-journals';
+import { applyChange, toOpenJournal, toJournal } from '@/rules/open-journal';
 import { NO_WRITING, toWriting } from '@/rules/writing';
 import { splitWaiting } from '@/utils/waiting';
 
@@ -65,7 +65,8 @@ export class Device {
 	/** Returns the matter's id. */
 	promote(id, fields) {
 		const writing = { ...this.draft(id), ...fields };
-		return this.run((state, context) => promoteDraft(state, writing, context)).added.matters[0].id;
+		return this.run((state, context) => promoteDraft(state, writing, context)).added.matters[0]
+			.id;
 	}
 
 	edit(id, fields) {
@@ -87,7 +88,9 @@ export class Device {
 	}
 
 	undo() {
-		this.run((state, context) => removeEntry(state, { matterId: state.focusMatterId }, context));
+		this.run((state, context) =>
+			removeEntry(state, { matterId: state.focusMatterId }, context),
+		);
 	}
 
 	/** Returns the summary. */

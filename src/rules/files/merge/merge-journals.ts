@@ -1,6 +1,11 @@
 import { renameClashingIds } from '@/rules/files/merge/clashing-ids';
 import { type ChangeCounts, countChanges } from '@/rules/files/merge/count-changes';
-import { groupBackup, type GroupedJournal, groupByMatter, rowsOf } from '@/rules/files/merge/matter-rows';
+import {
+	groupBackup,
+	type GroupedJournal,
+	groupByMatter,
+	rowsOf,
+} from '@/rules/files/merge/matter-rows';
 import { mergeDrafts } from '@/rules/files/merge/merge-drafts';
 import { mergeEvents } from '@/rules/files/merge/merge-events';
 import { mergeFocus } from '@/rules/files/merge/merge-focus';

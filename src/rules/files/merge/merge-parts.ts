@@ -3,7 +3,13 @@ import max from 'lodash/max';
 
 import type { History } from '@/rules/files/merge/event-order';
 import { addMissingLines, lacksLastLine } from '@/rules/files/merge/missing-lines';
-import { isDisputed, type Part, type Parts, type Side, type Tracked } from '@/rules/files/merge/part';
+import {
+	isDisputed,
+	type Part,
+	type Parts,
+	type Side,
+	type Tracked,
+} from '@/rules/files/merge/part';
 import type { Instant } from '@/types/journal';
 
 interface MergedParts<Values> {

@@ -3,7 +3,13 @@ import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
 import type { History } from '@/rules/files/merge/event-order';
-import { type Copy, isDisputed, type Part, type Side, type Tracked } from '@/rules/files/merge/part';
+import {
+	type Copy,
+	isDisputed,
+	type Part,
+	type Side,
+	type Tracked,
+} from '@/rules/files/merge/part';
 import { isNewerThan, withLine } from '@/rules/files/merge/place-line';
 
 /** The app writes a row and its line at one instant, so a row with no such line has lost it. */
