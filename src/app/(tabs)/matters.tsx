@@ -14,6 +14,7 @@ import { QuietNotice } from '@/components/ui/quiet-notice';
 import { SearchBox } from '@/components/ui/search-box';
 import { Segments } from '@/components/ui/segments';
 import { MATTER_WORDS } from '@/constants/words/matters';
+import { SEARCH_WORDS } from '@/constants/words/search';
 import { useMatterSearch } from '@/hooks/matter/use-matter-search';
 import { useSearch } from '@/hooks/ui/use-search';
 import type { Segment } from '@/types/journal';
@@ -43,7 +44,7 @@ export default function MattersRoute(): JSX.Element {
 							key={other}
 							variant="outline"
 							size="sm"
-							label={MATTER_WORDS.matchesIn(count, MATTER_WORDS.segments[other])}
+							label={SEARCH_WORDS.matchesIn(count, MATTER_WORDS.segments[other])}
 							onPress={() => setSegment(other)}
 							className="px-4"
 						/>

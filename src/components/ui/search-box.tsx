@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Message } from '@/components/ui/message';
 import { TextBox, type TextBoxProps } from '@/components/ui/text-box';
 import { LONGEST_QUERY } from '@/constants/limits';
-import { SEARCH_WORDS } from '@/constants/words/common';
+import { SEARCH_WORDS } from '@/constants/words/search';
 
 interface SearchBoxProps extends Pick<TextBoxProps, 'text' | 'onEdit' | 'variant'> {
 	readonly label: string;

@@ -11,13 +11,6 @@ export const COMMON_WORDS = {
 	sections: 'Sections',
 } as const;
 
-export const SEARCH_WORDS = {
-	clear: 'Clear search',
-	noMatch: 'Nothing matches',
-	noMatchLine: 'Try fewer words, or different ones.',
-	tooLong: (limit: number): string => `A search can be up to ${limit} characters.`,
-} as const;
-
 /** "1 matter" or "3 matters". */
 export function counted(count: number, one: string, many = `${one}s`): string {
 	return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;

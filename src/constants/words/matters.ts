@@ -1,4 +1,4 @@
-import { COMMON_WORDS, counted } from '@/constants/words/common';
+import { COMMON_WORDS } from '@/constants/words/common';
 
 export const MATTER_WORDS = {
 	title: 'Matters',
@@ -15,8 +15,6 @@ export const MATTER_WORDS = {
 		done: 'What you complete or let go of rests here.',
 		archived: 'What you put away is kept here.',
 	},
-	matchesIn: (count: number, segment: string): string =>
-		`${counted(count, 'match', 'matches')} in ${segment}`,
 	statuses: { active: 'Active', completed: 'Completed', ended: 'Ended', archived: 'Archived' },
 	inFocus: 'In focus',
 	created: (day: string): string => `Created ${day}`,
