@@ -14,6 +14,8 @@ import { harm, storedValue } from '../support/stored-values';
 // Small pages give a small journal many values.
 jest.mock('@/db/sizes', () => ({ ROOT_SIZE: 1500, VOLUME_SIZE: 2000, RESERVE_SIZE: 8000 }));
 
+jest.setTimeout(600_000);
+
 const JOURNALS = 20;
 const LATER_DRAFT = draftOf({ title: 'Written after the damage' });
 

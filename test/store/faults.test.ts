@@ -21,8 +21,10 @@ import { harm, turnIntoFormat1 } from '../support/stored-values';
 // Small pages give a small journal many volumes, so each operation meets spills and copies.
 jest.mock('@/db/sizes', () => ({ ROOT_SIZE: 1500, VOLUME_SIZE: 2000, RESERVE_SIZE: 8000 }));
 
-const SEEDS = { ios: 8, android: 10, web: 2 };
-const FEWEST_POINTS = { ios: 5000, android: 5000, web: 1000 };
+jest.setTimeout(600_000);
+
+const SEEDS = { ios: 12, android: 14, web: 2 };
+const FEWEST_POINTS = { ios: 7500, android: 5800, web: 1000 };
 const NOW = new Date('2026-12-31T22:00:00Z');
 const NEW_DRAFT = draftOf({ title: 'New', note: 'long '.repeat(300) });
 const LATER_DRAFT = draftOf({ title: 'Written after the fault' });
