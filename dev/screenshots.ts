@@ -22,7 +22,7 @@ async function takeScreenshots(): Promise<void> {
 			const app = new WebApp(
 				await browser.newPage({ ...PHONE, baseURL, colorScheme, deviceScaleFactor: 2 }),
 			);
-			await app.page.clock.setSystemTime(SAMPLE_NOW);
+			await app.setTime(SAMPLE_NOW);
 			if (needsJournal) await app.load(sampleJournal());
 			await tour(app, scenes, async (name) => {
 				if (!all && !IN_THE_README[colorScheme].includes(name)) return;

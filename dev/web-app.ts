@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Disposable, Locator, Page } from '@playwright/test';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -29,9 +29,31 @@ export function backupText(journal: Journal): string {
 	});
 }
 
+/** Runs in the page. Playwright's own clock turns each subclass of `Date` into a plain one. */
+function shiftClock(milliseconds: number): void {
+	const RealDate = Date.prototype.constructor as DateConstructor;
+	RealDate.now = () => new RealDate().getTime() + milliseconds;
+	globalThis.Date = new Proxy(RealDate, {
+		construct(target, values, subclass) {
+			return Reflect.construct(target, values.length > 0 ? values : [target.now()], subclass);
+		},
+	});
+}
+
 /** Works the app as a person does, finding controls by role and name. */
 export class WebApp {
+	private clockScript?: Disposable;
+
 	constructor(readonly page: Page) {}
+
+	/** Sets the device's clock, which runs on from there, through reloads and in new tabs. */
+	async setTime(date: Date): Promise<void> {
+		const context = this.page.context();
+		const shift = date.getTime() - Date.now();
+		await this.clockScript?.dispose();
+		this.clockScript = await context.addInitScript(shiftClock, shift);
+		await Promise.all(context.pages().map((page) => page.evaluate(shiftClock, shift)));
+	}
 
 	button(name: string | RegExp): Locator {
 		return this.page.getByRole('button', { name, exact: true });

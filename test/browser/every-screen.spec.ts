@@ -48,7 +48,7 @@ for (const [condition, { audits, journal, options, fontSize }] of Object.entries
 					await (
 						await context.newCDPSession(page)
 					).send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
-				await page.clock.setSystemTime(SAMPLE_NOW);
+				await app.setTime(SAMPLE_NOW);
 				if (needsJournal) await app.load(journal());
 
 				await tour(app, scenes, async (scene) => {

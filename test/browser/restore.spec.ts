@@ -77,7 +77,7 @@ test('a draft reworded on two devices is kept in both wordings, on both', async 
 		return device.plainBackup();
 	}
 	const withParagraph = await reword(otherApp, 'Note', 'Ask about the overdraft.');
-	await app.page.clock.setSystemTime(new Date('2027-04-03T12:00:00Z'));
+	await app.setTime(new Date('2027-04-03T12:00:00Z'));
 	const withMark = await reword(app, 'Title', 'Ring the bank!');
 
 	for (const [device, backup] of [

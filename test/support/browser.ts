@@ -11,6 +11,10 @@ class TestedApp extends WebApp {
 		await this.page.getByRole('heading', { name: 'Focus', exact: true }).waitFor();
 	}
 
+	pressFirst(name) {
+		return this.button(name).first().click();
+	}
+
 	type(name, text) {
 		return this.field(name).fill(text);
 	}
@@ -58,8 +62,9 @@ async function runApp(page, provide) {
 	const errors = [];
 	page.on('pageerror', (error) => errors.push(error.message));
 	page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-	await page.clock.setSystemTime(new Date('2027-04-03T08:12:00Z'));
-	await provide(new TestedApp(page));
+	const app = new TestedApp(page);
+	await app.setTime(new Date('2027-04-03T08:12:00Z'));
+	await provide(app);
 	expect(errors).toEqual([]);
 }
 
