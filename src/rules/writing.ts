@@ -1,7 +1,8 @@
 import { LIMITS } from '@/constants/limits';
 import { RefusalError } from '@/errors/refusal-error';
 import type { Matter, MatterField, Writing } from '@/types/journal';
-import { countExcess, takeCharacters } from '@/utils/characters';
+import { countExcess } from '@/utils/characters';
+import { cutToFit } from '@/utils/cut-to-fit';
 import { filledLines, isBlank, toOneLine } from '@/utils/text';
 
 export const MATTER_FIELDS: readonly MatterField[] = ['title', 'note', 'firstStep'];
@@ -51,32 +52,12 @@ export function requireMatterText(writing: Writing): MatterText {
 	return text;
 }
 
-/** The part of each field that a draft can hold. */
-export function fittingPart({ title, note, firstStep }: Writing): Writing {
-	return {
-		title: takeCharacters(title, LIMITS.title),
-		note: takeCharacters(note, LIMITS.note),
-		firstStep: takeCharacters(firstStep, LIMITS.firstStep),
-	};
-}
-
 /** The title offered for a draft that has none. Empty if the note is blank too. */
 export function titleFromNote(note: string): string {
-	return takeCharacters(filledLines(note)[0] ?? '', LIMITS.title);
+	return cutToFit(filledLines(note)[0] ?? '', LIMITS.title)[0];
 }
 
 /** What a list shows for a draft. Empty if the draft is. */
 export function draftHeadline({ title, note, firstStep }: Writing): string {
 	return toOneLine(title) || titleFromNote(note) || toOneLine(firstStep);
-}
-
-/** Moves what a title can't hold to the start of the note, at a word break where there is one. */
-export function spillTitle(writing: Writing): Writing {
-	const fitting = takeCharacters(writing.title, LIMITS.title);
-	if (fitting === writing.title) return writing;
-
-	const lastBreak = writing.title.slice(0, fitting.length + 1).search(/\s+\S*$/);
-	const title = lastBreak > 0 ? fitting.slice(0, lastBreak) : fitting;
-	const rest = writing.title.slice(title.length).trimStart();
-	return { ...writing, title, note: [rest, writing.note].filter(Boolean).join('\n') };
 }

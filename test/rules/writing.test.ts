@@ -1,10 +1,5 @@
-import {
-	fittingPart,
-	spillTitle,
-	titleFromNote,
-	toMatterText,
-	invalidField,
-} from '@/rules/writing';
+import { spillTitle } from '@/rules/long-text';
+import { invalidField, titleFromNote, toMatterText } from '@/rules/writing';
 import { countExcess } from '@/utils/characters';
 
 const FAMILY = '👨‍👩‍👧‍👦';
@@ -17,7 +12,7 @@ describe('a character is what a person sees as one', () => {
 			const full = 'a'.repeat(119) + character;
 			expect(invalidField(writing({ title: full }))).toBeUndefined();
 			expect(countExcess(full + character, 120)).toBe(1);
-			expect(fittingPart(writing({ title: full + character })).title).toBe(full);
+			expect(spillTitle(writing({ title: full + character })).title).toBe(full);
 		},
 	);
 
@@ -30,7 +25,7 @@ describe('a character is what a person sees as one', () => {
 	});
 });
 
-describe('a title past 120 in Capture', () => {
+describe('a title past 120', () => {
 	test('moves to the start of the note at a word break', () => {
 		const title = `${'word '.repeat(23)}straddling the limit`;
 		expect(spillTitle(writing({ title, note: 'Earlier note' }))).toEqual(
@@ -39,6 +34,22 @@ describe('a title past 120 in Capture', () => {
 				note: 'straddling the limit\nEarlier note',
 			}),
 		);
+	});
+
+	test.each([
+		['a sentence end', `${'a'.repeat(50)}?” ${'word '.repeat(20)}`, 52],
+		['a Chinese sentence end', `${'忧'.repeat(50)}。${'虑'.repeat(90)}`, 51],
+		['a word, if the only sentence ends before 40', `Oh. ${'word '.repeat(30)}`, 118],
+		['a word, not a decimal point', `${'word '.repeat(23)}3.14159`, 114],
+		['120, if the only break is before 40', `See ${'w'.repeat(130)}`, 120],
+	])('is cut at %s', (_where, title, length) => {
+		expect(spillTitle(writing({ title })).title).toBe(title.slice(0, length));
+	});
+
+	test('does not repeat what the note holds, but a word that is there by chance still moves', () => {
+		const title = `${'word '.repeat(24)}again`;
+		expect(spillTitle(writing({ title, note: title })).note).toBe(title);
+		expect(spillTitle(writing({ title, note: 'Never again' })).note).toBe('again\nNever again');
 	});
 
 	test('keeps a word that ends exactly at the limit', () => {
