@@ -74,7 +74,8 @@ export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): 
 				opened = null;
 				opened = await openJournal(newRoot(), migrations, maySalvage);
 				lookForDamage(opened);
-				return splitWaiting(journalOf(opened.root)).journal;
+				const stored = journalOf(opened.root);
+				return { ...stored, ...splitWaiting(stored).journal };
 			}),
 		commit: whenOpen(async (writer, change) =>
 			write(writer, await planChange(writer.root, change)),

@@ -1,7 +1,7 @@
 import type { BackupState } from '@/types/backup-state';
 import type { ChangeSet } from '@/types/change-set';
 import type { Damage } from '@/types/damage';
-import type { ChangeEvent, LocalDate, Journal } from '@/types/journal';
+import type { ChangeEvent, LocalDate, Journal, Rows } from '@/types/journal';
 
 /**
  * Where a journal is kept. Each write stores all of its change or none. Those that remove words work
@@ -9,7 +9,7 @@ import type { ChangeEvent, LocalDate, Journal } from '@/types/journal';
  */
 export interface JournalDb {
 	/** With `maySalvage`, a journal whose root and spare are both bad opens from its pages. */
-	readonly open: (today: LocalDate, maySalvage: boolean) => Promise<Journal>;
+	readonly open: (today: LocalDate, maySalvage: boolean) => Promise<Journal & Rows>;
 	readonly commit: (change: ChangeSet) => Promise<void>;
 	readonly commitDeletion: (change: ChangeSet) => Promise<boolean>;
 	/** Stores this journal in place of what `readAll` gave. */

@@ -29,7 +29,8 @@ export function figuresOf(tables: Partial<Rows>): Figures {
 
 export function toSummary(figures: Figures | null | undefined): PageSummary | null {
 	if (!figures) return null;
-	const [first = 0, last = 0, drafts = 0, matters = 0, entries = 0, events = 0] = figures;
+	const [first = 0, last = 0, drafts = 0, matters = 0, entries = 0, events = 0, unsaved = 0] =
+		figures;
 	const [from, to] = [new Date(first).toISOString(), new Date(last).toISOString()];
-	return { from, to, drafts, matters, entries, events };
+	return { from, to, drafts, matters, entries, events, unsaved };
 }

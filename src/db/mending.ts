@@ -7,7 +7,7 @@ import type { DamagedValue } from '@/types/damage';
 import type { Rows } from '@/types/journal';
 
 const ROW_START = '{"id":"';
-const WORDING = /"(?:title|note|firstStep|before|after)":("[^"\\]*(?:\\.[^"\\]*)*"?)/g;
+const WORDING = /"(?:title|note|firstStep|before|after|text)":("[^"\\]*(?:\\.[^"\\]*)*"?)/g;
 
 /**
  * Makes a test of whether a damaged text shows any words that these tables lack. Damage may fall on

@@ -1,3 +1,6 @@
+import difference from 'lodash/difference';
+import union from 'lodash/union';
+
 import { awaitedMatterIds, damageMentioning, withoutDamage } from '@/db/damage';
 import type { Page } from '@/db/pages';
 import { type Plan, planChange, planRoot, withoutMatters } from '@/db/plan';
@@ -6,19 +9,27 @@ import type { Root } from '@/db/root';
 import { tablesWithout } from '@/db/tables';
 import { createVolumes, swapVolume, type Volume } from '@/db/volumes';
 import type { ChangeSet } from '@/types/change-set';
-import { removalOf } from '@/utils/rows';
+import { ownerOf } from '@/utils/rows';
 import { splitWaiting } from '@/utils/waiting';
 
 /** Also gives up each damaged value that may mention what is deleted. */
 export async function planDeletion(root: Root, change: ChangeSet): Promise<Plan> {
-	const ids = Object.values(removalOf(change)).flat();
+	const ids = (change.removed?.drafts ?? []).map(ownerOf).concat(change.deletedMatterId ?? []);
 	return planChange(withoutDamage(root, await damageMentioning(root, ids)), change);
 }
 
 export function planGivingUpDamage(root: Root): Promise<Plan> {
-	const { focusMatterId } = splitWaiting(journalOf(root)).journal;
+	const stored = journalOf(root);
+	const { drafts, matters, focusMatterId } = splitWaiting(stored).journal;
+	const lostOwnerIds = difference(
+		stored.unsaved.map(ownerOf),
+		[...drafts, ...matters].map(ownerOf),
+	);
 	return planRoot({
-		...withoutMatters(withoutDamage(root, root.damaged), awaitedMatterIds(root)),
+		...withoutMatters(
+			withoutDamage(root, root.damaged),
+			union(awaitedMatterIds(root), lostOwnerIds),
+		),
 		appState: { ...root.appState, focusMatterId },
 	});
 }

@@ -5,6 +5,7 @@ import { damageMentioning, withoutDamage } from '@/db/damage';
 import { figuresOf, pagesOf } from '@/db/listing';
 import { mendedValues } from '@/db/mending';
 import { type Plan, planWithSpill } from '@/db/plan';
+import { journalOf } from '@/db/reads';
 import type { Root } from '@/db/root';
 import { type AnyRow, buildTables, joinTables, rowsOf } from '@/db/tables';
 import { createVolumes, joinVolumes, type NewVolumes, type Volume } from '@/db/volumes';
@@ -39,8 +40,9 @@ function withFigures({ listing: [rowsPage, historyPage], rows }: Volume, { event
 export async function planRewrite(
 	root: Root,
 	history: readonly ChangeEvent[][],
-	{ focusMatterId, ...journal }: Journal,
+	{ focusMatterId, ...records }: Journal,
 ): Promise<Plan> {
+	const journal = { ...records, unsaved: journalOf(root).unsaved };
 	const stored = root.volumes
 		.map(({ rows }, index) => joinTables([rows, { events: history[index] }]))
 		.concat(root.recent);

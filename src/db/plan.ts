@@ -4,7 +4,7 @@ import { ROOT_SIZE } from '@/db/sizes';
 import { applyToTables, holdsRow, NO_ROWS, tablesWithout } from '@/db/tables';
 import { copyWithoutRow, createVolumes, mentions, swapVolume } from '@/db/volumes';
 import type { ChangeSet } from '@/types/change-set';
-import { removalOf } from '@/utils/rows';
+import { removalOf, type Row } from '@/utils/rows';
 
 /** What one write stores: any new pages, then the text of the root that lists them. */
 export interface Plan {
@@ -42,8 +42,9 @@ export async function planChange(root: Root, change: ChangeSet): Promise<Plan> {
 	let { volumes } = root;
 
 	for (const id of removal.rowIds) {
+		const isIt = (row: Row): boolean => row.id === id;
 		const home =
-			!holdsRow(root.recent, id) && volumes.findLast(({ rows }) => holdsRow(rows, id));
+			!holdsRow(root.recent, isIt) && volumes.findLast(({ rows }) => holdsRow(rows, isIt));
 		if (!home) continue;
 		const copy = await copyWithoutRow(home, id);
 		volumes = swapVolume(volumes, home, copy);

@@ -7,7 +7,7 @@ import type { Root } from '@/db/root';
 import { joinTables, tablesWithout } from '@/db/tables';
 import { readKeys, readValues } from '@/db/values';
 import type { Volume } from '@/db/volumes';
-import type { ChangeEvent, Journal } from '@/types/journal';
+import type { ChangeEvent, Journal, Rows } from '@/types/journal';
 
 /** What was read, and the root with any damage that reading came upon. */
 export type Reading<Value> = readonly [value: Value, root: Root];
@@ -24,7 +24,7 @@ export async function readHistory(
 }
 
 /** The root's rows and its volumes', with as much of their History as is given. */
-export function journalOf(root: Root, history: readonly ChangeEvent[][] = []): Journal {
+export function journalOf(root: Root, history: readonly ChangeEvent[][] = []): Journal & Rows {
 	const parts = root.volumes.map(({ rows }, index) => ({ ...rows, events: history[index] }));
 	return {
 		...tablesWithout(joinTables([...parts, root.recent]), { matterIds: root.deletedMatterIds }),
@@ -34,7 +34,8 @@ export function journalOf(root: Root, history: readonly ChangeEvent[][] = []): J
 
 export async function readAll(root: Root): Promise<Reading<Journal>> {
 	const [history, checked] = await readHistory(root, root.volumes);
-	return [journalOf(root, history), checked];
+	const { unsaved: _unsaved, ...journal } = journalOf(root, history);
+	return [journal, checked];
 }
 
 /** Reads from the newest page back, and stops once it has enough. */

@@ -86,7 +86,8 @@ const format1Schema = v.pipe(
 export async function parseRoot(text: string): Promise<StoredRoot | null> {
 	if (text.startsWith(await headFor(text.slice(HEAD_LENGTH)))) return JSON.parse(text);
 	const { success, output } = v.safeParse(format1Schema, text, { abortEarly: true });
-	return success ? { ...emptyRoot(output.appState), ...output } : null;
+	if (!success) return null;
+	return { ...emptyRoot(output.appState), ...output, recent: { ...NO_ROWS, ...output.recent } };
 }
 
 /** The pages among `keys` that the root neither lists nor keeps. */

@@ -6,7 +6,7 @@ import { type Removal, removalOf, type Row, without } from '@/utils/rows';
 
 export type AnyRow = Rows[keyof Rows][number];
 
-export const TABLE_NAMES = ['drafts', 'matters', 'entries', 'events'] as const;
+export const TABLE_NAMES = ['drafts', 'matters', 'entries', 'events', 'unsaved'] as const;
 
 export function buildTables(fill: (name: keyof Rows) => readonly Row[]): Rows {
 	return Object.fromEntries(TABLE_NAMES.map((name) => [name, fill(name)])) as Rows;
@@ -31,11 +31,11 @@ export function tablesWithout(tables: Partial<Rows>, removal: Removal): Rows {
 	return buildTables((name) => without<Row>(tables[name] ?? [], removal));
 }
 
-export function holdsRow({ drafts, matters, entries }: Omit<Rows, 'events'>, id: string): boolean {
-	return [drafts, matters, entries].some((rows) => rows.some((row) => row.id === id));
+export function holdsRow(tables: Partial<Rows>, isWanted: (row: Row) => boolean): boolean {
+	return TABLE_NAMES.some((name) => name !== 'events' && tables[name]?.some(isWanted));
 }
 
-export function applyToTables(tables: Rows, change: ChangeSet): Rows {
+export function applyToTables(tables: Partial<Rows>, change: ChangeSet): Rows {
 	return joinTables([tablesWithout(tables, removalOf(change)), change.added ?? {}]);
 }
 
@@ -54,7 +54,7 @@ export function splitTables(tables: Rows, size: number): Rows[] {
 		const row = queue.rows.pop() as AnyRow;
 		const { length } = JSON.stringify(row);
 		if (length > room) {
-			runs.push({ drafts: [], matters: [], entries: [], events: [] });
+			runs.push({ drafts: [], matters: [], entries: [], events: [], unsaved: [] });
 			room = size;
 		}
 		runs.at(-1)?.[queue.name].push(row);

@@ -3,10 +3,12 @@ import compact from 'lodash/compact';
 import { figuresOf, type Listing, pagesOf } from '@/db/listing';
 import { createPage, type Page } from '@/db/pages';
 import { VOLUME_SIZE } from '@/db/sizes';
-import { splitTables, tablesWithout } from '@/db/tables';
+import { holdsRow, splitTables, tablesWithout } from '@/db/tables';
 import type { ChangeEvent, Rows } from '@/types/journal';
+import { ownerOf } from '@/utils/rows';
 
-export interface RowsPage extends Omit<Rows, 'events'> {
+export interface RowsPage extends Omit<Rows, 'events' | 'unsaved'> {
+	readonly unsaved?: Rows['unsaved'];
 	/** The matters that have events on this volume's History page. */
 	readonly historyOf: readonly string[];
 }
@@ -39,21 +41,17 @@ export function onlyHistory(events: readonly ChangeEvent[]): RowsPage {
 	return { drafts: [], matters: [], entries: [], historyOf: matterIdsIn(events) };
 }
 
-/** Whether the volume holds the matter's row, or any of its entries or History. */
+/** Whether the volume holds the matter's row, or any of its entries, History or unsaved text. */
 export function mentions({ rows }: Volume, matterId: string): boolean {
-	return (
-		rows.historyOf.includes(matterId) ||
-		rows.matters.some((matter) => matter.id === matterId) ||
-		rows.entries.some((entry) => entry.matterId === matterId)
-	);
+	return rows.historyOf.includes(matterId) || holdsRow(rows, (row) => ownerOf(row) === matterId);
 }
 
 async function withRows(
 	[, historyPage, , historyFigures]: Listing,
-	{ drafts, matters, entries }: Rows,
+	{ drafts, matters, entries, unsaved }: Rows,
 	historyOf: readonly string[],
 ): Promise<NewVolumes> {
-	const rows = { drafts, matters, entries, historyOf };
+	const rows = { drafts, matters, entries, historyOf, ...(unsaved.length > 0 && { unsaved }) };
 	if (Object.values(rows).every((list) => list.length === 0)) return { volumes: [], pages: [] };
 	const page = await createPage(rows);
 	const listing: Listing = [page.name, historyPage, figuresOf(rows), historyFigures];

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 
 import { RefusalError } from '@/errors/refusal-error';
 import type { ChangeSet } from '@/types/change-set';
-import type { DailyEntry, OpenJournal, Journal, LocalDate, Matter } from '@/types/journal';
+import type { DailyEntry, OpenJournal, Journal, LocalDate, Matter, Rows } from '@/types/journal';
 import { yearOf } from '@/utils/local-date';
 import { removalOf, type Row, without } from '@/utils/rows';
 
@@ -10,13 +10,9 @@ function byYear(entries: readonly DailyEntry[] = []): OpenJournal['entriesByYear
 	return groupBy(entries, (entry) => yearOf(entry.localDate));
 }
 
-export function toOpenJournal({ drafts, matters, entries, focusMatterId }: Journal): OpenJournal {
-	return {
-		drafts,
-		matters,
-		focusMatterId,
-		entriesByYear: byYear(entries),
-	};
+export function toOpenJournal(journal: Journal & Partial<Rows>): OpenJournal {
+	const { drafts, matters, entries, unsaved = [], focusMatterId } = journal;
+	return { drafts, matters, unsaved, focusMatterId, entriesByYear: byYear(entries) };
 }
 
 export function toJournal({ drafts, matters, entriesByYear, focusMatterId }: OpenJournal): Journal {
@@ -63,6 +59,8 @@ export function applyChange(journal: OpenJournal, change: ChangeSet): OpenJourna
 	const next = { ...journal, ...change.focus };
 	if (added.drafts || removed.drafts) next.drafts = revise(journal.drafts, added.drafts);
 	if (added.matters || deletedMatterId) next.matters = revise(journal.matters, added.matters);
+	if (added.unsaved || removed.unsaved || deletedMatterId)
+		next.unsaved = revise(journal.unsaved, added.unsaved);
 
 	const addedByYear = byYear(added.entries);
 	const touched = deletedMatterId

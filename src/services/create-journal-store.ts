@@ -4,16 +4,23 @@ import { EMPTY_JOURNAL } from '@/constants/empty-journal';
 import { createJournalDb } from '@/db/create-journal-db';
 import type { JournalDb } from '@/db/journal-db';
 import { UnreadableError } from '@/errors/unreadable-error';
-import { deleteDraft, promoteDraft, saveDraft } from '@/rules/commands/drafts';
+import {
+	deleteDraft,
+	moveTextToDraft,
+	promoteDraft,
+	saveDraft,
+	splitDraft,
+} from '@/rules/commands/drafts';
 import { recordEntry, removeEntry } from '@/rules/commands/entries';
 import type { CommandContext } from '@/rules/commands/events';
 import { setFocus } from '@/rules/commands/focus';
 import { deleteMatter, saveMatter } from '@/rules/commands/matters';
 import { setStatus } from '@/rules/commands/status';
+import { discardText, keepText } from '@/rules/commands/unsaved';
 import { mergeJournals } from '@/rules/files/merge/merge-journals';
 import { applyChange, toOpenJournal } from '@/rules/open-journal';
-import { mattersIn } from '@/rules/views/lists';
-import { search } from '@/rules/views/search';
+import { listMatters } from '@/rules/views/lists';
+import { isBlankWriting } from '@/rules/writing';
 import { readClock } from '@/services/clock';
 import type { JournalStore } from '@/services/journal-store';
 import type { ChangeSet, Commit } from '@/types/change-set';
@@ -45,15 +52,22 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 	/** A journal that failed to open may be whole, so a restore never starts without it. */
 	async function mergeWith(backup: Journal): Promise<ReturnType<typeof mergeJournals>> {
 		if (!opened) await open(true);
-		return mergeJournals(await db.readAll(), backup);
+		return mergeJournals(await db.readAll(), backup, journal().unsaved);
 	}
 
 	function apply(change: ChangeSet, isClean: boolean | void): Commit {
-		const before = opened ?? toOpenJournal(EMPTY_JOURNAL);
-		const leaving = change.replacement ? before.drafts : change.removed?.drafts;
-		leaving?.forEach((draft) => retiredDraftIds.add(draft.id));
-		opened = applyChange(before, change);
+		opened = applyChange(opened ?? toOpenJournal(EMPTY_JOURNAL), change);
 		return { change, hasLeftovers: isClean === false };
+	}
+
+	/** Keeps a late autosave from bringing back the drafts that a change takes away. */
+	function retiring(save: Save): Save {
+		return async (change) => {
+			const isClean = await save(change);
+			const drafts = change.replacement ? opened?.drafts : change.removed?.drafts;
+			drafts?.forEach((draft) => retiredDraftIds.add(draft.id));
+			return isClean;
+		};
 	}
 
 	/** The clock is read at the call, and the journal inside the queue. */
@@ -78,7 +92,17 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 
 		saveDraft: (draft) =>
 			write((context) => saveDraft(journal(), draft, context, retiredDraftIds)),
-		promoteDraft: (draft) => write((context) => promoteDraft(journal(), draft, context)),
+		saveCapture: (draft) =>
+			write((context) =>
+				isBlankWriting(draft)
+					? deleteDraft(journal(), draft.id)
+					: saveDraft(journal(), draft, context, retiredDraftIds),
+			),
+		splitDraft: (draft) => write((context) => splitDraft(journal(), draft, context)),
+		promoteDraft: (draft) =>
+			write((context) => promoteDraft(journal(), draft, context), retiring(db.commit)),
+		keepText: (owner, texts) => write((context) => keepText(journal(), owner, texts, context)),
+		moveTextToDraft: (id) => write((context) => moveTextToDraft(journal(), id, context)),
 		saveMatter: (matter) => write((context) => saveMatter(journal(), matter, context)),
 		setStatus: (id, action) => write((context) => setStatus(journal(), id, action, context)),
 		setFocus: (id) => write((context) => setFocus(journal(), id, context)),
@@ -87,21 +111,18 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 		restore: (backup) =>
 			enqueue(async () => {
 				const merged = (await mergeWith(backup)).journal;
-				return apply(
-					{ replacement: splitWaiting(merged).journal },
-					await db.rewrite(merged),
-				);
+				const replacement = { ...splitWaiting(merged).journal, unsaved: journal().unsaved };
+				return apply({ replacement }, await db.rewrite(merged));
 			}),
 
-		deleteDraft: (id) => write(() => deleteDraft(journal(), id), db.commitDeletion),
+		discardText: (owner, fields) =>
+			write(() => discardText(journal(), owner, fields), db.commitDeletion),
+		deleteDraft: (id) => write(() => deleteDraft(journal(), id), retiring(db.commitDeletion)),
 		deleteMatter: (id) => write(() => deleteMatter(journal(), id), db.commitDeletion),
 		giveUpDamage: () => enqueue(async () => apply({}, await db.giveUpDamage())),
-		eraseAll: () => write(() => ({ replacement: EMPTY_JOURNAL }), db.erase),
+		eraseAll: () => write(() => ({ replacement: EMPTY_JOURNAL }), retiring(db.erase)),
 
-		listMatters: (status, query) =>
-			enqueue(() =>
-				search(mattersIn(journal().matters, status, journal().focusMatterId), query),
-			),
+		listMatters: (status, query) => enqueue(() => listMatters(journal(), status, query)),
 		listEvents: (matterId, latest = Infinity) =>
 			enqueue(() => db.readEventsOf(matterId, latest)),
 		previewRestore: (backup) =>

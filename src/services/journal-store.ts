@@ -12,13 +12,19 @@ import type {
 	Submission,
 	Journal,
 } from '@/types/journal';
+import type { TextField, TextOwner, Texts } from '@/types/unsaved-text';
 
 /**
  * Each write is atomic, and resolves to what it committed. It rejects with a `RefusalError` where
  * the rules turn it down, or with storage's own error. Either way nothing has changed.
  */
 export interface JournalWrites {
+	/** What is past a limit is kept as unsaved text. */
 	readonly saveDraft: (draft: Submission) => Promise<Commit>;
+	/** As `saveDraft`, but leaves nothing while the text is blank. */
+	readonly saveCapture: (draft: Submission) => Promise<Commit>;
+	/** Saves what is past a limit as further drafts. */
+	readonly splitDraft: (draft: Submission) => Promise<Commit>;
 	readonly deleteDraft: (id: string) => Promise<Commit>;
 	/** Turns the draft into an active matter that holds the submitted text. */
 	readonly promoteDraft: (draft: Submission) => Promise<Commit>;
@@ -29,6 +35,10 @@ export interface JournalWrites {
 	readonly recordEntry: (entry: EntrySubmission) => Promise<Commit>;
 	readonly removeEntry: (target: EntryTarget) => Promise<Commit>;
 	readonly deleteMatter: (id: string) => Promise<Commit>;
+	/** Stores what is typed about a matter or its day, and changes no record. */
+	readonly keepText: (owner: TextOwner, texts: Partial<Texts<TextField>>) => Promise<Commit>;
+	readonly discardText: (owner: TextOwner, fields: readonly TextField[]) => Promise<Commit>;
+	readonly moveTextToDraft: (unsavedId: string) => Promise<Commit>;
 	/** Joins a backup to all that can be read, and drops the damaged values that it makes up for. */
 	readonly restore: (backup: Journal) => Promise<Commit>;
 	/** Removes the damaged values, and the rows that wait for them. */

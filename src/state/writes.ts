@@ -32,9 +32,20 @@ function write<Args extends unknown[]>(
 		};
 }
 
+/** Leaves the clock alone, so that midnight doesn't take a note away in mid-sentence. */
+export function keepText(...args: Parameters<JournalWrites['keepText']>): AppThunk {
+	return async (dispatch, _getState, store) => {
+		dispatch(committed((await store.keepText(...args)).change));
+	};
+}
+
 const forgetTheRest: AppThunk = async (dispatch) => void dispatch(erased());
 
 export const saveDraft = write((store) => store.saveDraft);
+export const saveCapture = write((store) => store.saveCapture);
+export const splitDraft = write((store) => store.splitDraft);
+export const discardText = write((store) => store.discardText);
+export const moveTextToDraft = write((store) => store.moveTextToDraft);
 export const promoteDraft = write((store) => store.promoteDraft);
 export const saveMatter = write((store) => store.saveMatter);
 export const setStatus = write((store) => store.setStatus);

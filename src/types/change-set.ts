@@ -9,7 +9,7 @@ export interface ChangeSet {
 	readonly deletedMatterId?: string;
 	readonly focus?: { readonly focusMatterId: string | null };
 	/** Stands in for the whole journal, and comes alone. */
-	readonly replacement?: Journal;
+	readonly replacement?: Journal & Partial<Rows>;
 }
 
 export interface Commit {

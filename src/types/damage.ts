@@ -8,6 +8,7 @@ export interface PageSummary {
 	readonly matters: number;
 	readonly entries: number;
 	readonly events: number;
+	readonly unsaved: number;
 }
 
 /** A stored value that is missing, or isn't as it was written. */

@@ -1,6 +1,7 @@
 import type { InferOutput } from 'valibot';
 
 import type { answerTextSchema, journalSchema } from '@/types/schema';
+import type { UnsavedText } from '@/types/unsaved-text';
 
 /** An ISO 8601 instant in UTC, as `Date.toISOString` writes it. */
 export type Instant = string;
@@ -11,7 +12,8 @@ export type LocalDate = string;
 /** Every row and the focus. Its events are in order of writing. */
 export type Journal = Readonly<InferOutput<typeof journalSchema>>;
 
-export type Rows = Omit<Journal, 'focusMatterId'>;
+/** The tables that a device stores. */
+export type Rows = Omit<Journal, 'focusMatterId'> & { readonly unsaved: readonly UnsavedText[] };
 
 export type Draft = Journal['drafts'][number];
 
@@ -46,7 +48,7 @@ export interface Submission extends Writing {
 }
 
 /** The journal as the rules and Redux hold it, which is without its History. */
-export interface OpenJournal extends Omit<Journal, 'entries' | 'events'> {
+export interface OpenJournal extends Omit<Journal & Rows, 'entries' | 'events'> {
 	/** So that recording a day touches one year, however many exist. */
 	readonly entriesByYear: Readonly<Record<string, readonly DailyEntry[]>>;
 }

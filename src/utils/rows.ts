@@ -6,6 +6,7 @@ import type { DailyEntry } from '@/types/journal';
 export interface Row {
 	readonly id: string;
 	readonly matterId?: string;
+	readonly ownerId?: string;
 }
 
 export interface Removal {
@@ -23,13 +24,18 @@ export function removalOf({ removed = {}, deletedMatterId }: ChangeSet): Require
 	};
 }
 
+/** The draft or matter that the row is, or belongs to. */
+export function ownerOf(row: Row): string {
+	return row.matterId ?? row.ownerId ?? row.id;
+}
+
 export function without<Kind extends Row>(
 	rows: readonly Kind[],
 	{ rowIds = [], matterIds = [] }: Removal,
 ): readonly Kind[] {
 	let kept = rows;
 	for (const id of rowIds) kept = kept.filter((row) => row.id !== id);
-	for (const id of matterIds) kept = kept.filter((row) => (row.matterId ?? row.id) !== id);
+	for (const id of matterIds) kept = kept.filter((row) => ownerOf(row) !== id);
 	return kept;
 }
 

@@ -61,11 +61,9 @@ describe.each([
 			['firstStep', 200],
 		])('%s holds %i characters', async (field, limit) => {
 			await store.saveDraft(draftOf({ [field]: '👍🏽'.repeat(limit) }));
-			await refused(
-				store.saveDraft(draftOf({ [field]: 'a'.repeat(limit + 1) })),
-				'invalid-text',
-			);
-			expect((await store.open()).drafts).toHaveLength(1);
+			await store.saveDraft(draftOf({ [field]: '👍🏽'.repeat(limit + 1) }));
+			const { drafts } = await store.open();
+			expect(drafts).toMatchObject(Array(2).fill({ [field]: '👍🏽'.repeat(limit) }));
 		});
 
 		test('promoting uses the submitted text, and acts once', async () => {

@@ -31,11 +31,11 @@ export function createMemoryStore(journal = EMPTY_JOURNAL) {
 	const store = createJournalStore({
 		open: async () => {
 			failIfTold('open');
-			return toJournal(state);
+			return { ...toJournal(state), unsaved: state.unsaved };
 		},
 		commit,
 		commitDeletion: commit,
-		rewrite: (replacement) => commit({ replacement }),
+		rewrite: (merged) => commit({ replacement: { ...merged, unsaved: state.unsaved } }),
 		giveUpDamage: () => commit({}),
 		async erase() {
 			await commit({ replacement: EMPTY_JOURNAL });

@@ -30,7 +30,7 @@ export function turnIntoFormat1() {
 	const root = {
 		appState: { ...appState, schemaVersion: 1 },
 		deletedMatterIds,
-		recent,
+		recent: { ...recent, unsaved: undefined },
 		volumes: volumes.map((listing) => listing.slice(0, 2)),
 	};
 	harm(ROOT_KEY, () => JSON.stringify(root).padEnd(1025));

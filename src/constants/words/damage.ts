@@ -11,6 +11,7 @@ export const DAMAGE_WORDS = {
 		history: 'Some History',
 		unknown: 'Some of what you wrote',
 	},
+	unsaved: 'Some unsaved text',
 	period: (from: string, to: string): string =>
 		from === to ? `Written on ${from}.` : `Written between ${from} and ${to}.`,
 	historyOf: 'It belongs to:',

@@ -1,7 +1,8 @@
 import { newEvent, type CommandContext } from '@/rules/commands/events';
 import { releaseFocus } from '@/rules/commands/focus';
+import { discardText, together } from '@/rules/commands/unsaved';
 import { requireMatter } from '@/rules/open-journal';
-import { editedFields, requireMatterText } from '@/rules/writing';
+import { editedFields, MATTER_FIELDS, requireMatterText } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';
 import type { OpenJournal, Submission } from '@/types/journal';
 
@@ -19,9 +20,13 @@ export function saveMatter(
 			after: text[field],
 		}),
 	);
-	if (events.length === 0) return {};
+	const typed = discardText(journal, { ownerId: matter.id }, MATTER_FIELDS);
+	if (events.length === 0) return typed;
 	const edited = { ...matter, ...text, updatedAt: context.at };
-	return { added: { matters: [edited], events }, removed: { matters: [matter] } };
+	return together(
+		{ added: { matters: [edited], events }, removed: { matters: [matter] } },
+		typed,
+	);
 }
 
 export function deleteMatter(journal: OpenJournal, id: string): ChangeSet {

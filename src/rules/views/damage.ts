@@ -19,6 +19,7 @@ export function describeContents({ kind, summary }: DamagedValue): string {
 	if (!summary) return DAMAGE_WORDS.parts[kind];
 	return COUNTED.filter((table) => summary[table] > 0)
 		.map((table) => PREVIEW_WORDS.rows[table](summary[table]))
+		.concat(summary.unsaved > 0 ? DAMAGE_WORDS.unsaved : [])
 		.join(' · ');
 }
 

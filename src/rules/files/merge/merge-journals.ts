@@ -12,7 +12,7 @@ import { mergeFocus } from '@/rules/files/merge/merge-focus';
 import { mergeMatter } from '@/rules/files/merge/merge-matter';
 import { findPromotedDrafts } from '@/rules/files/merge/promoted-drafts';
 import { inOurPlaces } from '@/rules/files/merge/same-rows';
-import type { Draft, Journal } from '@/types/journal';
+import type { Draft, Journal, Rows } from '@/types/journal';
 import { dayKey } from '@/utils/rows';
 
 export interface MergeSummary extends ChangeCounts {
@@ -25,7 +25,11 @@ interface Merge {
 	readonly summary: MergeSummary;
 }
 
-function mergeGrouped(ours: GroupedJournal, theirs: GroupedJournal): Merge {
+function mergeGrouped(
+	ours: GroupedJournal,
+	theirs: GroupedJournal,
+	unsaved: Rows['unsaved'],
+): Merge {
 	const merged = new Map(
 		[...new Set([...ours.byMatter.keys(), ...theirs.byMatter.keys()])].map((id) => [
 			id,
@@ -36,6 +40,9 @@ function mergeGrouped(ours: GroupedJournal, theirs: GroupedJournal): Merge {
 	const entries = [...merged.values()].flatMap((rows) => rows.entries);
 
 	const promoted = findPromotedDrafts(ours, theirs, merged);
+	// Unsaved text is words that the matter never had.
+	for (const draft of ours.drafts)
+		if (unsaved.some(({ ownerId }) => ownerId === draft.id)) promoted.delete(draft);
 	const { drafts, twoWordings } = mergeDrafts(
 		ours.drafts.filter((draft) => !promoted.has(draft)),
 		theirs.drafts.filter((draft) => !promoted.has(draft)),
@@ -59,11 +66,15 @@ function isEmpty({ drafts, matters, entries, events, focusMatterId }: Journal): 
  * Joins a backup to the journal and loses no wording of either. Our rows keep their places, and
  * unchanged ones their identity, so that storage can tell which pages to rewrite.
  */
-export function mergeJournals(ours: Journal, theirs: Journal): Merge {
+export function mergeJournals(
+	ours: Journal,
+	theirs: Journal,
+	unsaved: Rows['unsaved'] = [],
+): Merge {
 	if (isEmpty(ours)) {
 		const summary = { ...countChanges(ours, theirs, new Set()), twoWordings: [] };
 		return { journal: theirs, summary };
 	}
 	const here = groupByMatter(ours);
-	return mergeGrouped(here, renameClashingIds(here, groupBackup(here, theirs)));
+	return mergeGrouped(here, renameClashingIds(here, groupBackup(here, theirs)), unsaved);
 }
