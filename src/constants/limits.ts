@@ -23,5 +23,5 @@ export const VALUE_DENSITY = { freeValues: 10_000, charactersEach: 16 } as const
  */
 export const YEARS = { first: 1600, last: 2999 } as const;
 
-/** In UTF-16 units. Laying out more than this freezes a field, so such a paste is turned away. */
-export const LONGEST_PASTE = 50_000;
+/** In UTF-16 units. Laying out more than this freezes a field, so it takes no more. */
+export const LONGEST_TEXT = 50_000;

@@ -1,8 +1,9 @@
 import { Input, type InputProps } from 'heroui-native/input';
 import { type ComponentRef, type JSX, useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
+import { useUniwind } from 'uniwind';
 
-import { LONGEST_PASTE } from '@/constants/limits';
+import { LONGEST_TEXT } from '@/constants/limits';
 import { usePasteGuard } from '@/hooks/ui/use-paste-guard';
 import { classNames } from '@/utils/class-names';
 import { isRightToLeft } from '@/utils/direction';
@@ -29,9 +30,13 @@ export function TextBox({
 	...props
 }: TextBoxProps): JSX.Element {
 	const input = useRef<ComponentRef<typeof Input>>(null);
-	const [box, setBox] = useState({ key: 0, typed: text });
-	const startAfresh = (): void => setBox({ key: box.key + 1, typed: text });
+	const isReversed = isRightToLeft(text);
+	const look = [useUniwind().theme, useWindowDimensions().fontScale, isReversed].join();
+	const [box, setBox] = useState({ key: 0, typed: text, given: text, look });
+	const startAfresh = (): void => setBox({ key: box.key + 1, typed: text, given: text, look });
 	if (text !== box.typed) startAfresh();
+	// A phone goes back to the text that it was given when the colour, size or alignment changes.
+	else if (look !== box.look) setBox({ ...box, given: text, look });
 
 	useEffect(() => {
 		if (focusRequest) input.current?.focus();
@@ -40,7 +45,7 @@ export function TextBox({
 	usePasteGuard(input, () => onRefusal(true));
 
 	function handleChange(typed: string): void {
-		const isRefused = typed.length - text.length > LONGEST_PASTE;
+		const isRefused = typed.length > Math.max(LONGEST_TEXT, text.length);
 		onRefusal(isRefused);
 		if (isRefused) return startAfresh();
 		setBox((current) => ({ ...current, typed }));
@@ -51,8 +56,7 @@ export function TextBox({
 		<Input
 			key={box.key}
 			ref={input}
-			// Kept up to date, because iOS goes back to it when the text's colour or size changes.
-			defaultValue={text}
+			defaultValue={box.given}
 			onChangeText={handleChange}
 			// Autofill keeps what is typed, and a browser's spelling check may send it to a server.
 			autoComplete="off"
@@ -60,7 +64,7 @@ export function TextBox({
 			spellCheck={Platform.OS === 'web' ? false : undefined}
 			className={classNames(
 				'py-3 text-base web:shadow-field',
-				isRightToLeft(text) && 'text-right',
+				isReversed && 'text-right',
 				className,
 			)}
 			{...(props.multiline && {
