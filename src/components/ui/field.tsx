@@ -8,13 +8,14 @@ import { MOST_EXCESS_COUNTED } from '@/constants/limits';
 import { WRITING_WORDS } from '@/constants/words/writing';
 import { countCharacters } from '@/utils/characters';
 import { classNames } from '@/utils/class-names';
+import { reveal } from '@/utils/reveal';
 
 const NEAR_LIMIT = 0.85;
 
 const BARE =
 	'rounded-none bg-transparent px-1 py-2 web:shadow-none web:outline-none! ios:shadow-none ios:focus:outline-transparent android:border-0 android:[elevation:0]';
 
-interface FieldProps extends Omit<TextBoxProps, 'onRefusal'> {
+export interface FieldProps extends Omit<TextBoxProps, 'onRefusal'> {
 	readonly label: string;
 	/** Written straight on the page, with its label for screen readers only. */
 	readonly isBare?: boolean;
@@ -25,6 +26,18 @@ interface FieldProps extends Omit<TextBoxProps, 'onRefusal'> {
 	readonly consequence?: string;
 	readonly problem?: string | false | null;
 	readonly hint?: string | false;
+}
+
+interface ProblemProps {
+	readonly text: string;
+}
+
+function Problem({ text }: ProblemProps): JSX.Element {
+	return (
+		<View ref={reveal} className="px-1 pb-1">
+			<Message isProblem text={text} />
+		</View>
+	);
 }
 
 /** A labelled box with its count and messages under it. It never cuts text. */
@@ -63,8 +76,8 @@ export function Field({
 				onRefusal={setIsRefused}
 				{...props}
 			/>
-			{isRefused && <Message isProblem text={WRITING_WORDS.pasteRefused} className="px-1" />}
-			{complaint ? <Message isProblem text={complaint} className="px-1" /> : null}
+			{isRefused && <Problem text={WRITING_WORDS.pasteRefused} />}
+			{complaint ? <Problem text={complaint} /> : null}
 			{!complaint && hint ? <Message text={hint} className="px-1" /> : null}
 			{!complaint && count >= most * NEAR_LIMIT && (
 				<AppText kind="caption" className="px-1 text-right">
