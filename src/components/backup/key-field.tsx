@@ -1,11 +1,11 @@
 import type { ComponentProps, JSX } from 'react';
 
-import { Field } from '@/components/ui/field';
+import { UnstoredField } from '@/components/ui/unstored-field';
 import { KEY_WORDS } from '@/constants/words/backup';
 
-export function KeyField(props: Omit<ComponentProps<typeof Field>, 'label'>): JSX.Element {
+export function KeyField(props: Omit<ComponentProps<typeof UnstoredField>, 'label'>): JSX.Element {
 	return (
-		<Field
+		<UnstoredField
 			autoFocus
 			multiline
 			blurOnSubmit

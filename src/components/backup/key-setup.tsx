@@ -42,7 +42,7 @@ export function KeySetup({ verb, onConfirmed, onCancel }: KeySetupProps): JSX.El
 				line={isNew ? KEY_WORDS.confirmLine : KEY_WORDS.typeKeptLine}
 			/>
 			<KeyField
-				text={form.typed}
+				typed={form.typed}
 				problem={form.failure}
 				onEdit={form.edit}
 				onSubmitEditing={form.submit}

@@ -1,4 +1,4 @@
-import { type JSX, useState } from 'react';
+import { type JSX, useRef } from 'react';
 
 import { KeyField } from '@/components/backup/key-field';
 import { StepPage } from '@/components/backup/step-page';
@@ -15,19 +15,19 @@ interface RestoreKeyProps {
 }
 
 export function RestoreKey({ task, onSubmit }: RestoreKeyProps): JSX.Element {
-	const [typed, setTyped] = useState('');
-	const submit = (): void => onSubmit(typed);
+	const typed = useRef('');
+	const submit = (): void => onSubmit(typed.current);
 
 	function handleEdit(text: string): void {
 		task.forgetFailure();
-		setTyped(text);
+		typed.current = text;
 	}
 
 	return (
 		<StepPage footer={<PillButton label={COMMON_WORDS.continue} onPress={submit} />}>
 			<PageTitle title={RESTORE_WORDS.action} line={RESTORE_WORDS.needsKey} />
 			<KeyField
-				text={typed}
+				typed={typed}
 				problem={task.failure}
 				onEdit={handleEdit}
 				onSubmitEditing={submit}

@@ -3,8 +3,8 @@ import type { JSX } from 'react';
 
 import { KeyWarning } from '@/components/settings/key-warning';
 import { DialogBox } from '@/components/ui/dialog-box';
-import { Field } from '@/components/ui/field';
 import { OpeningRow } from '@/components/ui/opening-row';
+import { UnstoredField } from '@/components/ui/unstored-field';
 import { ERASE_WORDS } from '@/constants/words/settings';
 import { useErase } from '@/hooks/settings/use-erase';
 
@@ -13,7 +13,7 @@ interface EraseDialogProps {
 }
 
 function EraseDialog({ onClose }: EraseDialogProps): JSX.Element {
-	const { isLastStep, typed, canProceed, setTyped, proceed } = useErase();
+	const { isLastStep, canProceed, edit, proceed } = useErase();
 
 	return (
 		<DialogBox
@@ -24,14 +24,13 @@ function EraseDialog({ onClose }: EraseDialogProps): JSX.Element {
 		>
 			{!isLastStep && <KeyWarning />}
 			{isLastStep && (
-				<Field
+				<UnstoredField
 					autoFocus
 					variant="secondary"
 					label={ERASE_WORDS.field}
 					autoCapitalize="characters"
 					autoCorrect={false}
-					text={typed}
-					onEdit={setTyped}
+					onEdit={edit}
 					onSubmitEditing={proceed}
 				/>
 			)}

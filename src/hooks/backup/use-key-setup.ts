@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 
 import { KEY_WORDS } from '@/constants/words/backup';
 import { BackupError } from '@/errors/backup-error';
@@ -13,7 +13,7 @@ interface KeySetup {
 	readonly step: KeyStep;
 	/** Null until it is stored, so that nobody writes down a key that a relaunch would forget. */
 	readonly newKey: string | null;
-	readonly typed: string;
+	readonly typed: RefObject<string>;
 	readonly failure: string | null;
 	readonly goTo: (step: KeyStep) => void;
 	readonly goBack: () => void;
@@ -30,7 +30,7 @@ export function useKeySetup(
 	const isDamaged = useAppSelector(selectIsKeyDamaged);
 	const [step, setStep] = useState<KeyStep>(isDamaged ? 'damaged' : 'show-new');
 	const [newKey, setNewKey] = useState<string | null>(null);
-	const [typed, setTyped] = useState('');
+	const typed = useRef('');
 	const [failure, setFailure] = useState<string | null>(null);
 
 	useEffect(() => {
@@ -50,12 +50,12 @@ export function useKeySetup(
 
 	function edit(text: string): void {
 		setFailure(null);
-		setTyped(text);
+		typed.current = text;
 	}
 
 	async function submit(): Promise<void> {
 		try {
-			const key = parseRecoveryKey(typed);
+			const key = parseRecoveryKey(typed.current);
 			if (step === 'check-new' && key !== newKey) throw new BackupError('key-differs');
 			await onConfirmed(key);
 		} catch (error) {

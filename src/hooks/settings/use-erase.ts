@@ -10,9 +10,8 @@ import { succeeds } from '@/utils/async';
 
 interface Erase {
 	readonly isLastStep: boolean;
-	readonly typed: string;
 	readonly canProceed: boolean;
-	readonly setTyped: (text: string) => void;
+	readonly edit: (text: string) => void;
 	readonly proceed: () => Promise<void>;
 }
 
@@ -20,8 +19,10 @@ export function useErase(): Erase {
 	const dispatch = useAppDispatch();
 	const task = useTask();
 	const [isLastStep, setIsLastStep] = useState(false);
-	const [typed, setTyped] = useState('');
-	const canProceed = !isLastStep || typed.normalize('NFKC').trim() === ERASE_WORDS.word;
+	const [isWordTyped, setIsWordTyped] = useState(false);
+	const canProceed = !isLastStep || isWordTyped;
+	const edit = (text: string): void =>
+		setIsWordTyped(text.normalize('NFKC').trim() === ERASE_WORDS.word);
 
 	// A launch that failed may not have read the key, and the warning about it depends on that.
 	useEffect(() => void succeeds(dispatch(loadBackupState)), [dispatch]);
@@ -32,5 +33,5 @@ export function useErase(): Erase {
 			router.dismissTo('/');
 	}
 
-	return { isLastStep, typed, canProceed, setTyped, proceed };
+	return { isLastStep, canProceed, edit, proceed };
 }
