@@ -4,33 +4,32 @@ import { Platform } from 'react-native';
 
 import { Page, PageBody, TopBar } from '@/components/layout/page';
 import { Heading } from '@/components/ui/app-text';
-import { Field } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { PillButton } from '@/components/ui/pill-button';
+import { LeaveGuard } from '@/components/writing/leave-guard';
 import { NotSaved } from '@/components/writing/not-saved';
-import { LIMITS } from '@/constants/limits';
+import { WritingField } from '@/components/writing/writing-field';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
-import { FIELD_NAMES, FIELD_PROMPTS, WRITING_WORDS } from '@/constants/words/writing';
 import { useCapture } from '@/hooks/draft/use-capture';
 
 /** iOS opens a modal below the status bar. */
 const INSETS = Platform.select({ ios: { top: 0 } });
 
 export default function CaptureRoute(): JSX.Element {
-	const form = useCapture();
-	const { typed, writing } = form;
-	const isSpilling = writing.title !== typed.title;
+	const capture = useCapture();
+	const { form, close, discardAndLeave } = capture;
 
 	const footer = (
 		<>
-			<NotSaved form={form} />
-			<PillButton label={DRAFT_WORDS.keep} onPress={form.keep} />
+			{form.hasFailed && <NotSaved onRetry={form.keepNow} onDiscard={discardAndLeave} />}
+			<PillButton label={DRAFT_WORDS.keep} onPress={close} />
 		</>
 	);
 
 	return (
 		<Page insets={INSETS}>
+			<LeaveGuard {...capture} />
 			<TopBar
 				leading={
 					<Heading level={1} kind="label" className="flex-1 pl-4">
@@ -38,32 +37,22 @@ export default function CaptureRoute(): JSX.Element {
 					</Heading>
 				}
 			>
-				<IconButton icon={X} label={COMMON_WORDS.close} onPress={form.keep} />
+				<IconButton icon={X} label={COMMON_WORDS.close} onPress={close} />
 			</TopBar>
 			<PageBody className="gap-2 pt-2" footer={footer}>
-				<Field
+				<WritingField
 					isBare
+					isDraft
 					autoFocus
-					multiline
-					label={FIELD_NAMES.title}
-					placeholder={FIELD_PROMPTS.title}
-					text={typed.title}
-
-					limit={isSpilling ? undefined : LIMITS.title}
-					hint={isSpilling && WRITING_WORDS.titleSpills}
-					onEdit={(text) => form.edit('title', text)}
-					className="max-h-72 font-book text-xl leading-[2rem]"
+					form={form}
+					field="title"
+					className="max-h-56 font-book text-xl leading-[2rem]"
 				/>
-				<Field
+				<WritingField
 					isBare
-					multiline
-					label={FIELD_NAMES.note}
-					placeholder={FIELD_PROMPTS.note}
-					text={typed.note}
-					counted={writing.note}
-					limit={LIMITS.note}
-					consequence={WRITING_WORDS.restUnsaved}
-					onEdit={(text) => form.edit('note', text)}
+					isDraft
+					form={form}
+					field="note"
 					className="min-h-32 font-book leading-[1.75rem]"
 				/>
 			</PageBody>

@@ -5,16 +5,21 @@ export interface Question {
 	readonly body: string;
 	/** The label of the button that agrees. */
 	readonly verb: string;
+	/** The label of a button that does something gentler instead. It comes first. */
+	readonly offer?: string;
 }
+
+/** The button that was chosen, or null for Cancel. */
+type Answer = 'verb' | 'offer' | null;
 
 interface OpenQuestion extends Question {
-	readonly answer: (isAgreed: boolean) => void;
+	readonly answer: (chosen: Answer) => void;
 }
 
-type Ask = (question: Question) => Promise<boolean>;
+type Ask = (question: Question) => Promise<Answer>;
 
 const Asked = createContext<OpenQuestion | null>(null);
-const Asker = createContext<Ask>(async () => false);
+const Asker = createContext<Ask>(async () => null);
 
 export function QuestionProvider({ children }: PropsWithChildren): JSX.Element {
 	const [open, setOpen] = useState<OpenQuestion | null>(null);
@@ -22,9 +27,9 @@ export function QuestionProvider({ children }: PropsWithChildren): JSX.Element {
 	const ask = useCallback<Ask>(
 		(question) =>
 			new Promise((resolve) => {
-				const answer = (isAgreed: boolean): void => {
+				const answer = (chosen: Answer): void => {
 					setOpen(null);
-					resolve(isAgreed);
+					resolve(chosen);
 				};
 				setOpen({ ...question, answer });
 			}),

@@ -3,13 +3,13 @@ import { type JSX, useCallback } from 'react';
 
 import { DamageNotice } from '@/components/damage/damage-notice';
 import { AnswerPanel } from '@/components/focus/answer-panel';
+import { EarlierNotes } from '@/components/focus/earlier-notes';
 import { FocusCard } from '@/components/focus/focus-card';
 import { ChoosePrompt, NothingYet } from '@/components/focus/no-focus';
 import { RecentDays } from '@/components/focus/recent-days';
 import { PageBody } from '@/components/layout/page';
-import { CLEAR_OF_PLUS, TabPage, TabTitle } from '@/components/layout/tab-page';
+import { TabPage, TabTitle } from '@/components/layout/tab-page';
 import { FOCUS_WORDS } from '@/constants/words/focus';
-import { useUnsavedNotes } from '@/hooks/focus/use-unsaved-notes';
 import { checkClock } from '@/state/clock-slice';
 import { selectDateFormats, selectFocusedMatter, selectSegment } from '@/state/selectors';
 import { useAppDispatch, useAppSelector } from '@/state/store';
@@ -22,22 +22,26 @@ export default function FocusRoute(): JSX.Element {
 	);
 	const today = useAppSelector((state) => state.clock.today);
 	const dates = useAppSelector(selectDateFormats);
-	const unsavedNoteFor = useUnsavedNotes();
 
 	useFocusEffect(useCallback(() => void dispatch(checkClock()), [dispatch]));
 
 	return (
-		<TabPage hasPlus={hasActive}>
-			<PageBody className={`gap-5 ${CLEAR_OF_PLUS}`}>
-				<TabTitle title={FOCUS_WORDS.title} line={dates.day(today, 'full')} />
+		<TabPage hasPlus={false}>
+			<PageBody className="gap-5">
+				<TabTitle
+					title={FOCUS_WORDS.title}
+					line={dates.day(today, 'full')}
+					hasPlus={hasActive}
+				/>
 				<DamageNotice />
 				{matter && (
 					<>
 						<FocusCard matter={matter} />
-						<AnswerPanel matterId={matter.id} unsaved={unsavedNoteFor(matter.id)} />
+						<AnswerPanel key={matter.id + today} matterId={matter.id} today={today} />
 						<RecentDays matterId={matter.id} />
 					</>
 				)}
+				<EarlierNotes />
 				{!matter && (hasActive ? <ChoosePrompt /> : <NothingYet />)}
 			</PageBody>
 		</TabPage>

@@ -1,25 +1,23 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
 
+import { TodaysNote } from '@/components/focus/todays-note';
 import { DayDot } from '@/components/log/day-dot';
 import { AppText } from '@/components/ui/app-text';
-import { Field } from '@/components/ui/field';
 import { PillButton } from '@/components/ui/pill-button';
-import { LIMITS } from '@/constants/limits';
 import { FOCUS_WORDS } from '@/constants/words/focus';
 import { useTodaysAnswer } from '@/hooks/focus/use-todays-answer';
-import type { UnsavedNote } from '@/hooks/focus/use-unsaved-notes';
-import type { Outcome } from '@/types/journal';
+import type { LocalDate, Outcome } from '@/types/journal';
 
 const OUTCOMES: readonly Outcome[] = ['stepped', 'skipped'];
 
 interface AnswerPanelProps {
 	readonly matterId: string;
-	readonly unsaved: UnsavedNote;
+	readonly today: LocalDate;
 }
 
-export function AnswerPanel({ matterId, unsaved }: AnswerPanelProps): JSX.Element {
-	const day = useTodaysAnswer(matterId, unsaved);
+export function AnswerPanel({ matterId, today }: AnswerPanelProps): JSX.Element {
+	const day = useTodaysAnswer(matterId, today);
 	const result = day.isChanging ? undefined : day.entry?.outcome;
 
 	return (
@@ -71,28 +69,7 @@ export function AnswerPanel({ matterId, unsaved }: AnswerPanelProps): JSX.Elemen
 					</View>
 				)}
 			</View>
-			<View className="gap-3">
-				<Field
-					label={FOCUS_WORDS.note}
-					placeholder={FOCUS_WORDS.notePrompt}
-					text={day.note}
-					limit={LIMITS.entryNote}
-					hint={day.isNoteUnsaved && !day.entry && FOCUS_WORDS.noteWaits}
-					onEdit={day.editNote}
-					onSubmitEditing={day.saveNote}
-					multiline
-					blurOnSubmit
-					enterKeyHint="done"
-					className="font-book"
-				/>
-				{day.entry && day.isNoteUnsaved && (
-					<PillButton
-						label={FOCUS_WORDS.saveNote}
-						onPress={day.saveNote}
-						className="self-start"
-					/>
-				)}
-			</View>
+			<TodaysNote {...day} />
 		</View>
 	);
 }

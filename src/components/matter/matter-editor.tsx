@@ -5,6 +5,7 @@ import { Page, PageBody, PageTitle, TopBar } from '@/components/layout/page';
 import type { MatterProps } from '@/components/matter/routed-matter';
 import { Message } from '@/components/ui/message';
 import { PillButton } from '@/components/ui/pill-button';
+import { LeaveGuard } from '@/components/writing/leave-guard';
 import { WritingFields } from '@/components/writing/writing-fields';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { MATTER_WORDS } from '@/constants/words/matters';
@@ -20,7 +21,11 @@ export function MatterEditor({ matter }: MatterProps): JSX.Element {
 				<Message isProblem text={WRITING_WORDS.notSaved} className="px-1 font-medium" />
 			)}
 			<View className="flex-row flex-wrap gap-2">
-				<PillButton variant="tertiary" label={COMMON_WORDS.cancel} onPress={editor.close} />
+				<PillButton
+					variant="tertiary"
+					label={COMMON_WORDS.cancel}
+					onPress={editor.cancel}
+				/>
 				<PillButton label={MATTER_WORDS.save} onPress={editor.save} className="grow" />
 			</View>
 		</>
@@ -28,14 +33,14 @@ export function MatterEditor({ matter }: MatterProps): JSX.Element {
 
 	return (
 		<Page>
+			<LeaveGuard {...editor} />
 			<TopBar />
 			<PageBody footer={footer}>
-				<PageTitle title={MATTER_WORDS.editorTitle} line={MATTER_WORDS.editorLine} />
-				<WritingFields
-					writing={editor.writing}
-					fieldError={editor.fieldError}
-					onEdit={editor.edit}
+				<PageTitle
+					title={MATTER_WORDS.editorTitle}
+					line={editor.isResumed ? MATTER_WORDS.resumedLine : MATTER_WORDS.editorLine}
 				/>
+				<WritingFields form={editor.form} fieldError={editor.fieldError} />
 			</PageBody>
 		</Page>
 	);

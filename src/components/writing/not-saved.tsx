@@ -5,24 +5,23 @@ import { Message } from '@/components/ui/message';
 import { PillButton } from '@/components/ui/pill-button';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { WRITING_WORDS } from '@/constants/words/writing';
-import type { DraftForm } from '@/hooks/draft/use-draft-form';
 
 interface NotSavedProps {
-	readonly form: DraftForm;
+	readonly onRetry: () => void;
+	readonly onDiscard: () => void;
 }
 
-export function NotSaved({ form }: NotSavedProps): JSX.Element | null {
-	if (!form.hasFailed) return null;
+export function NotSaved({ onRetry, onDiscard }: NotSavedProps): JSX.Element {
 	return (
 		<View className="flex-row flex-wrap items-center gap-x-2">
 			<Message isProblem text={WRITING_WORDS.notSaved} className="grow px-1 font-medium" />
 			<PillButton
 				variant="ghost"
 				label={COMMON_WORDS.discard}
-				onPress={form.discard}
+				onPress={onDiscard}
 				className="px-3"
 			/>
-			<PillButton variant="tertiary" label={COMMON_WORDS.retry} onPress={form.save} />
+			<PillButton variant="tertiary" label={COMMON_WORDS.retry} onPress={onRetry} />
 		</View>
 	);
 }

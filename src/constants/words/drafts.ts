@@ -11,6 +11,7 @@ export const DRAFT_WORDS = {
 	keep: 'Keep as draft',
 	kept: 'Draft kept',
 	autosaves: 'Kept as you type',
+	notKept: "The last save didn't work",
 	promote: 'Save as matter',
 	delete: 'Delete draft',
 	deleting: { done: 'Draft deleted', notDone: "The draft wasn't deleted." },
@@ -24,9 +25,11 @@ export const DRAFT_WORDS = {
 		body: 'Anything that was saved earlier stays in Drafts.',
 		verb: COMMON_WORDS.discard,
 	},
-	askDiscardExcess: {
-		title: 'Leave without the rest?',
-		body: "The part that fits is in your draft. The part past the limit isn't, and would be lost.",
+	askAboutExcess: {
+		title: 'This is more than one draft holds',
+		body: 'You can keep all of it. If you discard the rest, the draft stays as it was last saved.',
+		offer: 'Keep the rest as another draft',
 		verb: COMMON_WORDS.discard,
 	},
+	splitting: { done: 'All of it is in Drafts' },
 } as const;

@@ -1,4 +1,5 @@
-import { counted } from '@/constants/words/common';
+import { COMMON_WORDS, counted } from '@/constants/words/common';
+import { DRAFT_WORDS } from '@/constants/words/drafts';
 
 export const FOCUS_WORDS = {
 	title: 'Focus',
@@ -14,6 +15,8 @@ export const FOCUS_WORDS = {
 	chooseAnother: 'Choose a different matter',
 	answers: { stepped: 'I took a step', skipped: 'I skipped today' },
 	results: { stepped: 'You took a step today', skipped: 'You skipped today' },
+	answering: { notDone: "Today's answer wasn't recorded." },
+	otherDay: (day: string): string => `A new day has begun, so this is recorded for ${day}.`,
 	change: "Change today's answer",
 	keep: 'Keep my answer',
 	undo: 'Undo',
@@ -23,5 +26,15 @@ export const FOCUS_WORDS = {
 	noteWaits: 'This is saved with your answer.',
 	saveNote: 'Save note',
 	noteSaved: 'Note saved',
+	askDiscardNote: {
+		title: 'Discard this note?',
+		body: "Anything that was saved earlier stays. This can't be undone.",
+		verb: COMMON_WORDS.discard,
+	},
+	earlierNote: {
+		title: 'An earlier note',
+		keeping: { done: DRAFT_WORDS.kept },
+		discarding: { notDone: "The note wasn't discarded." },
+	},
 	recentDays: 'Last 14 days',
 } as const;

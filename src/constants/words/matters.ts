@@ -22,6 +22,7 @@ export const MATTER_WORDS = {
 	edit: 'Edit',
 	editorTitle: 'Edit matter',
 	editorLine: 'Earlier wording stays in History.',
+	resumedLine: "You began these changes earlier. They aren't saved yet.",
 	save: 'Save',
 	askDiscard: {
 		title: 'Discard your changes?',

@@ -15,9 +15,10 @@ export const WRITING_WORDS = {
 		`${excess < MOST_EXCESS_COUNTED ? '' : 'At least '}${counted(excess, 'character')} over the limit of ${limit}.`,
 	pasteRefused:
 		"That text is far over the limit, so it wasn't added. What was here is unchanged.",
-	restUnsaved: 'The part past the limit is not saved.',
+	restCanBeKept: 'When you leave, the rest can become another draft.',
 	titleNeeded: 'A matter needs a title.',
 	titleOffered: 'This title comes from your note. Change it if you like, then save again.',
 	titleSpills: "That's more than a title holds, so the rest goes to the start of the note.",
 	notSaved: 'Not saved',
+	notDiscarded: "That text couldn't be cleared from storage, so you may see it again.",
 } as const;

@@ -13,6 +13,6 @@ export function useDeletionQuestion(id: string, question: Question): () => Promi
 	return async () => {
 		const givesUp = await dispatch(isInDamage(id)).catch(() => hasDamage);
 		const body = `${question.body}\n\n${DAMAGE_WORDS.alsoGivesUp}`;
-		return ask(givesUp ? { ...question, body } : question);
+		return (await ask(givesUp ? { ...question, body } : question)) !== null;
 	};
 }

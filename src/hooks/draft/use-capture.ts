@@ -4,23 +4,26 @@ import { useState } from 'react';
 
 import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { type DraftForm, useDraftForm } from '@/hooks/draft/use-draft-form';
+import { useEscape } from '@/hooks/ui/use-escape';
 import { useShowToast } from '@/providers/toast';
-import { isBlankWriting, NO_WRITING, spillTitle } from '@/rules/writing';
+import { isBlankWriting, NO_WRITING } from '@/rules/writing';
+import { saveCapture } from '@/state/writes';
 
 interface Capture extends DraftForm {
-	readonly keep: () => Promise<void>;
+	readonly close: () => Promise<void>;
 }
 
 export function useCapture(): Capture {
 	const showToast = useShowToast();
-	const [draft] = useState(() => ({ id: randomUUID(), ...NO_WRITING }));
-	const form = useDraftForm(draft, spillTitle);
+	const [id] = useState(randomUUID);
+	const draft = useDraftForm(id, NO_WRITING, saveCapture);
 
-	async function keep(): Promise<void> {
-		if (!(await form.settle())) return;
-		if (!isBlankWriting(form.writing)) showToast(DRAFT_WORDS.kept);
-		form.leave(router.back);
+	async function close(): Promise<void> {
+		if (!(await draft.mayLeave())) return;
+		if (!isBlankWriting(draft.form.read())) showToast(DRAFT_WORDS.kept);
+		draft.exit.leave(router.back);
 	}
 
-	return { ...form, keep };
+	useEscape(close);
+	return { ...draft, close };
 }

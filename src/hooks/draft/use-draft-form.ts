@@ -2,59 +2,62 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { DRAFT_WORDS } from '@/constants/words/drafts';
-import { useDraftSaving } from '@/hooks/draft/use-draft-saving';
-import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
-import { type Leave, useLeaveGuard } from '@/hooks/writing/use-leave-guard';
+import { useTask } from '@/hooks/ui/use-task';
+import { type FormExit, useFormExit } from '@/hooks/writing/use-form-exit';
+import { type TextForm, useTextForm } from '@/hooks/writing/use-text-form';
 import { useAsk } from '@/providers/questions';
-import { changedFields, overlongField } from '@/rules/writing';
+import { spillTitle } from '@/rules/long-text';
+import { overlongField } from '@/rules/writing';
+import type { AppThunk } from '@/state/store';
+import { splitDraft } from '@/state/writes';
 import type { MatterField, Submission, Writing } from '@/types/journal';
 
 export interface DraftForm {
-	/** What the fields show. */
-	readonly typed: Writing;
-	/** What that amounts to as a draft. */
-	readonly writing: Writing;
-	readonly hasFailed: boolean;
-	readonly edit: (field: MatterField, text: string) => void;
-	readonly save: () => Promise<boolean>;
-	/** Saves, and resolves to whether the form can close without losing anything unasked. */
-	readonly settle: () => Promise<boolean>;
-	readonly discard: () => Promise<void>;
-	readonly leave: Leave;
+	readonly form: TextForm<MatterField>;
+	readonly exit: FormExit;
+	readonly isGuarded: (typed: Writing) => boolean;
+	/** Stores the text, and resolves to whether the form can close without losing any unasked. */
+	readonly mayLeave: () => Promise<boolean>;
+	/** For text that can't be stored. It asks first. */
+	readonly discardAndLeave: () => Promise<void>;
+}
+
+function isPastLimit(typed: Writing): boolean {
+	return overlongField(spillTitle(typed)) !== undefined;
 }
 
 /** What Capture and the Draft Editor share: autosave, and no way out that loses text. */
 export function useDraftForm(
-	draft: Submission,
-	arrange = (typed: Writing): Writing => typed,
+	id: string,
+	writing: Writing,
+	save: (draft: Submission) => AppThunk<unknown>,
 ): DraftForm {
 	const ask = useAsk();
-	const [typed, setTyped] = useState<Writing>(draft);
-	const { saved, hasFailed, saveSoon, saveNow, cancelAutosave } = useDraftSaving(draft);
-	const writing = arrange(typed);
+	const task = useTask();
+	const exit = useFormExit();
+	// Saving may move the end of the title to the note, and the fields must not follow that.
+	const [opened] = useState(writing);
+	const form = useTextForm({ ownerId: id }, opened, (typed) => save({ id, ...typed }));
 
-	const save = (): Promise<boolean> => saveNow(writing);
-	const settle = async (): Promise<boolean> =>
-		(await save()) && (!overlongField(writing) || ask(DRAFT_WORDS.askDiscardExcess));
-	const leaveScreen = useLeaveGuard(changedFields(saved, writing).length > 0, settle);
+	async function mayLeave(): Promise<boolean> {
+		if (!(await form.keepNow())) return false;
+		if (!isPastLimit(form.read())) return true;
 
-	// The app may not come back, so text whose autosave failed gets another try.
-	useAppStateChange((isInForeground) => hasFailed && !isInForeground && save());
-
-	const leave: Leave = (navigate) => {
-		cancelAutosave();
-		leaveScreen(navigate);
-	};
-
-	function edit(field: MatterField, text: string): void {
-		const next = { ...typed, [field]: text };
-		setTyped(next);
-		saveSoon(arrange(next));
+		const answer = await ask(DRAFT_WORDS.askAboutExcess);
+		if (answer === 'offer')
+			return task.run(DRAFT_WORDS.splitting, () =>
+				form.save((typed) => splitDraft({ id, ...typed })),
+			);
+		if (answer) form.discard();
+		return answer !== null;
 	}
 
-	async function discard(): Promise<void> {
-		if (await ask(DRAFT_WORDS.askDiscardUnsaved)) leave(router.back);
+	async function discardAndLeave(): Promise<void> {
+		if (!(await ask(DRAFT_WORDS.askDiscardUnsaved))) return;
+		form.discard();
+		exit.leave(router.back);
 	}
 
-	return { typed, writing, hasFailed, edit, save, settle, discard, leave };
+	const isGuarded = (typed: Writing): boolean => form.edits.isPending || isPastLimit(typed);
+	return { form, exit, isGuarded, mayLeave, discardAndLeave };
 }

@@ -3,67 +3,73 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { LIMITS } from '@/constants/limits';
 import { FOCUS_WORDS } from '@/constants/words/focus';
-import type { UnsavedNote } from '@/hooks/focus/use-unsaved-notes';
 import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
 import { useTask } from '@/hooks/ui/use-task';
+import { type TextForm, useTextForm } from '@/hooks/writing/use-text-form';
+import { useAsk } from '@/providers/questions';
+import { useShowToast } from '@/providers/toast';
+import { unsavedTexts } from '@/rules/commands/unsaved';
 import { entryOn } from '@/rules/open-journal';
 import { announce, playHaptic } from '@/services/feedback';
+import { selectDateFormats } from '@/state/selectors';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 import { recordEntry, removeEntry } from '@/state/writes';
-import type { DailyEntry, Outcome } from '@/types/journal';
+import type { ChangeSet } from '@/types/change-set';
+import type { DailyEntry, LocalDate, Outcome } from '@/types/journal';
 import { countExcess } from '@/utils/characters';
+import { toOneLine } from '@/utils/text';
 
 export interface TodaysAnswer {
 	readonly entry: DailyEntry | undefined;
-	readonly note: string;
-	readonly isNoteUnsaved: boolean;
+	readonly form: TextForm<'entryNote'>;
 	readonly isChanging: boolean;
 	readonly toggleChanging: () => void;
 	readonly answer: (outcome: Outcome) => Promise<void>;
-	readonly editNote: (text: string) => void;
 	readonly saveNote: () => void;
-	readonly undo: () => Promise<void>;
+	readonly discardNote: () => Promise<void>;
+	readonly undo: () => void;
 }
 
-export function useTodaysAnswer(matterId: string, unsaved: UnsavedNote): TodaysAnswer {
+/** For one matter on one day. Its component starts afresh when either changes. */
+export function useTodaysAnswer(matterId: string, day: LocalDate): TodaysAnswer {
 	const dispatch = useAppDispatch();
+	const showToast = useShowToast();
+	const ask = useAsk();
 	const task = useTask();
-	const entry = useAppSelector((state) => entryOn(state.journal, matterId, state.clock.today));
-	const [changingId, setChangingId] = useState<string | null>(null);
+	const dates = useAppSelector(selectDateFormats);
+	const owner = { ownerId: matterId, day };
+	const target = { matterId, shownDate: day };
+	const entry = useAppSelector((state) => entryOn(state.journal, matterId, day));
+	const unsaved = useAppSelector((state) => unsavedTexts(state.journal, owner).entryNote);
+	const form = useTextForm(owner, { entryNote: unsaved ?? entry?.note ?? '' });
+	const [isChanging, setIsChanging] = useState(false);
 
-	const note = unsaved.text ?? entry?.note ?? '';
-	const isNoteUnsaved = note.trim() !== (entry?.note ?? '');
-	const isChanging = changingId === entry?.id;
-	const target = { matterId, shownDate: entry?.localDate };
-
-	function record(outcome: Outcome, result?: string): Promise<boolean> {
-		return task.run({ done: result }, () =>
-			dispatch(recordEntry({ ...target, outcome, note: unsaved.text })).then(
-				unsaved.markSaved,
-			),
-		);
-	}
+	const record = (outcome: Outcome): Promise<ChangeSet> =>
+		form.save(({ entryNote }) => recordEntry({ ...target, outcome, note: entryNote }));
 
 	async function answer(outcome: Outcome): Promise<void> {
-		if (!(await record(outcome))) return;
-		setChangingId(null);
+		let recordedDay = day;
+		const isRecorded = await task.run(FOCUS_WORDS.answering, async () => {
+			recordedDay = (await record(outcome)).added?.entries?.[0]?.localDate ?? day;
+		});
+		if (!isRecorded) return;
+		setIsChanging(false);
 		playHaptic();
 		announce(FOCUS_WORDS.results[outcome]);
+		if (recordedDay !== day) showToast(FOCUS_WORDS.otherDay(dates.day(recordedDay, 'long')));
 	}
 
 	function saveNote(): void {
-		// Text that only repeats the entry's note must not be carried into another day.
-		if (!isNoteUnsaved) unsaved.markSaved();
-		else if (entry) void record(entry.outcome, FOCUS_WORDS.noteSaved);
+		if (entry) void task.run({ done: FOCUS_WORDS.noteSaved }, () => record(entry.outcome));
 	}
 
-	async function undo(): Promise<void> {
-		if (await task.run(FOCUS_WORDS.undoing, () => dispatch(removeEntry(target))))
-			unsaved.set(note);
-	}
-
+	/** Leaving saves a note that only adds to the entry's. One that would replace words waits. */
 	function saveOnLeaving(isPresent: boolean): void {
-		if (!isPresent && countExcess(note, LIMITS.entryNote) === 0) saveNote();
+		if (isPresent) return;
+		void form.keepNow();
+		const note = toOneLine(form.read().entryNote);
+		const onlyAdds = entry && note !== entry.note && note.includes(entry.note);
+		if (onlyAdds && countExcess(note, LIMITS.entryNote) === 0) saveNote();
 	}
 	const handleScreenFocus = useEffectEvent(saveOnLeaving);
 	const isScreenFocused = useIsFocused();
@@ -72,13 +78,14 @@ export function useTodaysAnswer(matterId: string, unsaved: UnsavedNote): TodaysA
 
 	return {
 		entry,
-		note,
-		isNoteUnsaved,
+		form,
 		isChanging,
 		answer,
 		saveNote,
-		undo,
-		editNote: unsaved.set,
-		toggleChanging: () => setChangingId(entry && !isChanging ? entry.id : null),
+		toggleChanging: () => setIsChanging(!isChanging),
+		undo: () => void task.run(FOCUS_WORDS.undoing, () => dispatch(removeEntry(target))),
+		async discardNote() {
+			if (await ask(FOCUS_WORDS.askDiscardNote)) form.discard();
+		},
 	};
 }

@@ -2,39 +2,57 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { MATTER_WORDS } from '@/constants/words/matters';
-import { useLeaveGuard } from '@/hooks/writing/use-leave-guard';
+import { type FormExit, useFormExit } from '@/hooks/writing/use-form-exit';
 import { type FieldError, useMatterSubmission } from '@/hooks/writing/use-matter-submission';
+import { useStoredWriting } from '@/hooks/writing/use-stored-writing';
+import { type TextForm, useTextForm } from '@/hooks/writing/use-text-form';
 import { useAsk } from '@/providers/questions';
-import { editedFields, toWriting } from '@/rules/writing';
-import { useAppDispatch } from '@/state/store';
+import { editedFields } from '@/rules/writing';
 import { saveMatter } from '@/state/writes';
 import type { Matter, MatterField, Writing } from '@/types/journal';
 
 interface MatterEditor {
-	readonly writing: Writing;
+	readonly form: TextForm<MatterField>;
+	readonly exit: FormExit;
 	readonly fieldError: FieldError | null;
 	readonly hasFailed: boolean;
-	readonly edit: (field: MatterField, text: string) => void;
+	/** It opened on edits that were typed earlier and never saved. */
+	readonly isResumed: boolean;
+	readonly isGuarded: (typed: Writing) => boolean;
+	readonly mayLeave: () => Promise<boolean>;
 	readonly save: () => Promise<void>;
-	readonly close: () => void;
+	readonly cancel: () => void;
 }
 
 export function useMatterEditor(matter: Matter): MatterEditor {
-	const dispatch = useAppDispatch();
+	const { id } = matter;
 	const ask = useAsk();
-	const [writing, setWriting] = useState(() => toWriting(matter));
-	const { fieldError, hasFailed, submit } = useMatterSubmission(writing);
-	const leave = useLeaveGuard(editedFields(matter, writing).length > 0, () =>
-		ask(MATTER_WORDS.askDiscard),
-	);
-	const close = (): void => leave(() => router.dismissTo(`/matter?id=${matter.id}`));
+	const exit = useFormExit();
+	const form = useTextForm({ ownerId: id }, useStoredWriting(matter));
+	const { fieldError, task, submit } = useMatterSubmission();
+	const isEdited = (typed: Writing): boolean => editedFields(matter, typed).length > 0;
+	const [isResumed] = useState(() => isEdited(form.read()));
+	const close = (): void => exit.leave(() => router.dismissTo(`/matter?id=${id}`));
 
 	return {
-		writing,
+		form,
+		exit,
 		fieldError,
-		hasFailed,
-		close,
-		edit: (field, text) => setWriting((current) => ({ ...current, [field]: text })),
-		save: () => submit(() => dispatch(saveMatter({ id: matter.id, ...writing })).then(close)),
+		isResumed,
+		hasFailed: form.hasFailed || task.failure !== null,
+		isGuarded: isEdited,
+		async mayLeave() {
+			if (!(await ask(MATTER_WORDS.askDiscard))) return false;
+			form.discard();
+			return true;
+		},
+		save: () =>
+			submit(form.read(), () =>
+				form.save((typed) => saveMatter({ id, ...typed })).then(close),
+			),
+		cancel() {
+			form.discard();
+			close();
+		},
 	};
 }

@@ -88,5 +88,10 @@ export function useTask(): Task {
 		return isDone;
 	}
 
-	return { progress, failure, run, forgetFailure: () => setFailure(null) };
+	function forgetFailure(): void {
+		isFailing.current = false;
+		setFailure(null);
+	}
+
+	return { progress, failure, run, forgetFailure };
 }

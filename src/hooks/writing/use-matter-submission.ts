@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useTask } from '@/hooks/ui/use-task';
-import { toMatterText, invalidField } from '@/rules/writing';
+import { type Task, useTask } from '@/hooks/ui/use-task';
+import { invalidField, toMatterText } from '@/rules/writing';
 import type { MatterField, Writing } from '@/types/journal';
 
 /** A new object at each refusal, so that the field takes the caret each time. */
@@ -11,20 +11,20 @@ export interface FieldError {
 
 interface MatterSubmission {
 	readonly fieldError: FieldError | null;
-	readonly hasFailed: boolean;
-	readonly submit: (write: () => Promise<void>) => Promise<void>;
+	readonly task: Task;
+	readonly submit: (writing: Writing, write: () => Promise<void>) => Promise<void>;
 }
 
 /** Checks that the text can be a matter before it is written. */
-export function useMatterSubmission(writing: Writing): MatterSubmission {
+export function useMatterSubmission(): MatterSubmission {
 	const task = useTask();
 	const [fieldError, setFieldError] = useState<FieldError | null>(null);
 
-	async function submit(write: () => Promise<void>): Promise<void> {
+	async function submit(writing: Writing, write: () => Promise<void>): Promise<void> {
 		const field = invalidField(toMatterText(writing));
 		setFieldError(field ? { field } : null);
 		if (!field) await task.run({}, write);
 	}
 
-	return { fieldError, hasFailed: task.failure !== null, submit };
+	return { fieldError, task, submit };
 }

@@ -1,0 +1,35 @@
+import { usePreventRemove } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import type { FormExit } from '@/hooks/writing/use-form-exit';
+import { type TextForm, useTyped } from '@/hooks/writing/use-text-form';
+import type { MatterField, Writing } from '@/types/journal';
+
+interface LeaveGuardProps {
+	readonly form: TextForm<MatterField>;
+	readonly exit: FormExit;
+	readonly isGuarded: (typed: Writing) => boolean;
+	readonly mayLeave: () => Promise<boolean>;
+}
+
+/**
+ * While `isGuarded`, every way off the screen waits for `mayLeave`: a button, the system's back, a
+ * swipe or a link. It is a component, so that watching the text doesn't redraw the form.
+ */
+export function LeaveGuard({ form, exit, isGuarded, mayLeave }: LeaveGuardProps): null {
+	const [isLeaving, setIsLeaving] = useState(false);
+	const dropGuard = usePreventRemove(
+		useTyped(form, isGuarded) && !isLeaving,
+		async ({ repeat }) => {
+			if (await mayLeave()) exit.leave(repeat);
+		},
+	);
+
+	useEffect(() => {
+		exit.beforeLeaving(() => {
+			setIsLeaving(true);
+			dropGuard();
+		});
+	}, [exit, dropGuard]);
+	return null;
+}
