@@ -95,6 +95,7 @@ test('a full browser store shows the toast and keeps the form', async ({ app, pa
 	});
 	await capture(app, 'No room for this. '.repeat(80));
 	await app.sees("Couldn't save — your text is still here");
+	await app.sees(/^Storage is full/);
 	await expect(app.field('Title')).toHaveValue('No room for this. '.repeat(80));
 	await app.stores({ drafts: [{ title: 'Rent' }] });
 });

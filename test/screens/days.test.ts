@@ -2,9 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { setRegion } from '../support/device/region';
+import { storedText } from '../support/device/storage';
 import { launchWithFocus, phone } from '../support/phone';
 
 const at = (instant) => jest.setSystemTime(new Date(instant));
+const seesEarlierNote = (...texts) =>
+	[...texts, 'Keep as draft'].forEach((text) => phone.sees(text));
 const dots = () => screen.getAllByRole('img').map((dot) => dot.props['aria-label']);
 
 test('recording is one tap from launch, and is announced', async () => {
@@ -41,6 +44,44 @@ test.each([
 	await phone.stores({ entries: [{ note: 'Half typed' }] });
 });
 
+test('a note that would replace saved words waits for "Save note"', async () => {
+	await launchWithFocus();
+	await phone.type('Note for today', 'Rang them');
+	await phone.press('I took a step');
+	await phone.type('Note for today', 'R');
+	await phone.leave();
+	await phone.launch();
+	phone.holds('Note for today', 'R');
+	await phone.stores({ entries: [{ note: 'Rang them' }] });
+});
+
+test('a note for a matter that has left Focus shows with its matter, and can be discarded', async () => {
+	await launchWithFocus();
+	await phone.type('Note for today', 'Half typed');
+	await phone.press(/^Rent/, 'Complete', 'Back');
+	seesEarlierNote('Rent', 'Half typed');
+	await phone.press('Discard');
+	await phone.answer('Discard');
+	expect(storedText()).not.toContain('Half typed');
+});
+
+test("after travelling west, a later day's note is not written over the saved one", async () => {
+	setRegion({ timeZone: 'Asia/Tokyo' });
+	await launchWithFocus();
+	await phone.type('Note for today', 'Of the 3rd');
+	await phone.press('I took a step');
+	at('2027-04-03T16:00:00Z');
+	await phone.leave().then(phone.comeBack);
+	await phone.type('Note for today', 'Of the 4th');
+
+	setRegion({ timeZone: 'America/Lima' });
+	await phone.press('I skipped today');
+	await phone.leave().then(phone.comeBack);
+	phone.holds('Note for today', 'Of the 3rd');
+	seesEarlierNote('Sunday 4 April', 'Of the 4th');
+	await phone.stores({ entries: [{ localDate: '2027-04-03', note: 'Of the 3rd' }] });
+});
+
 test('a note past its limit is refused, and stays', async () => {
 	await launchWithFocus();
 	await phone.type('Note for today', 'a'.repeat(282));
@@ -65,7 +106,8 @@ describe('at midnight', () => {
 
 			phone.sees(/^A new day has begun/);
 			phone.sees('Sunday 4 April');
-			phone.holds('Note for today', 'Typed late');
+			phone.holds('Note for today', '');
+			seesEarlierNote('Saturday 3 April', 'Typed late');
 			await phone.stores({
 				entries: [{ localDate: '2027-04-03', outcome: 'stepped', note: '' }],
 			});
@@ -82,10 +124,26 @@ describe('at midnight', () => {
 		phone.holds('Note for today', '');
 	});
 
-	test('a first answer goes to the day of the tap', async () => {
+	test('a first answer goes to the day of the tap, and its note stays with the day before', async () => {
+		await phone.type('Note for today', 'Typed before');
 		at('2027-04-03T23:01:00Z');
+		await phone.wait(1000);
+		await phone.type('Note for today', 'Typed before, and after');
 		await phone.press('I took a step');
-		await phone.stores({ entries: [{ localDate: '2027-04-04' }] });
+		await phone.stores({ entries: [{ localDate: '2027-04-04', note: '' }] });
+		phone.sees('A new day has begun, so this is recorded for 4 April.');
+		seesEarlierNote('Saturday 3 April', 'Typed before, and after');
+	});
+
+	test('the note of an undone day is there tomorrow, and can be kept as a draft', async () => {
+		await phone.type('Note for today', 'Rang them');
+		await phone.press('I took a step', 'Undo');
+		at('2027-04-04T08:00:00Z');
+		await phone.launch();
+		seesEarlierNote('Saturday 3 April', 'Rang them');
+		await phone.press('Keep as draft');
+		phone.sees('Rang them', 0);
+		await phone.stores({ entries: [], drafts: [{ note: 'Rang them' }] });
 	});
 
 	test.each([

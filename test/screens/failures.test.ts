@@ -53,6 +53,7 @@ test('a failed action leaves the screen as it was', async () => {
 	mockStore.failNextWrite();
 	await phone.press(/^Rent/, 'Complete');
 	phone.sees(TOAST);
+	phone.sees("The matter wasn't completed.");
 	phone.sees('In focus');
 });
 
@@ -85,9 +86,12 @@ describe('while autosave keeps failing', () => {
 	});
 
 	test('the person can discard the text', async () => {
-		await phone.press('Discard');
+		await phone.type('Title', 'Tax return is very late');
+		await phone.press('Try again', 'Discard');
 		await phone.answer('Discard');
 		phone.sees('I took a step');
+		await phone.wait(1000);
+		phone.sees(/Couldn't|couldn't/, 0);
 	});
 });
 

@@ -17,7 +17,7 @@ export async function createMatter(app, title) {
 	await app.sees(/^Created\s·/);
 }
 
-async function createFocus(app, title) {
+export async function createFocus(app, title) {
 	await createMatter(app, title);
 	await app.press('Back');
 	await app.tab('Focus');

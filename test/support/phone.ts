@@ -86,6 +86,8 @@ export const phone = {
 		for (const name of names) await phone.tap(screen.getByRole('button', { name }));
 	},
 
+	pressFirst: (name) => phone.tap(screen.getAllByRole('button', { name })[0]),
+
 	async tab(...names) {
 		for (const name of names) await phone.tap(screen.getByRole('tab', { name }));
 	},
@@ -117,6 +119,13 @@ export const phone = {
 		expect({ text, count: screen.queryAllByText(text).length }).toEqual({ text, count });
 	},
 
+	fields: () => screen.container.queryAll((node) => node.type === 'TextInput'),
+	/** What the fields opened with, as one text. */
+	typedText: () =>
+		phone
+			.fields()
+			.map(({ props }) => props.defaultValue)
+			.join(' '),
 	holds: (label, text) => expect(screen.getByLabelText(label)).toHaveDisplayValue(text),
 	stores: async (journal) => expect(await storedJournal()).toMatchObject(journal),
 
