@@ -1,23 +1,25 @@
-import type { GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
 
-const DOUBLE_TAP_MS = 350;
-const DOUBLE_TAP_REACH = 24;
+import { isSecondTap } from '@/utils/double-tap';
 
-let previous = { timestamp: -Infinity, pageX: 0, pageY: 0 };
+/** iOS sends these too. Its page coordinates start afresh in each modal. */
+interface Touch extends NativeTouchEvent {
+	readonly screenX: number;
+	readonly screenY: number;
+}
 
 /** Ignores the second half of a double tap, which may land on a control that has just appeared. */
 export function singleTap(onPress: () => void): (event?: GestureResponderEvent) => void {
 	return (event) => {
-		const { timestamp = 0, pageX = 0, pageY = 0 } = event?.nativeEvent ?? {};
-		// A press from a screen reader or a keyboard has no place on the screen.
-		const isRepeat =
-			pageX > 0 &&
-			timestamp - previous.timestamp < DOUBLE_TAP_MS &&
-			Math.hypot(pageX - previous.pageX, pageY - previous.pageY) < DOUBLE_TAP_REACH;
-		if (isRepeat) return;
-		previous = { timestamp, pageX, pageY };
-		onPress();
+		const touch: Partial<Touch> = event?.nativeEvent ?? {};
+		const { timestamp = 0, pageX = 0, pageY = 0, screenX = pageX, screenY = pageY } = touch;
+		if (!isSecondTap({ time: timestamp, x: screenX, y: screenY })) onPress();
 	};
+}
+
+/** Lets a plain view take a single tap without becoming a control. */
+export function tapProps(onTap: () => void): object {
+	return { onStartShouldSetResponder: () => true, onResponderRelease: singleTap(onTap) };
 }
 
 /** A phone's keyboard already presses any control with Space. */

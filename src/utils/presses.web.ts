@@ -1,10 +1,20 @@
 import type { KeyboardEvent, MouseEvent } from 'react';
 
+import { isSecondTap } from '@/utils/double-tap';
+
 /** Ignores the second half of a double click, which may land on a control that has just appeared. */
 export function singleTap(onPress: () => void): (event: MouseEvent) => void {
-	return (event) => {
-		if (!(event.detail > 1)) onPress();
+	return ({ detail, timeStamp: time, clientX: x, clientY: y }) => {
+		// Every browser counts a mouse's clicks, but a finger's may each come as a first.
+		const mayBeFinger = detail === 1 && navigator.maxTouchPoints > 0;
+		if (detail > 1 || (mayBeFinger && isSecondTap({ time, x, y }))) return;
+		onPress();
 	};
+}
+
+/** Lets a plain view take a single tap without becoming a control. */
+export function tapProps(onTap: () => void): object {
+	return { onClick: singleTap(onTap) };
 }
 
 /** React Native for Web gives Space to buttons only, and not to tabs, radios or switches. */

@@ -1,11 +1,13 @@
 import type { JSX, PropsWithChildren } from 'react';
-import { type GestureResponderEvent, Modal, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '@/components/ui/keyboard';
 import { ToastView } from '@/components/ui/toast-view';
+import { useOverlayEscape } from '@/hooks/ui/use-escape';
 import { useLock } from '@/providers/lock';
 import { classNames } from '@/utils/class-names';
+import { tapProps } from '@/utils/presses';
 
 export interface OverlayProps extends PropsWithChildren {
 	readonly title: string;
@@ -17,6 +19,7 @@ export interface OverlayProps extends PropsWithChildren {
  * Android's back. It would sit above the lock, so it steps aside while the app is locked.
  */
 export function Overlay({ title, onClose, children }: OverlayProps): JSX.Element | null {
+	useOverlayEscape(onClose);
 	if (useLock().isLocked) return null;
 	return (
 		<Modal
@@ -25,7 +28,8 @@ export function Overlay({ title, onClose, children }: OverlayProps): JSX.Element
 			navigationBarTranslucent
 			supportedOrientations={['portrait', 'landscape']}
 			aria-label={title}
-			onRequestClose={onClose}
+			// In a browser this is any release of Escape, even the one that opened the overlay.
+			onRequestClose={Platform.OS === 'web' ? undefined : onClose}
 		>
 			{children}
 			<ToastView />
@@ -40,22 +44,10 @@ interface BackdropProps extends PropsWithChildren {
 
 export function Backdrop({ onClose, className, children }: BackdropProps): JSX.Element {
 	const { top } = useSafeAreaInsets();
-
-	function handleRelease(event: GestureResponderEvent): void {
-		// Keeps a browser from following the touch with a click on what lies beneath.
-		event.preventDefault();
-		onClose();
-	}
-
 	return (
 		<View className="flex-1" onAccessibilityEscape={onClose}>
 			{/* Not a Pressable, which would be the first thing to take focus. */}
-			<View
-				aria-hidden
-				className="absolute inset-0 bg-backdrop"
-				onStartShouldSetResponder={() => true}
-				onResponderRelease={handleRelease}
-			/>
+			<View aria-hidden className="absolute inset-0 bg-backdrop" {...tapProps(onClose)} />
 			<AboveKeyboard>
 				<View
 					pointerEvents="box-none"
