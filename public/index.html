@@ -47,6 +47,14 @@
 				field-sizing: content;
 				resize: none;
 			}
+			/* Each paragraph runs in its own direction, instead of in the first one's. */
+			[dir='auto'] {
+				unicode-bidi: plaintext;
+			}
+			input,
+			textarea {
+				text-align: start;
+			}
 			body :focus-visible {
 				outline: 2px solid var(--foreground);
 				outline-offset: 2px;

@@ -1,8 +1,24 @@
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const LETTER = /\p{L}/u;
 
 /** Text runs the way of its first letter. */
 export function isRightToLeft(text: string): boolean {
-	return RIGHT_TO_LEFT.test(text) && RIGHT_TO_LEFT.test(/\p{L}/u.exec(text)?.[0] ?? '');
+	return RIGHT_TO_LEFT.test(text) && RIGHT_TO_LEFT.test(LETTER.exec(text)?.[0] ?? '');
+}
+
+/** Cuts text wherever a paragraph runs the other way from the one before it. */
+export function splitByDirection(text: string): string[] {
+	if (!RIGHT_TO_LEFT.test(text)) return [text];
+	const blocks: string[][] = [[]];
+	let wasRightToLeft: boolean | undefined;
+	for (const paragraph of text.split('\n')) {
+		if (LETTER.test(paragraph)) {
+			if (wasRightToLeft === !isRightToLeft(paragraph)) blocks.push([]);
+			wasRightToLeft = isRightToLeft(paragraph);
+		}
+		blocks.at(-1)?.push(paragraph);
+	}
+	return blocks.map((paragraphs) => paragraphs.join('\n'));
 }
 
 /** Fences off words that could otherwise reorder the sentence around them. */

@@ -1,8 +1,8 @@
 import type { JSX } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps, View } from 'react-native';
 
 import { classNames } from '@/utils/class-names';
-import { isRightToLeft } from '@/utils/direction';
+import { isRightToLeft, splitByDirection } from '@/utils/direction';
 
 /** Titles are large already, so they grow less with the text size than the rest does. */
 const TITLES = {
@@ -30,17 +30,29 @@ interface AppTextProps extends TextProps {
 	readonly kind?: keyof typeof STYLES;
 }
 
+/** A browser aligns each paragraph by its script. A phone aligns a whole text by the app's language. */
+const NEEDS_ALIGNING = Platform.OS !== 'web';
+
+export function alignmentOf(text: string): string | undefined {
+	return NEEDS_ALIGNING && isRightToLeft(text) ? 'text-right' : undefined;
+}
+
 export function AppText({ kind = 'body', className, ...props }: AppTextProps): JSX.Element {
-	// iOS aligns text by the app's language, whatever script it is in.
-	const isReversed = typeof props.children === 'string' && isRightToLeft(props.children);
+	const text = typeof props.children === 'string' ? props.children : '';
+	const blocks = NEEDS_ALIGNING && !props.numberOfLines ? splitByDirection(text) : [text];
+	if (blocks.length > 1)
+		return (
+			<View>
+				{blocks.map((block, index) => (
+					<AppText key={index} kind={kind} className={className} {...props}>
+						{block}
+					</AppText>
+				))}
+			</View>
+		);
 	return (
 		<Text
-			className={classNames(
-				'text-foreground',
-				STYLES[kind],
-				isReversed && 'text-right',
-				className,
-			)}
+			className={classNames('text-foreground', STYLES[kind], alignmentOf(text), className)}
 			maxFontSizeMultiplier={kind in TITLES ? TITLE_GROWTH : undefined}
 			{...props}
 		/>
