@@ -17,7 +17,7 @@ interface KeySetupProps {
 }
 
 export function KeySetup({ verb, onConfirmed, onCancel }: KeySetupProps): JSX.Element {
-	const { step, newKey, goTo, goBack, ...form } = useKeySetup(onConfirmed, onCancel);
+	const { step, newKey, goTo, goBack, textRef, ...form } = useKeySetup(onConfirmed, onCancel);
 
 	if (step === 'damaged') {
 		return (
@@ -42,9 +42,9 @@ export function KeySetup({ verb, onConfirmed, onCancel }: KeySetupProps): JSX.El
 				line={isNew ? KEY_WORDS.confirmLine : KEY_WORDS.typeKeptLine}
 			/>
 			<KeyField
-				typed={form.typed}
+				textRef={textRef}
 				problem={form.failure}
-				onEdit={form.edit}
+				onEdit={form.forgetFailure}
 				onSubmitEditing={form.submit}
 			/>
 			{isNew && (

@@ -15,21 +15,16 @@ interface RestoreKeyProps {
 }
 
 export function RestoreKey({ task, onSubmit }: RestoreKeyProps): JSX.Element {
-	const typed = useRef('');
-	const submit = (): void => onSubmit(typed.current);
-
-	function handleEdit(text: string): void {
-		task.forgetFailure();
-		typed.current = text;
-	}
+	const textRef = useRef('');
+	const submit = (): void => onSubmit(textRef.current);
 
 	return (
 		<StepPage footer={<PillButton label={COMMON_WORDS.continue} onPress={submit} />}>
 			<PageTitle title={RESTORE_WORDS.action} line={RESTORE_WORDS.needsKey} />
 			<KeyField
-				typed={typed}
+				textRef={textRef}
 				problem={task.failure}
-				onEdit={handleEdit}
+				onEdit={task.forgetFailure}
 				onSubmitEditing={submit}
 			/>
 			<TaskStatus progress={task.progress} failure={null} />

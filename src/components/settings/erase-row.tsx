@@ -13,7 +13,7 @@ interface EraseDialogProps {
 }
 
 function EraseDialog({ onClose }: EraseDialogProps): JSX.Element {
-	const { isLastStep, canProceed, edit, proceed } = useErase();
+	const { isLastStep, textRef, canProceed, edit, proceed } = useErase();
 
 	return (
 		<DialogBox
@@ -30,6 +30,7 @@ function EraseDialog({ onClose }: EraseDialogProps): JSX.Element {
 					label={ERASE_WORDS.field}
 					autoCapitalize="characters"
 					autoCorrect={false}
+					textRef={textRef}
 					onEdit={edit}
 					onSubmitEditing={proceed}
 				/>

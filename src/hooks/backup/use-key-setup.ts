@@ -13,11 +13,11 @@ interface KeySetup {
 	readonly step: KeyStep;
 	/** Null until it is stored, so that nobody writes down a key that a relaunch would forget. */
 	readonly newKey: string | null;
-	readonly typed: RefObject<string>;
+	readonly textRef: RefObject<string>;
 	readonly failure: string | null;
 	readonly goTo: (step: KeyStep) => void;
 	readonly goBack: () => void;
-	readonly edit: (text: string) => void;
+	readonly forgetFailure: () => void;
 	readonly submit: () => Promise<void>;
 }
 
@@ -30,7 +30,7 @@ export function useKeySetup(
 	const isDamaged = useAppSelector(selectIsKeyDamaged);
 	const [step, setStep] = useState<KeyStep>(isDamaged ? 'damaged' : 'show-new');
 	const [newKey, setNewKey] = useState<string | null>(null);
-	const typed = useRef('');
+	const textRef = useRef('');
 	const [failure, setFailure] = useState<string | null>(null);
 
 	useEffect(() => {
@@ -48,14 +48,9 @@ export function useKeySetup(
 		else onCancel();
 	}
 
-	function edit(text: string): void {
-		setFailure(null);
-		typed.current = text;
-	}
-
 	async function submit(): Promise<void> {
 		try {
-			const key = parseRecoveryKey(typed.current);
+			const key = parseRecoveryKey(textRef.current);
 			if (step === 'check-new' && key !== newKey) throw new BackupError('key-differs');
 			await onConfirmed(key);
 		} catch (error) {
@@ -63,5 +58,14 @@ export function useKeySetup(
 		}
 	}
 
-	return { step, newKey, typed, failure, goTo, goBack, edit, submit };
+	return {
+		step,
+		newKey,
+		textRef,
+		failure,
+		goTo,
+		goBack,
+		submit,
+		forgetFailure: () => setFailure(null),
+	};
 }

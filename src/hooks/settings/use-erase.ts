@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 
 import { ERASE_WORDS } from '@/constants/words/settings';
 import { useTask } from '@/hooks/ui/use-task';
@@ -10,6 +10,7 @@ import { succeeds } from '@/utils/async';
 
 interface Erase {
 	readonly isLastStep: boolean;
+	readonly textRef: RefObject<string>;
 	readonly canProceed: boolean;
 	readonly edit: (text: string) => void;
 	readonly proceed: () => Promise<void>;
@@ -19,6 +20,7 @@ export function useErase(): Erase {
 	const dispatch = useAppDispatch();
 	const task = useTask();
 	const [isLastStep, setIsLastStep] = useState(false);
+	const textRef = useRef('');
 	const [isWordTyped, setIsWordTyped] = useState(false);
 	const canProceed = !isLastStep || isWordTyped;
 	const edit = (text: string): void =>
@@ -33,5 +35,5 @@ export function useErase(): Erase {
 			router.dismissTo('/');
 	}
 
-	return { isLastStep, canProceed, edit, proceed };
+	return { isLastStep, textRef, canProceed, edit, proceed };
 }
