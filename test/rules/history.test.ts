@@ -1,6 +1,8 @@
-import { describeEvent } from '@/rules/views/history';
+import fc from 'fast-check';
+
+import { describeChanges, describeEvent, needsMarks } from '@/rules/views/history';
 import { createDateFormats } from '@/utils/date-format';
-import { diffWording } from '@/utils/word-diff';
+import { diffWording, partsByLine } from '@/utils/word-diff';
 
 const dates = createDateFormats({ locale: 'en-GB', timeZone: 'Europe/London' }, '2027-04-03');
 const answer = (outcome, note = '') => JSON.stringify({ localDate: '2027-04-03', outcome, note });
@@ -27,6 +29,16 @@ test.each([
 		'اجاره',
 		'وام ۲',
 		"Title changed from '\u2068اجاره\u2069' to '\u2068وام ۲\u2069'",
+	],
+	['field_edited', 'note', '', 'Hello!\nسلام!', "Note added: 'Hello! \u2068سلام!\u2069'"],
+	['field_edited', 'title', 'The  rent', 'The rent', "Title changed. Space removed after 'The'"],
+	['field_edited', 'title', 'Anyway', 'Any way', "Title changed from 'Anyway' to 'Any way'"],
+	[
+		'entry_changed',
+		null,
+		answer('skipped', 'Too tired'),
+		answer('skipped', 'Too  tired'),
+		"Note for 3 Apr changed. Space added after 'Too'",
 	],
 	['field_edited', 'firstStep', null, 'Call $& ask', "First step added: 'Call $& ask'"],
 	['field_edited', 'note', 'Late\nagain', '', "Note removed. It read 'Late again'"],
@@ -85,5 +97,74 @@ describe('the words that an edit changed', () => {
 		['Ask 👨‍👩‍👧', 'Ask 👨‍👩‍👦', ['Ask', '-👨‍👩‍👧', '+👨‍👩‍👦']],
 	])('are whole in %s', (before, after, parts) => {
 		expect(marked(before, after)).toEqual(parts);
+	});
+});
+
+describe('a change of spacing', () => {
+	const SIGNS = { kept: '', added: '+', removed: '-' };
+	const shown = (before, after) =>
+		partsByLine(diffWording(before, after)).map((line) =>
+			line
+				.map(({ kind, text }) => SIGNS[kind] + text)
+				.join('')
+				.trim(),
+		);
+
+	test.each([
+		['Late again', 'Late\nagain', ['Late +¶', 'again'], "Line break added after 'Late'"],
+		['Late again', 'Late \nagain', ['Late +¶', 'again'], "Line break added after 'Late'"],
+		['Late\nagain', 'Late\n\nagain', ['Late +¶', 'again'], "Line break added after 'Late'"],
+		['Late\nagain', 'Late again', ['Late -¶ again'], "Line break removed after 'Late'"],
+		['Late again', 'Late  again', ['Late +• again'], "Space added after 'Late'"],
+		['Late \nagain', 'Late\nagain', ['Late -•', 'again'], "Space removed after 'Late'"],
+		['Late again', 'Late\tagain', ['Late +• again'], "Spacing changed after 'Late'"],
+		['房租账单', '房租\n账单', ['房租 +¶', '账单'], "Line break added after '租'"],
+	])('from %j to %j is marked in its place, and said', (before, after, lines, sentence) => {
+		expect(shown(before, after)).toEqual(lines);
+		for (const [field, name] of [
+			['note', 'Note'],
+			['firstStep', 'First step'],
+		]) {
+			const event = { kind: 'field_edited', field, before, after };
+			expect(needsMarks(event)).toBe(true);
+			expect(describeEvent(event, dates)).toBe(`${name} changed. ${sentence}`);
+		}
+	});
+
+	test('in a long note comes with five words on either side', () => {
+		const words = 'a b c d e f g h';
+		expect(shown(`${words} ${words}`, `${words}\n${words}`)).toEqual([
+			'… d e f g h +¶',
+			'a b c d e …',
+		]);
+	});
+
+	test('shows beside a change of words elsewhere', () => {
+		expect(shown('Late again on Monday', 'Late\nagain on Friday')).toEqual([
+			'Late +¶',
+			'again on -Monday +Friday',
+		]);
+	});
+
+	test('is not made up where a word joins or leaves the end of a line', () => {
+		expect(shown('Late\nagain', 'Late rent\nagain')).toEqual(['Late +rent', 'again']);
+		expect(shown('Late rent\nagain', 'Late\nagain')).toEqual(['Late -rent', 'again']);
+	});
+
+	test('any two wordings that differ show a mark, and say a change', () => {
+		const piece = fc.constantFrom('a', 'b', '租', 'س', ' ', ' ', '\n', '\r\n', '\t', '\u3000');
+		const pieces = fc.array(piece, { maxLength: 4 }).map((list) => list.join(''));
+		fc.assert(
+			fc.property(pieces, pieces, pieces, pieces, (start, old, fresh, end) => {
+				const [before, after] = [old, fresh].map((middle) => (start + middle + end).trim());
+				const parts = diffWording(before, after);
+				const isMarked = partsByLine(parts)
+					.flat()
+					.some(({ kind }) => kind !== 'kept');
+				expect(isMarked).toBe(before !== after);
+				expect(describeChanges(parts).length > 0).toBe(before !== after);
+			}),
+			{ seed: 1, numRuns: 2000 },
+		);
 	});
 });

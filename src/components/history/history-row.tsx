@@ -1,10 +1,11 @@
 import { type JSX, memo } from 'react';
 import { View } from 'react-native';
 
-import { NoteEdit } from '@/components/history/note-edit';
+import { TextEdit } from '@/components/history/text-edit';
 import { AppText } from '@/components/ui/app-text';
 import { HISTORY_WORDS } from '@/constants/words/history';
-import { describeEvent, isLongNoteEdit } from '@/rules/views/history';
+import { FIELD_NAMES } from '@/constants/words/writing';
+import { describeEvent, needsMarks } from '@/rules/views/history';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { ChangeEvent } from '@/types/journal';
@@ -17,19 +18,21 @@ interface HistoryRowProps {
 
 export const HistoryRow = memo(function HistoryRow({ event }: HistoryRowProps): JSX.Element {
 	const dates = useAppSelector(selectDateFormats);
-	const isLong = isLongNoteEdit(event);
+	const isMarked = needsMarks(event);
 
 	return (
 		<View className="gap-2 p-4">
 			<AppText className="text-sm">
-				{isLong ? HISTORY_WORDS.noteEdited : describeEvent(event, dates)}
+				{isMarked
+					? HISTORY_WORDS.edited(FIELD_NAMES[event.field ?? 'note'])
+					: describeEvent(event, dates)}
 				<AppText kind="secondary">
 					{' '}
 					· {isolate(unbroken(dates.dayAndTime(event.at)))}
 				</AppText>
 			</AppText>
-			{isLong && (
-				<NoteEdit key={event.id} before={event.before ?? ''} after={event.after ?? ''} />
+			{isMarked && (
+				<TextEdit key={event.id} before={event.before ?? ''} after={event.after ?? ''} />
 			)}
 		</View>
 	);

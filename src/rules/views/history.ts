@@ -6,18 +6,38 @@ import type { ChangeEvent, DayAnswer } from '@/types/journal';
 import { answerTextSchema } from '@/types/schema';
 import { countExcess } from '@/utils/characters';
 import type { DateFormats } from '@/utils/date-format';
-import { isolate } from '@/utils/direction';
+import { isolate, splitByDirection } from '@/utils/direction';
 import { toOneLine } from '@/utils/text';
+import { type DiffPart, diffWording } from '@/utils/word-diff';
 
 const LONGEST_QUOTED_NOTE = 80;
 
 function quote(text: string): string {
-	return isolate(toOneLine(text));
+	return splitByDirection(text)
+		.map((block) => isolate(toOneLine(block)))
+		.join(' ');
+}
+
+/** A sentence for each change among the parts. */
+export function describeChanges(parts: readonly DiffPart[]): string[] {
+	return parts.flatMap(({ kind, text, spacing }) => {
+		if (spacing) return WORDS.spacing[spacing.change](quote(spacing.word));
+		return kind === 'kept' ? [] : WORDS.spoken[kind](text.trim());
+	});
+}
+
+/** Empty unless spacing is all that changed, which two quotations wouldn't show. */
+function describeSpacing(before: string, after: string): string[] {
+	if (before.replace(/\s/g, '') !== after.replace(/\s/g, '')) return [];
+	const changes = diffWording(before, after).filter(({ kind }) => kind !== 'kept');
+	return changes.every(({ spacing }) => spacing) ? describeChanges(changes) : [];
 }
 
 function describeEdit(name: string, before: string | null, after: string | null): string {
 	if (!before) return WORDS.added(name, quote(after ?? ''));
 	if (!after) return WORDS.removed(name, quote(before));
+	const spacing = describeSpacing(before, after);
+	if (spacing.length > 0) return [WORDS.edited(name), ...spacing].join('. ');
 	return WORDS.changed(name, quote(before), quote(after));
 }
 
@@ -64,8 +84,11 @@ export function describeEvent(
 	}
 }
 
-/** Such an edit reads better as the words added and removed than as two long quotations. */
-export function isLongNoteEdit({ kind, field, before, after }: ChangeEvent): boolean {
-	if (kind !== 'field_edited' || field !== 'note') return false;
-	return [before, after].some((text) => countExcess(text ?? '', LONGEST_QUOTED_NOTE) > 0);
+/** An edit to a long note, or to spacing, reads better marked in place than as two quotations. */
+export function needsMarks({ kind, field, before, after }: ChangeEvent): boolean {
+	if (kind !== 'field_edited' || field === 'title') return false;
+	const wordings = [before ?? '', after ?? ''] as const;
+	const isLongNote =
+		field === 'note' && wordings.some((text) => countExcess(text, LONGEST_QUOTED_NOTE) > 0);
+	return isLongNote || diffWording(...wordings).some(({ spacing }) => spacing);
 }
