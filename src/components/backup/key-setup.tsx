@@ -17,7 +17,7 @@ interface KeySetupProps {
 }
 
 export function KeySetup({ verb, onConfirmed, onCancel }: KeySetupProps): JSX.Element {
-	const { step, newKey, goTo, goBack, textRef, ...form } = useKeySetup(onConfirmed, onCancel);
+	const { step, newKey, goTo, goBack, edits, ...form } = useKeySetup(onConfirmed, onCancel);
 
 	if (step === 'damaged') {
 		return (
@@ -42,7 +42,7 @@ export function KeySetup({ verb, onConfirmed, onCancel }: KeySetupProps): JSX.El
 				line={isNew ? KEY_WORDS.confirmLine : KEY_WORDS.typeKeptLine}
 			/>
 			<KeyField
-				textRef={textRef}
+				edits={edits}
 				problem={form.failure}
 				onEdit={form.forgetFailure}
 				onSubmitEditing={form.submit}

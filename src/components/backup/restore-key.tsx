@@ -1,4 +1,4 @@
-import { type JSX, useRef } from 'react';
+import type { JSX } from 'react';
 
 import { KeyField } from '@/components/backup/key-field';
 import { StepPage } from '@/components/backup/step-page';
@@ -7,6 +7,7 @@ import { PillButton } from '@/components/ui/pill-button';
 import { TaskStatus } from '@/components/ui/task-status';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { RESTORE_WORDS } from '@/constants/words/restore';
+import { useEdits } from '@/hooks/ui/use-edits';
 import type { Task } from '@/hooks/ui/use-task';
 
 interface RestoreKeyProps {
@@ -15,14 +16,14 @@ interface RestoreKeyProps {
 }
 
 export function RestoreKey({ task, onSubmit }: RestoreKeyProps): JSX.Element {
-	const textRef = useRef('');
-	const submit = (): void => onSubmit(textRef.current);
+	const edits = useEdits();
+	const submit = (): void => onSubmit(edits.texts.text ?? '');
 
 	return (
 		<StepPage footer={<PillButton label={COMMON_WORDS.continue} onPress={submit} />}>
 			<PageTitle title={RESTORE_WORDS.action} line={RESTORE_WORDS.needsKey} />
 			<KeyField
-				textRef={textRef}
+				edits={edits}
 				problem={task.failure}
 				onEdit={task.forgetFailure}
 				onSubmitEditing={submit}

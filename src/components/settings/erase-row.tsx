@@ -13,7 +13,7 @@ interface EraseDialogProps {
 }
 
 function EraseDialog({ onClose }: EraseDialogProps): JSX.Element {
-	const { isLastStep, textRef, canProceed, edit, proceed } = useErase();
+	const { isLastStep, edits, canProceed, edit, proceed } = useErase();
 
 	return (
 		<DialogBox
@@ -30,7 +30,7 @@ function EraseDialog({ onClose }: EraseDialogProps): JSX.Element {
 					label={ERASE_WORDS.field}
 					autoCapitalize="characters"
 					autoCorrect={false}
-					textRef={textRef}
+					edits={edits}
 					onEdit={edit}
 					onSubmitEditing={proceed}
 				/>

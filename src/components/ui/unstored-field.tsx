@@ -1,20 +1,19 @@
-import { type JSX, type RefObject, useState } from 'react';
+import { type JSX, useSyncExternalStore } from 'react';
 
 import { Field, type FieldProps } from '@/components/ui/field';
+import type { Edits } from '@/utils/edits';
 
 interface UnstoredFieldProps extends Omit<FieldProps, 'text'> {
-	/** Always holds the text, also while the field is off the screen. */
-	readonly textRef: RefObject<string>;
+	readonly edits: Edits<'text'>;
 }
 
-/** A field whose text is never stored. It holds that itself, so a key redraws nothing else. */
-export function UnstoredField({ textRef, onEdit, ...props }: UnstoredFieldProps): JSX.Element {
-	const [text, setText] = useState(() => textRef.current);
+/** A field whose text stays in memory only. */
+export function UnstoredField({ edits, onEdit, ...props }: UnstoredFieldProps): JSX.Element {
+	const text = useSyncExternalStore(edits.subscribe, () => edits.texts.text ?? '');
 
-	function handleEdit(next: string): void {
-		textRef.current = next;
-		setText(next);
-		onEdit(next);
+	function handleEdit(typed: string): void {
+		edits.set('text', typed);
+		onEdit(typed);
 	}
 
 	return <Field text={text} onEdit={handleEdit} {...props} />;

@@ -1,11 +1,13 @@
-import { type RefObject, useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { KEY_WORDS } from '@/constants/words/backup';
 import { BackupError } from '@/errors/backup-error';
+import { useEdits } from '@/hooks/ui/use-edits';
 import { parseRecoveryKey } from '@/services/recovery-key';
 import { offerRecoveryKey, selectIsKeyDamaged } from '@/state/backup-slice';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 import { describeFailure } from '@/utils/describe-failure';
+import type { Edits } from '@/utils/edits';
 
 type KeyStep = 'damaged' | 'type-kept' | 'show-new' | 'check-new';
 
@@ -13,7 +15,7 @@ interface KeySetup {
 	readonly step: KeyStep;
 	/** Null until it is stored, so that nobody writes down a key that a relaunch would forget. */
 	readonly newKey: string | null;
-	readonly textRef: RefObject<string>;
+	readonly edits: Edits<'text'>;
 	readonly failure: string | null;
 	readonly goTo: (step: KeyStep) => void;
 	readonly goBack: () => void;
@@ -30,7 +32,7 @@ export function useKeySetup(
 	const isDamaged = useAppSelector(selectIsKeyDamaged);
 	const [step, setStep] = useState<KeyStep>(isDamaged ? 'damaged' : 'show-new');
 	const [newKey, setNewKey] = useState<string | null>(null);
-	const textRef = useRef('');
+	const edits = useEdits();
 	const [failure, setFailure] = useState<string | null>(null);
 
 	useEffect(() => {
@@ -50,7 +52,7 @@ export function useKeySetup(
 
 	async function submit(): Promise<void> {
 		try {
-			const key = parseRecoveryKey(textRef.current);
+			const key = parseRecoveryKey(edits.texts.text ?? '');
 			if (step === 'check-new' && key !== newKey) throw new BackupError('key-differs');
 			await onConfirmed(key);
 		} catch (error) {
@@ -61,7 +63,7 @@ export function useKeySetup(
 	return {
 		step,
 		newKey,
-		textRef,
+		edits,
 		failure,
 		goTo,
 		goBack,

@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
-import { type RefObject, useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { ERASE_WORDS } from '@/constants/words/settings';
+import { useEdits } from '@/hooks/ui/use-edits';
 import { useTask } from '@/hooks/ui/use-task';
 import { loadBackupState } from '@/state/backup-slice';
 import { useAppDispatch } from '@/state/store';
 import { eraseAll } from '@/state/writes';
 import { succeeds } from '@/utils/async';
+import type { Edits } from '@/utils/edits';
 
 interface Erase {
 	readonly isLastStep: boolean;
-	readonly textRef: RefObject<string>;
+	readonly edits: Edits<'text'>;
 	readonly canProceed: boolean;
 	readonly edit: (text: string) => void;
 	readonly proceed: () => Promise<void>;
@@ -20,7 +22,7 @@ export function useErase(): Erase {
 	const dispatch = useAppDispatch();
 	const task = useTask();
 	const [isLastStep, setIsLastStep] = useState(false);
-	const textRef = useRef('');
+	const edits = useEdits();
 	const [isWordTyped, setIsWordTyped] = useState(false);
 	const canProceed = !isLastStep || isWordTyped;
 	const edit = (text: string): void =>
@@ -35,5 +37,5 @@ export function useErase(): Erase {
 			router.dismissTo('/');
 	}
 
-	return { isLastStep, textRef, canProceed, edit, proceed };
+	return { isLastStep, edits, canProceed, edit, proceed };
 }

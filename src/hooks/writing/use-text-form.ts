@@ -3,13 +3,14 @@ import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react
 
 import { WRITING_WORDS } from '@/constants/words/writing';
 import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
+import { useEdits } from '@/hooks/ui/use-edits';
 import { useTask } from '@/hooks/ui/use-task';
 import { useShowToast } from '@/providers/toast';
 import { type AppThunk, useAppDispatch } from '@/state/store';
 import { discardText, keepText } from '@/state/writes';
 import type { TextField, TextOwner, Texts } from '@/types/unsaved-text';
 import { describeFailure } from '@/utils/describe-failure';
-import { Edits } from '@/utils/edits';
+import type { Edits } from '@/utils/edits';
 
 const PAUSE_MS = 1000;
 
@@ -42,7 +43,7 @@ export function useTextForm<Field extends TextField>(
 	const dispatch = useAppDispatch();
 	const showToast = useShowToast();
 	const task = useTask();
-	const [edits] = useState(() => new Edits<Field>());
+	const edits = useEdits<Field>();
 	const [schedule] = useState(() =>
 		debounce((write: () => void) => write(), PAUSE_MS, { maxWait: LONGEST_WAIT_MS }),
 	);
