@@ -55,7 +55,10 @@ test('a long list stays virtual under another screen, and keeps its place', asyn
 	const rowInView = async () => {
 		await page.waitForTimeout(1000);
 		return page.evaluate(
-			() => document.elementFromPoint(200, 400).closest('[style*="absolute"]').textContent,
+			() =>
+				[400, 420]
+					.map((y) => document.elementFromPoint(200, y).closest('button'))
+					.find(Boolean).textContent,
 		);
 	};
 	const row = await rowInView();
