@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { JSX } from 'react';
+import { type JSX, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { PickerRow } from '@/components/focus/picker-row';
@@ -12,7 +12,7 @@ import { FOCUS_WORDS } from '@/constants/words/focus';
 import { MATTER_WORDS } from '@/constants/words/matters';
 import { useFocusChoice } from '@/hooks/focus/use-focus-choice';
 import { useSearch } from '@/hooks/ui/use-search';
-import { search } from '@/rules/views/search';
+import { searchMatters } from '@/rules/views/search';
 import { selectSegment } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { Matter } from '@/types/journal';
@@ -21,9 +21,9 @@ const LONGEST_WITHOUT_SEARCH = 7;
 
 export default function PickerRoute(): JSX.Element {
 	const matters = useAppSelector((state) => selectSegment(state, 'active'));
-	const { typed, query, setTyped } = useSearch();
+	const { query, searchFor } = useSearch();
 	const choose = useFocusChoice();
-	const found = search(matters, query);
+	const found = useMemo(() => searchMatters(matters, query), [matters, query]);
 	const isLong = matters.length > LONGEST_WITHOUT_SEARCH;
 
 	const renderRow = (matter: Matter, index: number): JSX.Element => (
@@ -47,8 +47,7 @@ export default function PickerRoute(): JSX.Element {
 							<SearchBox
 								variant="secondary"
 								label={MATTER_WORDS.search}
-								text={typed}
-								onEdit={setTyped}
+								onSearch={searchFor}
 							/>
 						</View>
 					}

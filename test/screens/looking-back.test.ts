@@ -31,7 +31,7 @@ describe('in the sample journal', () => {
 		await phone.type('Search matters', 'CAFE');
 		phone.sees(/the café, and it was not/);
 		await phone.type('Search matters', "piano dad's");
-		phone.sees('Nothing matches');
+		phone.sees('Found in Archived');
 		await phone.press('1 match in Archived');
 		phone.sees('Selling Dad’s piano');
 	});
@@ -49,7 +49,7 @@ describe('in the sample journal', () => {
 
 	test('a short picker lists active matters only, with no search', async () => {
 		await phone.follow('/picker');
-		expect(button('Talk to the landlord about the damp, In focus')).toBeOnTheScreen();
+		expect(button('Talk to the landlord about the damp In focus')).toBeOnTheScreen();
 		phone.sees(/tax return|piano|Passport/, 0);
 		expect(screen.queryByLabelText('Search matters')).toBeNull();
 	});

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { SwipeCard } from '@/components/ui/swipe-card';
 import { NoteExcerpt } from '@/components/writing/note-excerpt';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
+import { SEARCH_WORDS } from '@/constants/words/search';
 import { useDraftDeletion } from '@/hooks/draft/use-draft-deletion';
 import { draftHeadline } from '@/rules/writing';
 import { selectDateFormats } from '@/state/selectors';
@@ -29,12 +30,19 @@ export const DraftCard = memo(function DraftCard({ draft, query }: DraftCardProp
 		>
 			<AppText
 				kind="bookRow"
-				numberOfLines={2}
+				// A match may lie past the second line.
+				numberOfLines={query ? undefined : 2}
 				className={headline ? undefined : 'text-muted'}
 			>
 				{headline || DRAFT_WORDS.empty}
 			</AppText>
-			<NoteExcerpt row={{ ...draft, title: headline }} query={query} />
+			<NoteExcerpt text={draft.note} query={query} title={headline} />
+			<NoteExcerpt
+				text={draft.firstStep}
+				query={query}
+				title={headline}
+				caption={SEARCH_WORDS.inFirstStep}
+			/>
 			<AppText kind="caption">
 				{DRAFT_WORDS.edited(dates.dayAndTime(draft.updatedAt))}
 			</AppText>

@@ -24,16 +24,16 @@ export function PickerRow({ matter, query, isFirst, onPress }: PickerRowProps): 
 	return (
 		<View className="px-2">
 			{!isFirst && <RowSeparator />}
-			<Touchable
-				aria-label={isInFocus ? `${matter.title}, ${MATTER_WORDS.inFocus}` : undefined}
-				onPress={onPress}
-				className="flex-row items-center gap-3 p-4"
-			>
+			<Touchable onPress={onPress} className="flex-row items-center gap-3 p-4">
 				<View className="flex-1">
 					<AppText kind="bookRow">{matter.title}</AppText>
-					<NoteExcerpt row={matter} query={query} />
+					<NoteExcerpt text={matter.note} query={query} title={matter.title} />
 				</View>
-				{isInFocus && <Glyph icon={Check} colour="foreground" />}
+				{isInFocus && (
+					<View collapsable={false} role="img" aria-label={MATTER_WORDS.inFocus}>
+						<Glyph icon={Check} colour="foreground" />
+					</View>
+				)}
 			</Touchable>
 		</View>
 	);

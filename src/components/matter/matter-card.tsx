@@ -34,7 +34,7 @@ export const MatterCard = memo(function MatterCard({
 							{matter.firstStep}
 						</AppText>
 					) : null}
-					<NoteExcerpt row={matter} query={query} />
+					<NoteExcerpt text={matter.note} query={query} title={matter.title} />
 				</View>
 				<StatusMarks status={matter.status} isInFocus={isInFocus} />
 			</Touchable>

@@ -1,58 +1,80 @@
+import { SearchField } from 'heroui-native/search-field';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type JSX, useState } from 'react';
-import { View } from 'react-native';
 
 import { Glyph } from '@/components/ui/glyph';
-import { IconButton } from '@/components/ui/icon-button';
 import { Message } from '@/components/ui/message';
 import { TextBox, type TextBoxProps } from '@/components/ui/text-box';
 import { LONGEST_QUERY } from '@/constants/limits';
 import { SEARCH_WORDS } from '@/constants/words/search';
+import { classNames } from '@/utils/class-names';
 
-interface SearchBoxProps extends Pick<TextBoxProps, 'text' | 'onEdit' | 'variant'> {
+/**
+ * Far past where the box says that a search is too long. An input takes seconds to lay out a
+ * longer flood of combining marks.
+ */
+const LONGEST_HELD = LONGEST_QUERY * 10;
+
+interface SearchBoxProps extends Pick<TextBoxProps, 'variant'> {
 	readonly label: string;
+	readonly onSearch: (typed: string) => void;
 }
 
-export function SearchBox({ label, ...box }: SearchBoxProps): JSX.Element {
+/** Holds what is typed itself, so that a key redraws nothing around it. */
+export function SearchBox({ label, variant, onSearch }: SearchBoxProps): JSX.Element {
+	const [typed, setTyped] = useState('');
 	const [isRefused, setIsRefused] = useState(false);
 	const [focusRequest, setFocusRequest] = useState<object | null>(null);
 
+	function handleEdit(text: string): void {
+		setTyped(text);
+		onSearch(text);
+	}
+
 	function handleClear(): void {
-		box.onEdit('');
+		handleEdit('');
+		setIsRefused(false);
 		setFocusRequest({});
 	}
 
 	return (
-		<View className="gap-2">
-			<View className="justify-center">
+		<SearchField className="gap-2">
+			<SearchField.Group>
+				<SearchField.SearchIcon className="ms-1">
+					<Glyph icon={Search} size={16} />
+				</SearchField.SearchIcon>
+				{/* HeroUI's own input is a controlled one, and takes a paste of any size. */}
 				<TextBox
 					role="searchbox"
 					aria-label={label}
 					placeholder={label}
+					variant={variant}
 					enterKeyHint="search"
 					autoCapitalize="none"
 					autoCorrect={false}
-					focusRequest={focusRequest}
+					maxLength={LONGEST_HELD}
+					text={typed}
+					onEdit={handleEdit}
 					onRefusal={setIsRefused}
-					className={box.text ? 'pr-12 pl-11' : 'pl-11'}
-					{...box}
+					focusRequest={focusRequest}
+					className={classNames('min-w-0 flex-1 pl-11', typed !== '' && 'pr-12')}
 				/>
-				<View className="pointer-events-none absolute left-4">
-					<Glyph icon={Search} size={16} />
-				</View>
-				{box.text !== '' && (
-					<IconButton
-						icon={X}
-						label={SEARCH_WORDS.clear}
+				{typed !== '' && (
+					<SearchField.ClearButton
+						variant="ghost"
+						accessibilityLabel={SEARCH_WORDS.clear}
+						hitSlop={0}
 						onPress={handleClear}
-						className="absolute right-0"
-					/>
+						className="inset-e-0 size-12"
+					>
+						<Glyph icon={X} />
+					</SearchField.ClearButton>
 				)}
-			</View>
-			{(isRefused || box.text.length > LONGEST_QUERY) && (
+			</SearchField.Group>
+			{(isRefused || typed.length > LONGEST_QUERY) && (
 				<Message isProblem text={SEARCH_WORDS.tooLong(LONGEST_QUERY)} />
 			)}
-		</View>
+		</SearchField>
 	);
 }

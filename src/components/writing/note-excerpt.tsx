@@ -2,20 +2,24 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { noteExcerpt } from '@/rules/views/search';
-import type { Draft, Matter } from '@/types/journal';
+import { matchExcerpt } from '@/rules/views/excerpt';
 
 interface NoteExcerptProps {
-	readonly row: Draft | Matter;
+	readonly text: string;
 	readonly query: string;
+	/** What the row shows already. */
+	readonly title: string;
+	/** Says where the text is from, if not from the note. */
+	readonly caption?: string;
 }
 
 /** Shows why a row matches a search, where its title doesn't. */
-export function NoteExcerpt({ row, query }: NoteExcerptProps): JSX.Element | null {
-	const excerpt = noteExcerpt(row, query);
-	if (excerpt === null) return null;
+export function NoteExcerpt({ text, query, title, caption }: NoteExcerptProps): JSX.Element | null {
+	const excerpt = query && matchExcerpt(text, query, title);
+	if (!excerpt) return null;
 	return (
 		<View className="my-1 border-l-2 border-separator pl-3">
+			{caption !== undefined && <AppText kind="caption">{caption}</AppText>}
 			<AppText
 				kind="bookRow"
 				numberOfLines={3}

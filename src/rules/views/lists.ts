@@ -1,4 +1,13 @@
-import type { DailyEntry, Draft, Instant, Matter, MatterStatus, Segment } from '@/types/journal';
+import { searchMatters } from '@/rules/views/search';
+import type {
+	DailyEntry,
+	Draft,
+	Instant,
+	Journal,
+	Matter,
+	MatterStatus,
+	Segment,
+} from '@/types/journal';
 
 export const SEGMENTS: readonly Segment[] = ['active', 'done', 'archived'];
 
@@ -43,4 +52,13 @@ export function mattersIn(
 	);
 	const focused = listed.findIndex((matter) => matter.id === focusMatterId);
 	return focused > 0 ? [...listed.splice(focused, 1), ...listed] : listed;
+}
+
+/** What the Matters screen shows, and what `JournalStore.listMatters` resolves to. */
+export function listMatters(
+	{ matters, focusMatterId }: Pick<Journal, 'matters' | 'focusMatterId'>,
+	segment: Segment,
+	query: string,
+): readonly Matter[] {
+	return searchMatters(mattersIn(matters, segment, focusMatterId), query);
 }

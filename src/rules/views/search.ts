@@ -1,58 +1,50 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
-
+import type { Draft, Matter } from '@/types/journal';
 import { fold } from '@/utils/fold';
-import { toOneLine } from '@/utils/text';
 
-interface Searchable {
-	readonly title: string;
-	readonly note: string;
+/** It may still be open, so that results don't vanish while it is being typed. */
+const IN_DOUBLE_QUOTES = /"([^"]*)"?/;
+/** An apostrophe inside a word doesn't end it. */
+const IN_SINGLE_QUOTES = /'((?:[^']|\b'\b)+)'(?!\S)/;
+/** A double quote is text where it means inches, or shortens a Hebrew word. */
+const WORD = /(?:[\d\u05d0-\u05ea]"|[^ "])+/;
+const TERM = new RegExp(
+	`${IN_DOUBLE_QUOTES.source}|${IN_SINGLE_QUOTES.source}|${WORD.source}`,
+	'g',
+);
+
+/** The words and quoted phrases that a query asks for, folded. */
+export function termsOf(query: string): string[] {
+	const terms = [...fold(query).matchAll(TERM)].map(([word, double, single]) =>
+		(double ?? single ?? word).trim(),
+	);
+	return [...new Set(terms)].filter(Boolean);
 }
 
-const EXCERPT_LEAD = 24;
-const EXCERPT_LENGTH = 120;
+type Search<Row> = (rows: readonly Row[], query: string) => readonly Row[];
 
-/** Rows are immutable, so each is folded once, not at every keystroke. */
-const foldedRows = new WeakMap<Searchable, string>();
+/** The search keeps the rows whose fields hold every term, in any order. */
+function createSearch<Row extends object>(fieldsOf: (row: Row) => string[]): Search<Row> {
+	// Rows are immutable, so each is folded once, not at every keystroke.
+	const folded = new WeakMap<Row, string>();
 
-function foldedText(row: Searchable): string {
-	let text = foldedRows.get(row);
-	if (text === undefined) {
-		text = fold(`${row.title}\n${row.note}`);
-		foldedRows.set(row, text);
+	function textOf(row: Row): string {
+		// No term holds a line break, so a phrase can't run from one field into the next.
+		const text = folded.get(row) ?? fieldsOf(row).map(fold).join('\n');
+		folded.set(row, text);
+		return text;
 	}
-	return text;
+
+	return (rows, query) => {
+		const terms = termsOf(query);
+		if (terms.length === 0) return rows;
+		return rows.filter((row) => terms.every((term) => textOf(row).includes(term)));
+	};
 }
 
-function wordsOf(query: string): string[] {
-	return fold(query).split(/\s+/).filter(Boolean);
-}
+export const searchMatters = createSearch<Matter>(({ title, note }) => [title, note]);
 
-/** The rows whose title and note hold every word of the query, in any order. */
-export function search<Row extends Searchable>(
-	rows: readonly Row[],
-	query: string,
-): readonly Row[] {
-	const words = wordsOf(query);
-	if (words.length === 0) return rows;
-	return rows.filter((row) => words.every((word) => foldedText(row).includes(word)));
-}
-
-/** The part of the note around a word that the title doesn't show, or null if there is none. */
-export function noteExcerpt(row: Searchable, query: string): string | null {
-	const word = wordsOf(query).find((candidate) => !fold(row.title).includes(candidate));
-	if (word === undefined) return null;
-
-	const note = toOneLine(row.note);
-	const characters = [...splitGraphemes(note)];
-	let ahead = fold(note).indexOf(word);
-	const match = characters.findIndex((character) => (ahead -= fold(character).length) < 0);
-
-	const earliest = Math.max(0, match - EXCERPT_LEAD);
-	const start = earliest && earliest + characters.slice(earliest, match).indexOf(' ') + 1;
-	const end = start + EXCERPT_LENGTH;
-	return [
-		start > 0 ? '…' : '',
-		...characters.slice(start, end),
-		end < characters.length ? '…' : '',
-	].join('');
-}
+export const searchDrafts = createSearch<Draft>((draft) => [
+	draft.title,
+	draft.note,
+	draft.firstStep,
+]);

@@ -1,0 +1,74 @@
+import Archive from 'lucide-react-native/icons/archive';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Layers from 'lucide-react-native/icons/layers';
+import { type JSX, useState } from 'react';
+import { View } from 'react-native';
+
+import { DamageNotice } from '@/components/damage/damage-notice';
+import { LongList } from '@/components/layout/long-list';
+import { CLEAR_OF_PLUS, TabTitle } from '@/components/layout/tab-page';
+import { MatterCard } from '@/components/matter/matter-card';
+import { NoMatch } from '@/components/ui/no-match';
+import { PillButton } from '@/components/ui/pill-button';
+import { QuietNotice } from '@/components/ui/quiet-notice';
+import { SearchBox } from '@/components/ui/search-box';
+import { Segments } from '@/components/ui/segments';
+import { MATTER_WORDS } from '@/constants/words/matters';
+import { SEARCH_WORDS } from '@/constants/words/search';
+import { useMatterSearch } from '@/hooks/matter/use-matter-search';
+import { useSearch } from '@/hooks/ui/use-search';
+import type { Segment } from '@/types/journal';
+
+const ICONS = { active: Layers, done: CircleCheck, archived: Archive };
+
+export function MatterList(): JSX.Element {
+	const [segment, setSegment] = useState<Segment>('active');
+	const { query, searchFor } = useSearch();
+	const { found, elsewhere } = useMatterSearch(segment, query);
+
+	const header = (
+		<>
+			<TabTitle title={MATTER_WORDS.title} />
+			<DamageNotice />
+			<SearchBox label={MATTER_WORDS.search} onSearch={searchFor} />
+			<Segments
+				label={MATTER_WORDS.filter}
+				names={MATTER_WORDS.segments}
+				value={segment}
+				onChange={setSegment}
+			/>
+			{elsewhere.length > 0 && (
+				<View className="flex-row flex-wrap gap-2">
+					{elsewhere.map(([other, count]) => (
+						<PillButton
+							key={other}
+							variant="outline"
+							size="sm"
+							label={SEARCH_WORDS.matchesIn(count, MATTER_WORDS.segments[other])}
+							onPress={() => setSegment(other)}
+							className="px-4"
+						/>
+					))}
+				</View>
+			)}
+		</>
+	);
+	const empty = query ? (
+		<NoMatch elsewhere={elsewhere.map(([other]) => MATTER_WORDS.segments[other])} />
+	) : (
+		<QuietNotice
+			icon={ICONS[segment]}
+			title={MATTER_WORDS.none[segment]}
+			line={MATTER_WORDS.noneLine[segment]}
+		/>
+	);
+
+	return (
+		<LongList
+			rows={found}
+			renderRow={(matter) => <MatterCard matter={matter} query={query} />}
+			header={header}
+			footer={<View className={CLEAR_OF_PLUS}>{found.length === 0 && empty}</View>}
+		/>
+	);
+}
