@@ -12,7 +12,10 @@ async function front(page) {
 const controls = async (page) => (await front(page)).locator(CONTROLS).filter({ visible: true });
 
 export async function axeViolations(page) {
-	const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+	const { violations } = await new AxeBuilder({ page })
+		.options({ rules: { 'label-content-name-mismatch': { enabled: true } } })
+		.setLegacyMode()
+		.analyze();
 	return violations.flatMap(({ id, nodes }) =>
 		nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`),
 	);

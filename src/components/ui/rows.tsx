@@ -1,50 +1,64 @@
+import { ListGroup } from 'heroui-native/list-group';
+import { Switch } from 'heroui-native/switch';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type JSX, type ReactNode, useId } from 'react';
-import { View } from 'react-native';
+import { Platform, type TextProps, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { Glyph } from '@/components/ui/glyph';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { classNames } from '@/utils/class-names';
+
+const IS_BROWSER = Platform.OS === 'web';
 
 interface InfoRowProps {
 	readonly icon?: LucideIcon;
 	readonly title: string;
 	readonly line?: string;
-	readonly lineId?: string;
 	readonly trailing?: ReactNode;
 	readonly isDanger?: boolean;
 }
 
-export function InfoRow({
+interface RowContentsProps extends InfoRowProps {
+	readonly lineProps?: TextProps;
+}
+
+function RowContents({
 	icon,
 	title,
 	line,
-	lineId,
+	lineProps,
 	trailing,
 	isDanger,
-}: InfoRowProps): JSX.Element {
+}: RowContentsProps): JSX.Element {
+	return (
+		<>
+			{icon && <Glyph icon={icon} colour={isDanger ? 'danger' : 'muted'} />}
+			<ListGroup.ItemContent>
+				<ListGroup.ItemTitle className={classNames(isDanger && 'text-danger')}>
+					{title}
+				</ListGroup.ItemTitle>
+				{line ? (
+					<ListGroup.ItemDescription {...lineProps}>{line}</ListGroup.ItemDescription>
+				) : null}
+			</ListGroup.ItemContent>
+			{trailing}
+		</>
+	);
+}
+
+/** Not a `ListGroup.Item`, which takes the keyboard's focus even with nothing to do. */
+export function InfoRow(props: InfoRowProps): JSX.Element {
 	return (
 		<View className="flex-row items-center gap-3 p-4">
-			{icon && <Glyph icon={icon} colour={isDanger ? 'danger' : 'muted'} />}
-			<View className="flex-1">
-				<AppText kind="strong" className={classNames(isDanger && 'text-danger')}>
-					{title}
-				</AppText>
-				{line ? (
-					<AppText id={lineId} kind="secondary">
-						{line}
-					</AppText>
-				) : null}
-			</View>
-			{trailing}
+			<RowContents {...props} />
 		</View>
 	);
 }
 
 type ActionRowProps = InfoRowProps & TouchableProps;
 
+/** Its name is its title alone. The line follows as a phone's hint, or a browser's description. */
 export function ActionRow({
 	icon,
 	title,
@@ -54,19 +68,16 @@ export function ActionRow({
 	...props
 }: ActionRowProps): JSX.Element {
 	const lineId = useId();
+	const naming = IS_BROWSER
+		? { 'aria-describedby': line ? lineId : undefined }
+		: { 'aria-label': title, accessibilityHint: line };
 	return (
-		<Touchable
-			aria-label={title}
-			// A phone reads the hint, and a browser the description.
-			accessibilityHint={line}
-			aria-describedby={line ? lineId : undefined}
-			{...props}
-		>
-			<InfoRow
+		<Touchable as={ListGroup.Item} {...naming} {...props}>
+			<RowContents
 				icon={icon}
 				title={title}
 				line={line}
-				lineId={lineId}
+				lineProps={{ id: lineId, 'aria-hidden': IS_BROWSER }}
 				trailing={trailing}
 				isDanger={isDanger}
 			/>
@@ -83,23 +94,34 @@ interface SwitchRowProps extends Omit<ActionRowProps, 'onPress'> {
 	readonly onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the switch, so the track is only a picture of its state. */
+/** HeroUI's switch is too small a target, so the row is the control and the switch shows its state. */
 export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): JSX.Element {
-	const track = (
+	const state = (
 		<View
+			aria-hidden
+			pointerEvents="none"
+			// The pale track has too little contrast to be found without an edge.
 			className={classNames(
-				'h-6 w-12 rounded-full p-0.5',
-				isOn ? 'items-end bg-accent' : 'bg-muted',
+				'rounded-full border',
+				isOn ? 'border-transparent' : 'border-muted/75',
 			)}
 		>
-			<View className="h-5 w-7 rounded-full bg-accent-foreground" />
+			<Switch isSelected={isOn} role="none" tabIndex={-1}>
+				{/* HeroUI slides the thumb by `start`, which means nothing to a browser. */}
+				<Switch.Thumb
+					isAnimatedStyleActive={!IS_BROWSER}
+					className={
+						isOn ? 'web:end-0.5 web:bg-accent-foreground' : 'web:start-0.5 web:bg-white'
+					}
+				/>
+			</Switch>
 		</View>
 	);
 	return (
 		<ActionRow
 			role="switch"
 			aria-checked={isOn}
-			trailing={track}
+			trailing={state}
 			onPress={() => onChange(!isOn)}
 			{...props}
 		/>

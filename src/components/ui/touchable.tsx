@@ -1,10 +1,14 @@
-import type { JSX } from 'react';
+import type { ComponentType, JSX, PropsWithChildren } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
 import { classNames } from '@/utils/class-names';
 import { singleTap, spaceKeyProps } from '@/utils/presses';
 
-export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
+type ControlProps = PropsWithChildren<Omit<PressableProps, 'children'>>;
+
+export interface TouchableProps extends Omit<ControlProps, 'onPress'> {
+	/** The kind of pressable to draw, where a library has its own. */
+	readonly as?: ComponentType<ControlProps>;
 	readonly onPress: () => void;
 	/** For controls that people tap in quick runs, such as paging. */
 	readonly isRepeatable?: boolean;
@@ -12,6 +16,7 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
 
 /** Any control that isn't a pill: a full-size target that dims when pressed. */
 export function Touchable({
+	as: Control = Pressable,
 	role = 'button',
 	onPress,
 	isRepeatable,
@@ -19,7 +24,7 @@ export function Touchable({
 	...props
 }: TouchableProps): JSX.Element {
 	return (
-		<Pressable
+		<Control
 			role={role}
 			className={classNames(
 				'min-h-12 min-w-12 rounded-3xl active:opacity-60 web:-outline-offset-2!',
