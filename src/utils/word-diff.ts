@@ -2,7 +2,7 @@ import { diffArrays } from 'diff/lib/diff/array.js';
 
 import { isRightToLeft } from '@/utils/direction';
 
-export type SpacingChange =
+type SpacingChange =
 	'breakAdded' | 'breakRemoved' | 'spaceAdded' | 'spaceRemoved' | 'spaceReplaced';
 
 export interface DiffPart {
