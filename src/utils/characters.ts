@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { MOST_EXCESS_COUNTED } from '@/constants/limits';
+import { LONGEST_TEXT, MOST_EXCESS_COUNTED } from '@/constants/limits';
 
 /**
  * Just past the longest emoji, in UTF-16 units. A longer pile of combining marks counts as several
@@ -38,4 +38,11 @@ export function takeCharacters(text: string, limit: number): string {
 export function countExcess(text: string, limit: number): number {
 	if (text.length <= limit) return 0;
 	return Math.max(0, countCharacters(text, limit + MOST_EXCESS_COUNTED) - limit);
+}
+
+const FLOOD_OF_MARKS = /(?:^|\P{M})\p{M}{500}/u;
+
+/** Laying out a very long text, or one long pile of combining marks, takes seconds. */
+export function wouldFreezeField(text: string): boolean {
+	return text.length > LONGEST_TEXT || FLOOD_OF_MARKS.test(text);
 }

@@ -59,9 +59,12 @@ describe.each(DRAFT_FORMS)('%s', (_name, open, closeButton) => {
 		phone.sees('1990 of 2000');
 	});
 
-	test('turns a megabyte away, and keeps what was there', async () => {
+	test.each([
+		['a megabyte', 'worry '.repeat(175_000)],
+		['a flood of combining marks', '\u0301'.repeat(24_000)],
+	])('turns %s away, and keeps what was there', async (_what, pasted) => {
 		await phone.type('Note', 'Kept');
-		await phone.type('Note', `Kept${'worry '.repeat(175_000)}`);
+		await phone.type('Note', `Kept${pasted}`);
 		phone.sees(/far over the limit, so it wasn't added/);
 		phone.holds('Note', 'Kept');
 	});

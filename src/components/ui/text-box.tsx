@@ -3,8 +3,8 @@ import { type ComponentRef, type JSX, useEffect, useRef, useState } from 'react'
 import { Platform, useWindowDimensions } from 'react-native';
 import { useUniwind } from 'uniwind';
 
-import { LONGEST_TEXT } from '@/constants/limits';
 import { usePasteGuard } from '@/hooks/ui/use-paste-guard';
+import { wouldFreezeField } from '@/utils/characters';
 import { classNames } from '@/utils/class-names';
 import { isRightToLeft } from '@/utils/direction';
 
@@ -45,7 +45,7 @@ export function TextBox({
 	usePasteGuard(input, () => onRefusal(true));
 
 	function handleChange(typed: string): void {
-		const isRefused = typed.length > Math.max(LONGEST_TEXT, text.length);
+		const isRefused = typed.length > text.length + 1 && wouldFreezeField(typed);
 		onRefusal(isRefused);
 		if (isRefused) return startAfresh();
 		setBox((current) => ({ ...current, typed }));

@@ -1,11 +1,11 @@
 import { type RefObject, useEffect, useEffectEvent } from 'react';
 
-import { LONGEST_TEXT } from '@/constants/limits';
+import { wouldFreezeField } from '@/utils/characters';
 
 /** Turns a huge paste away before the browser spends seconds laying it out. */
 export function usePasteGuard(input: RefObject<unknown>, onRefused: () => void): void {
 	const handleInput = useEffectEvent((event: InputEvent) => {
-		if (event.target !== input.current || (event.data?.length ?? 0) <= LONGEST_TEXT) return;
+		if (event.target !== input.current || !wouldFreezeField(event.data ?? '')) return;
 		event.preventDefault();
 		onRefused();
 	});
