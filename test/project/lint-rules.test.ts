@@ -36,7 +36,7 @@ test.each([
 		[
 			'import "@/services/clock";',
 			'import "@/db/keys";',
-			'import "../../dev/chromium";',
+			'import "../../../dev/chromium";',
 			'import "@react-native-async-storage/async-storage";',
 		],
 	],
