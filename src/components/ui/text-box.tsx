@@ -30,7 +30,8 @@ export function TextBox({
 	...props
 }: TextBoxProps): JSX.Element {
 	const input = useRef<ComponentRef<typeof Input>>(null);
-	const isReversed = isRightToLeft(text);
+	// Android and browsers align each paragraph by itself.
+	const isReversed = Platform.OS === 'ios' && isRightToLeft(text);
 	const look = [useUniwind().theme, useWindowDimensions().fontScale, isReversed].join();
 	const [box, setBox] = useState({ key: 0, typed: text, given: text, look });
 	const startAfresh = (): void => setBox({ key: box.key + 1, typed: text, given: text, look });
