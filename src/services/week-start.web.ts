@@ -3,7 +3,7 @@ interface LocaleWithWeeks {
 }
 
 /** expo-localization reports no first weekday in a browser. `Intl` counts from Monday as 1. */
-export function readWeekStart(): number {
-	const locale = new Intl.Locale(navigator.language) as LocaleWithWeeks;
+export function readWeekStart(tag: string): number {
+	const locale = new Intl.Locale(tag) as LocaleWithWeeks;
 	return (locale.getWeekInfo?.().firstDay ?? 1) % 7;
 }

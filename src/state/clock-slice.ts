@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { readClock, readRegion } from '@/services/clock';
+import { readClock } from '@/services/clock';
+import { readRegion } from '@/services/region';
 import type { LocalDate } from '@/types/journal';
 import type { Region } from '@/types/region';
 

@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 
 import type { Instant, LocalDate } from '@/types/journal';
-import type { Region } from '@/types/region';
+import type { Region, Zone } from '@/types/region';
 import { isFarDate, toUtcDate, utcDayOf, yearOf } from '@/utils/local-date';
 
 type Options = Intl.DateTimeFormatOptions;
@@ -9,11 +9,14 @@ type Options = Intl.DateTimeFormatOptions;
 /** Making a formatter costs far more than using one. */
 const formatter = memoize(
 	(locale: string, options: Options) =>
-		new Intl.DateTimeFormat(locale, { calendar: 'gregory', ...options }),
+		// Hermes ignores the `calendar` option. iOS, whose English can have another one, heeds this.
+		new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, options),
 	(...key) => JSON.stringify(key),
 );
 
-export function localDateOf(instant: Date, timeZone: string | undefined): LocalDate {
+const MINUTE_MS = 60_000;
+
+export function localDateOf(instant: Date, { timeZone, offset = 0 }: Zone): LocalDate {
 	const utcDay = utcDayOf(instant);
 	if (isFarDate(utcDay)) return utcDay;
 
@@ -23,7 +26,7 @@ export function localDateOf(instant: Date, timeZone: string | undefined): LocalD
 		month: '2-digit',
 		day: '2-digit',
 	})
-		.format(instant)
+		.format(instant.getTime() + offset * MINUTE_MS)
 		.split('/');
 	return `${year}-${month}-${day}`;
 }
@@ -55,7 +58,7 @@ export interface DateFormats {
  * reads as 2027, and west of Greenwich it would move the first hours of the year 1 to its last day.
  */
 export function createDateFormats(
-	{ locale, timeZone, hourCycle }: Region,
+	{ locale, hourCycle, ...zone }: Region,
 	today: LocalDate = '',
 ): DateFormats {
 	const format = (date: LocalDate, options: Options): string =>
@@ -67,13 +70,15 @@ export function createDateFormats(
 					...DAY_STYLES[style],
 					year: yearOf(date) === yearOf(today) ? undefined : 'numeric',
 				});
-	const dayOf: DateFormats['dayOf'] = (at) => day(localDateOf(new Date(at), timeZone), 'short');
-	const timeOf = (at: Instant): string =>
-		formatter(locale, {
-			timeStyle: 'short',
-			timeZone: isFarDate(at) ? 'UTC' : timeZone,
-			hourCycle,
-		}).format(new Date(at));
+	const dayOf: DateFormats['dayOf'] = (at) => day(localDateOf(new Date(at), zone), 'short');
+	const timeOf = (at: Instant): string => {
+		const { timeZone, offset = 0 }: Zone = isFarDate(at) ? { timeZone: 'UTC' } : zone;
+		// With `timeStyle`, Hermes ignores the hour cycle on iOS, and starts a day at 24:00 on Android.
+		const hour = hourCycle === 'h12' ? 'numeric' : '2-digit';
+		return formatter(locale, { hour, minute: '2-digit', timeZone, hourCycle }).format(
+			Date.parse(at) + offset * MINUTE_MS,
+		);
+	};
 
 	return {
 		day,

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 const LONDON = {
 	languageTag: 'en-GB',
 	timeZone: 'Europe/London',
@@ -11,6 +13,16 @@ jest.mock('expo-localization', () => ({
 	getLocales: () => [mockRegion],
 	getCalendars: () => [mockRegion],
 }));
+
+// As in Hermes: no phone takes `calendar: 'gregory'` or an offset for a zone, and only iOS takes a
+// calendar from the locale.
+Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+	construct(Format, [locale, options]) {
+		if (/^[+-]/.test(options?.timeZone)) throw new RangeError('Invalid timezone name!');
+		const honoured = Platform.OS === 'ios' ? locale : locale?.replace('-u-ca-gregory', '');
+		return new Format(honoured, { ...options, calendar: undefined });
+	},
+});
 
 /** Changes what the system reports, as travelling or the phone's settings would. */
 export const setRegion = (changes) => Object.assign(mockRegion, changes);
