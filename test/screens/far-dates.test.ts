@@ -3,7 +3,7 @@ import MarkdownIt from 'markdown-it';
 import { randomUUID } from 'node:crypto';
 
 import { journalCopy } from '@/rules/files/readable-copy';
-import { readRegion } from '@/services/clock';
+import { readRegion } from '@/services/region';
 import { createDateFormats } from '@/utils/date-format';
 
 import { setRegion } from '../support/device/region';
