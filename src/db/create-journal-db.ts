@@ -3,11 +3,12 @@ import isEqual from 'lodash/isEqual';
 import { NO_BACKUPS, NO_DAMAGE } from '@/constants/empty-journal';
 import { readBackupState, writeBackupState } from '@/db/backup-state';
 import { damageMentioning, damageOf } from '@/db/damage';
-import { finishErasing, writeDeletion, writeOverUnopened } from '@/db/deletion';
+import { finishErasing, writeDeletion } from '@/db/deletion';
+import { erase } from '@/db/erase';
 import type { JournalDb } from '@/db/journal-db';
 import { type Migration, MIGRATIONS } from '@/db/migrations';
 import { openJournal } from '@/db/open';
-import { type Plan, planChange, planRoot } from '@/db/plan';
+import { type Plan, planChange } from '@/db/plan';
 import { planDeletion, planGivingUpDamage } from '@/db/plan-deletion';
 import { planRewrite } from '@/db/plan-rewrite';
 import { dump, journalOf, readAll, readEventsOf, readHistory, type Reading } from '@/db/reads';
@@ -92,10 +93,9 @@ export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): 
 		),
 		erase: () =>
 			enqueue(async () => {
-				const plan = await planRoot({ ...newRoot(), isErasing: true });
-				if (opened) return writeDeletion(opened, plan);
-				opened = await writeOverUnopened(plan);
-				return writeDeletion(opened, plan).catch(() => false);
+				let isClean;
+				[opened, isClean] = await erase(opened, newRoot());
+				return isClean;
 			}),
 
 		readEventsOf: whenOpen((writer, id, latest) =>

@@ -1,13 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { NO_BACKUPS } from '@/constants/empty-journal';
 import { writeBackupState } from '@/db/backup-state';
-import { ROOT_KEY, STARTED_KEY } from '@/db/keys';
 import { type Plan, planRoot } from '@/db/plan';
 import { planPurge } from '@/db/plan-deletion';
-import { Reserve } from '@/db/reserve';
 import { mentions, type Volume } from '@/db/volumes';
-import { Writer } from '@/db/writer';
+import type { Writer } from '@/db/writer';
 import { succeeds } from '@/utils/async';
 
 function commitWithRoom(writer: Writer, plan: Plan): Promise<void> {
@@ -55,10 +51,4 @@ export async function writeDeletion(writer: Writer, plan: Plan): Promise<boolean
 	} finally {
 		await writer.reserve.hold();
 	}
-}
-
-/** Stores an empty root over one that didn't open, and so can't be put back if this fails. */
-export async function writeOverUnopened({ root, text }: Plan): Promise<Writer> {
-	await new Reserve(true).retryWithRoom(() => AsyncStorage.setItem(ROOT_KEY, text));
-	return new Writer({ root, keys: [STARTED_KEY], rootText: text, spareText: null, copies: [] });
 }

@@ -1,6 +1,8 @@
 export type UnreadableReason =
 	/** Storage itself failed to open or read. */
 	| 'unavailable'
+	/** Android's database is broken beyond opening. */
+	| 'corrupt'
 	| 'damaged'
 	| 'missing'
 	| 'newer'

@@ -33,6 +33,11 @@ type Rule = (context: CommandContext) => ChangeSet;
 /** Resolves to false where a deletion left something in storage. */
 type Save = (change: ChangeSet) => Promise<boolean | void>;
 
+function ignoreIfCorrupt(error: unknown): null {
+	if (error instanceof UnreadableError && error.reason === 'corrupt') return null;
+	throw error;
+}
+
 export function createJournalStore(db: JournalDb = createJournalDb()): JournalStore {
 	const enqueue = createQueue();
 	const retiredDraftIds = new Set<string>();
@@ -51,8 +56,8 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 
 	/** A journal that failed to open may be whole, so a restore never starts without it. */
 	async function mergeWith(backup: Journal): Promise<ReturnType<typeof mergeJournals>> {
-		if (!opened) await open(true);
-		return mergeJournals(await db.readAll(), backup, journal().unsaved);
+		const ours = opened ?? (await open(true).catch(ignoreIfCorrupt));
+		return mergeJournals(ours ? await db.readAll() : EMPTY_JOURNAL, backup, ours?.unsaved);
 	}
 
 	function apply(change: ChangeSet, isClean: boolean | void): Commit {
@@ -111,7 +116,8 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 		restore: (backup) =>
 			enqueue(async () => {
 				const merged = (await mergeWith(backup)).journal;
-				const replacement = { ...splitWaiting(merged).journal, unsaved: journal().unsaved };
+				if (!opened) await db.erase();
+				const replacement = { ...splitWaiting(merged).journal, unsaved: opened?.unsaved };
 				return apply({ replacement }, await db.rewrite(merged));
 			}),
 
@@ -128,6 +134,7 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 		previewRestore: (backup) =>
 			enqueue(async () => {
 				const { journal: merged, summary } = await mergeWith(backup);
+				if (!opened) return { ...summary, damage: 'replaced' };
 				if (!hasDamage(db.knownDamage())) return { ...summary, damage: 'none' };
 				const remains = hasDamage(await db.damageAfter(merged));
 				return { ...summary, damage: remains ? 'remains' : 'mended' };

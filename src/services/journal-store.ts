@@ -48,7 +48,8 @@ export interface JournalWrites {
 }
 
 export interface RestorePreview extends MergeSummary {
-	readonly damage: 'none' | 'mended' | 'remains';
+	/** Only a database that is too corrupt to open is replaced. */
+	readonly damage: 'none' | 'mended' | 'remains' | 'replaced';
 }
 
 /**

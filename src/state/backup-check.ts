@@ -3,23 +3,27 @@ import type { Backup, SealedBackup } from '@/rules/files/backup-file';
 import { readBackupFile } from '@/services/backup';
 import { isSealedWith, unsealBackup } from '@/services/backup-cipher';
 import type { RestorePreview } from '@/services/journal-store';
-import { adoptRecoveryKey, selectRecoveryKey } from '@/state/backup-slice';
+import { adoptRecoveryKey, loadBackupState, selectRecoveryKey } from '@/state/backup-slice';
 import { launch } from '@/state/launch';
 import { selectUnreadableReason, WAYS_OUT } from '@/state/launch-error';
 import { previewRestore } from '@/state/reads';
 import type { AppThunk } from '@/state/store';
+import { restore } from '@/state/writes';
 import type { PickedFile } from '@/types/files';
 import { succeeds } from '@/utils/async';
 
 export interface CheckedBackup extends Backup {
 	readonly preview: RestorePreview;
+	/** The key that opened it. */
+	readonly key?: string;
 }
 
 /** A journal that failed to open may be whole, and its launch may have stopped short of the key. */
 const launchIfUnopened: AppThunk = async (dispatch, getState) => {
 	if (selectUnreadableReason(getState())) await dispatch(launch());
 	const reason = selectUnreadableReason(getState());
-	if (reason && !WAYS_OUT[reason].includes('open-remains')) throw new UnreadableError(reason);
+	const isFinal = reason === 'corrupt' || (reason && WAYS_OUT[reason].includes('open-remains'));
+	if (reason && !isFinal) throw new UnreadableError(reason);
 };
 
 function withPreview(backup: Backup, signal: AbortSignal): AppThunk<CheckedBackup> {
@@ -40,7 +44,7 @@ export function checkSealedBackup(
 		signal.throwIfAborted();
 		// If this fails, the next backup offers a new key.
 		await succeeds(dispatch(adoptRecoveryKey(key)));
-		return checked;
+		return { ...checked, key };
 	};
 }
 
@@ -61,5 +65,14 @@ export function checkBackupFile(
 		return key && (await isSealedWith(found, key))
 			? dispatch(checkSealedBackup(found, key, signal))
 			: found;
+	};
+}
+
+export function restoreChecked({ journal, key }: CheckedBackup): AppThunk {
+	return async (dispatch) => {
+		await dispatch(restore(journal));
+		// A corrupt database couldn't store the key until now, and has lost its own.
+		await succeeds(dispatch(loadBackupState));
+		if (key) await succeeds(dispatch(adoptRecoveryKey(key)));
 	};
 }

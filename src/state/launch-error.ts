@@ -6,6 +6,7 @@ export type WayOut = 'open-remains' | 'restore' | 'save-stored' | 'erase';
 /** Only what can work. Storage that failed once may answer the next time. */
 export const WAYS_OUT: Readonly<Record<UnreadableReason, readonly WayOut[]>> = {
 	unavailable: ['restore', 'save-stored', 'erase'],
+	corrupt: ['restore', 'erase'],
 	damaged: ['open-remains', 'restore', 'save-stored', 'erase'],
 	missing: ['open-remains', 'restore', 'save-stored', 'erase'],
 	newer: ['save-stored', 'erase'],

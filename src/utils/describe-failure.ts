@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import { Platform } from 'react-native';
 
 import { BACKUP_FAULTS, UNMADE_FAULTS } from '@/constants/words/backup-faults';
 import { PLACE_WORDS, RECORD_WORDS } from '@/constants/words/backup-places';
@@ -9,6 +10,7 @@ import { RefusalError } from '@/errors/refusal-error';
 import { UnreadableError } from '@/errors/unreadable-error';
 import type { Place, RecordName } from '@/types/backup-place';
 import { isolate } from '@/utils/direction';
+import { isDatabaseCorrupt, isStorageFull } from '@/utils/storage-errors';
 
 function describePlace(place: Place): string {
 	if ('line' in place) return PLACE_WORDS.line(place.line);
@@ -38,12 +40,15 @@ export function describeFailure(
 	return otherwise;
 }
 
-/** As a browser, SQLite and Cocoa each say it. */
-const NO_ROOM = /quota|is full|SQLITE_FULL|Code=640|No space left/i;
+function describeRemedy(error: unknown): string | null {
+	if (isDatabaseCorrupt(error)) return TROUBLE_WORDS.corrupt;
+	return isStorageFull(error)
+		? TROUBLE_WORDS.full[Platform.OS === 'web' ? 'browser' : 'phone']
+		: null;
+}
 
-/** Where storage refused the write, it adds a line for what didn't happen, and one if it is full. */
+/** Where storage refused the write, it adds a line for what didn't happen, and one for what to do. */
 export function describeWriteFailure(error: unknown, notDone?: string): string {
-	const isFull = NO_ROOM.test(String(error));
-	const lines = compact([TROUBLE_WORDS.saveFailed, notDone, isFull && TROUBLE_WORDS.full]);
+	const lines = compact([TROUBLE_WORDS.saveFailed, notDone, describeRemedy(error)]);
 	return describeFailure(error, lines.join('\n'));
 }

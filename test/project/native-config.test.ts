@@ -71,14 +71,27 @@ describe('Android', () => {
 		expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=512$/m);
 	});
 
-	test('a database that fails to open is reported, not deleted', () => {
-		const source = read(
-			'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
+	const storageSource = (name) =>
+		read(
+			`node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/${name}.java`,
 		);
+
+	test('a database that fails to open is reported, not deleted', () => {
+		const source = storageSource('ReactDatabaseSupplier');
 		const [ensureDatabase] = /boolean ensureDatabase\(\)[^]*?\n {2}}/.exec(source);
 		expect(ensureDatabase).toContain('return false');
 		expect(ensureDatabase).not.toContain('deleteDatabase');
-		expect(source).toContain('DATABASE_VERSION, corrupt -> {})');
+		expect(source).toContain('DATABASE_VERSION, corrupt -> sIsCorrupt = true)');
+	});
+
+	test('only clear() deletes a corrupt database, and no query stands outside a try', () => {
+		const source = storageSource('AsyncStorageModule');
+		const deleting = source.split('@ReactMethod').filter((call) => call.includes('deleteIf'));
+		expect(deleting).toEqual([expect.stringContaining('void clear(')]);
+		expect(source.match(/(try \()?Cursor cursor/g)).toEqual(
+			Array(2).fill('try (Cursor cursor'),
+		);
+		expect(source).toMatch(/try {\s+SQLiteStatement statement/);
 	});
 });
 

@@ -24,7 +24,7 @@ import { selectUnreadableReason } from '@/state/launch-error';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 
-const DAMAGE_ICONS = { mended: BookCheck, remains: BookDashed };
+const DAMAGE_ICONS = { mended: BookCheck, remains: BookDashed, replaced: BookDashed };
 
 function assurance({ tallies, promotedDrafts, undoneDays }: RestorePreview): string {
 	const isOnlyAdding =
@@ -37,10 +37,9 @@ interface RestorePreviewPageProps {
 	readonly backup: CheckedBackup;
 }
 
-export function RestorePreviewPage({
-	backup: { exportedAt, journal, preview },
-}: RestorePreviewPageProps): JSX.Element {
-	const { task, isDone, start } = useRestore(journal);
+export function RestorePreviewPage({ backup }: RestorePreviewPageProps): JSX.Element {
+	const { exportedAt, preview } = backup;
+	const { task, isDone, start } = useRestore(backup);
 	const dates = useAppSelector(selectDateFormats);
 	const isUnopened = useAppSelector(selectUnreadableReason) !== null;
 	const { isAnyChange, damage, twoWordings } = preview;
@@ -53,7 +52,12 @@ export function RestorePreviewPage({
 	const buttons = isWorthRestoring ? (
 		<View className="flex-row flex-wrap gap-2">
 			<PillButton variant="tertiary" label={COMMON_WORDS.cancel} onPress={router.back} />
-			<PillButton label={RESTORE_WORDS.verb} onPress={start} className="grow" />
+			<PillButton
+				variant={damage === 'replaced' ? 'danger' : 'primary'}
+				label={RESTORE_WORDS.verb}
+				onPress={start}
+				className="grow"
+			/>
 		</View>
 	) : (
 		<PillButton label={COMMON_WORDS.done} onPress={router.back} />
@@ -66,7 +70,7 @@ export function RestorePreviewPage({
 					title={RESTORE_WORDS.action}
 					line={RESTORE_WORDS.madeOn(dates.dayAndTime(exportedAt))}
 				/>
-				{isWorthRestoring && (
+				{isWorthRestoring && damage !== 'replaced' && (
 					<Message text={assurance(preview)} className="px-1 text-base" />
 				)}
 			</View>

@@ -56,6 +56,10 @@ export const PREVIEW_WORDS = {
 			title: "It mends what can't be read",
 			line: 'What you have written since stays too.',
 		},
+		replaced: {
+			title: "It replaces what can't be read",
+			line: "The corrupt database is removed, with anything written since this backup. This can't be undone.",
+		},
 		remains: {
 			title: 'Some damage will remain',
 			line: "This backup may not hold all that can't be read, so that part is kept as it is.",

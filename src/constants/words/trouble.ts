@@ -3,7 +3,12 @@ import type { UnreadableReason } from '@/errors/unreadable-error';
 
 export const TROUBLE_WORDS = {
 	saveFailed: "Couldn't save — your text is still here",
-	full: 'Storage is full.',
+	full: {
+		phone: 'Storage is full. Free some space on this phone, then try again.',
+		browser:
+			'Storage is full. Back up in Settings, then delete a matter that you no longer need.',
+	},
+	corrupt: 'The database is corrupt. Back up, then erase all data and restore that backup.',
 	leftovers:
 		"It's removed, but some of it couldn't be cleared from storage. Setdown will try again when it next opens.",
 	opening: 'Opening your journal',
@@ -26,6 +31,7 @@ export const TROUBLE_WORDS = {
 
 export const UNREADABLE_CAUSES: Readonly<Record<UnreadableReason, string>> = {
 	unavailable: "This device's storage couldn't be read just now.",
+	corrupt: "This device's database is corrupt, and can't be opened.",
 	damaged: 'Part of what is stored is damaged.',
 	missing: 'Part of what was stored is missing.',
 	newer: 'Your journal was saved by a newer version of Setdown. Update the app to open it.',

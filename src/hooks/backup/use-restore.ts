@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { RESTORE_WORDS } from '@/constants/words/restore';
 import { type Task, useTask } from '@/hooks/ui/use-task';
 import { useShowToast } from '@/providers/toast';
+import { type CheckedBackup, restoreChecked } from '@/state/backup-check';
 import { useAppDispatch } from '@/state/store';
-import { restore } from '@/state/writes';
-import type { Journal } from '@/types/journal';
 import { describeFailure } from '@/utils/describe-failure';
 
 interface Restore {
@@ -15,14 +14,14 @@ interface Restore {
 }
 
 /** A restore that was agreed to goes on if the person leaves, and then a toast says how it ended. */
-export function useRestore(backup: Journal): Restore {
+export function useRestore(backup: CheckedBackup): Restore {
 	const dispatch = useAppDispatch();
 	const showToast = useShowToast();
 	const task = useTask();
 	const [isDone, setIsDone] = useState(false);
 
 	async function write(signal: AbortSignal): Promise<void> {
-		await dispatch(restore(backup)).catch((error: unknown) => {
+		await dispatch(restoreChecked(backup)).catch((error: unknown) => {
 			if (signal.aborted) showToast(describeFailure(error, RESTORE_WORDS.restoring.failed));
 			throw error;
 		});

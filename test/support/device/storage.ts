@@ -5,6 +5,7 @@ import { STORAGE_MODELS } from '../storage/platforms';
 let mockStorage;
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
+	clear: async () => mockStorage.clear(),
 	getAllKeys: async () => mockStorage.keys(),
 	getItem: async (key) => mockStorage.read([key])[0][1],
 	multiGet: async (keys) => mockStorage.read(keys),

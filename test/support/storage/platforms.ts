@@ -1,10 +1,31 @@
 import { Killed, Medium } from './medium';
 
 const KB = 1024;
+const MALFORMED = 'database disk image is malformed (code 11 SQLITE_CORRUPT)';
 
 /** Follows AsyncStorage's `AsyncStorageModule.java`: SQLite, with one transaction a batch. */
 class AndroidStorage extends Medium {
+	/** `{ isWhole }` if the database won't open, or the `{ key }` of one bad row. It takes no write. */
+	corruption = null;
+
+	step() {
+		if (this.corruption?.isWhole) throw new Error('Database is corrupt');
+		super.step();
+	}
+
+	store(pairs) {
+		if (this.corruption?.key) throw new Error(MALFORMED);
+		super.store(pairs);
+	}
+
+	/** As patched, this is the one call that deletes a corrupt database. */
+	clear() {
+		this.corruption = null;
+		this.remove([...this.disk.keys()]);
+	}
+
 	read(keys) {
+		if (keys.includes(this.corruption?.key)) throw new Error(MALFORMED);
 		const pairs = super.read(keys);
 		if (pairs.some(([, value]) => value && this.sizeOf(value) > 2048 * KB)) {
 			throw new Error('Row too big to fit into CursorWindow');
