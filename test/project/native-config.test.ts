@@ -67,6 +67,11 @@ describe('Android', () => {
 		);
 	});
 
+	test("a release's signing is set last, by a script that exists", () => {
+		const [, script] = /apply from: '(.+)'\n$/.exec(read('android/app/build.gradle'));
+		expect(read(`android/app/${script}`)).toContain('buildTypes.release.signingConfig = ');
+	});
+
 	test('the database may grow past 6 MB', () => {
 		expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=512$/m);
 	});
