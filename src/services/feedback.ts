@@ -1,11 +1,14 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { succeeds } from '@/utils/async';
 
 /** A light tick, on a phone that can give one. */
 export function playHaptic(): void {
-	if (Platform.OS !== 'web') void succeeds(selectionAsync());
+	if (Platform.OS === 'ios') void succeeds(selectionAsync());
+	// Unlike the other calls, this needs no permission, and heeds the phone's touch setting.
+	if (Platform.OS === 'android')
+		void succeeds(performAndroidHapticsAsync(AndroidHaptics.Clock_Tick));
 }
 
 /** Speaks through a phone's screen reader. A browser reads live regions instead. */

@@ -51,7 +51,7 @@ describe('Android', () => {
 			(name) => !removed.includes(name),
 		);
 		expect(new Set(kept)).toEqual(
-			new Set(['DETECT_SCREEN_CAPTURE', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']),
+			new Set(['DETECT_SCREEN_CAPTURE', 'USE_BIOMETRIC', 'USE_FINGERPRINT']),
 		);
 	});
 
@@ -70,6 +70,12 @@ describe('Android', () => {
 	test("a release's signing is set last, by a script that exists", () => {
 		const [, script] = /apply from: '(.+)'\n$/.exec(read('android/app/build.gradle'));
 		expect(read(`android/app/${script}`)).toContain('buildTypes.release.signingConfig = ');
+	});
+
+	test("a right-to-left device language doesn't mirror the English interface", () => {
+		expect(read('android/app/src/main/AndroidManifest.xml')).toContain(
+			'android:supportsRtl="false"',
+		);
 	});
 
 	test('the database may grow past 6 MB', () => {
@@ -106,6 +112,12 @@ describe('iOS', () => {
 		expect(plist).toContain('<key>RCTAsyncStorageExcludeFromBackup</key><true/>');
 		expect(plist.match(/NS\w+UsageDescription/g)).toEqual(['NSFaceIDUsageDescription']);
 		expect(read('ios/Setdown/Setdown.entitlements')).not.toContain('<key>');
+	});
+
+	test("it declares no encryption beyond the system's own", () => {
+		expect(read('ios/Setdown/Info.plist')).toContain(
+			'<key>ITSAppUsesNonExemptEncryption</key><false/>',
+		);
 	});
 
 	test('the privacy manifest declares no tracking and no collected data', () => {
