@@ -41,6 +41,7 @@ export function TabBar({ tabs, state, navigateToTab, insets }: TabBarProps): JSX
 								className="flex-1 items-center rounded-2xl py-2"
 							>
 								<View
+									collapsable={false}
 									className={classNames(
 										'size-10 items-center justify-center overflow-hidden rounded-full',
 										isCurrent && 'bg-default',

@@ -34,6 +34,8 @@ export function Segments<Value extends string>({
 					className="grow rounded-3xl p-1"
 				>
 					<View
+						// Android drops a view with no background, and loses its radius when it gains one.
+						collapsable={false}
 						className={classNames(
 							'grow items-center justify-center rounded-3xl px-3',
 							option === value && 'bg-segment shadow-surface',

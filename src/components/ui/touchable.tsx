@@ -1,5 +1,5 @@
 import type { ComponentType, JSX, PropsWithChildren } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type PressableProps } from 'react-native';
 
 import { classNames } from '@/utils/class-names';
 import { singleTap, spaceKeyProps } from '@/utils/presses';
@@ -25,7 +25,8 @@ export function Touchable({
 }: TouchableProps): JSX.Element {
 	return (
 		<Control
-			role={role}
+			// iOS has no tab role, and VoiceOver wouldn't say that one can be pressed.
+			role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
 			className={classNames(
 				'min-h-12 min-w-12 rounded-3xl active:opacity-60 web:-outline-offset-2!',
 				className,
