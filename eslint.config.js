@@ -44,7 +44,13 @@ const TRANSFERS = [
 	'upload',
 ];
 const OFFLINE = 'Setdown makes no network calls.';
-const NOT_IN_HERMES = ['Segmenter', 'RelativeTimeFormat', 'PluralRules', 'ListFormat'];
+const NOT_IN_HERMES = [
+	'Intl.Segmenter',
+	'Intl.RelativeTimeFormat',
+	'Intl.PluralRules',
+	'Intl.ListFormat',
+	'Array.fromAsync',
+].map((name) => name.split('.'));
 
 const BANNED_IMPORTS = [
 	{ name: 'expo/fetch', message: OFFLINE },
@@ -105,8 +111,8 @@ module.exports = defineConfig([
 			'no-restricted-properties': [
 				'error',
 				...[...NETWORK, ...TRANSFERS].map((property) => ({ property, message: OFFLINE })),
-				...NOT_IN_HERMES.map((property) => ({
-					object: 'Intl',
+				...NOT_IN_HERMES.map(([object, property]) => ({
+					object,
 					property,
 					message: 'Hermes lacks this, so a phone would crash.',
 				})),

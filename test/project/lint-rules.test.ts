@@ -28,7 +28,7 @@ test.each([
 	[
 		'what Hermes lacks',
 		'src/utils/text.ts',
-		['new Intl.Segmenter();', 'new Intl.PluralRules();'],
+		['new Intl.Segmenter();', 'new Intl.PluralRules();', 'Array.fromAsync([]);'],
 	],
 	[
 		'imports that run upward',
