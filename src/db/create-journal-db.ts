@@ -12,6 +12,7 @@ import { type Plan, planChange } from '@/db/plan';
 import { planDeletion, planGivingUpDamage } from '@/db/plan-deletion';
 import { planRewrite } from '@/db/plan-rewrite';
 import { dump, journalOf, readAll, readEventsOf, readHistory, type Reading } from '@/db/reads';
+import { askToKeepStorage } from '@/db/room';
 import { emptyRoot, type Root } from '@/db/root';
 import type { Writer } from '@/db/writer';
 import { UnreadableError } from '@/errors/unreadable-error';
@@ -52,6 +53,7 @@ export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): 
 	async function write(writer: Writer, plan: Plan): Promise<void> {
 		try {
 			await writer.commit(plan);
+			askToKeepStorage();
 			void enqueue(() => succeeds(writer.followCommit()));
 		} finally {
 			void enqueue(() => writer.reserve.hold());

@@ -10,6 +10,7 @@ import { RecoveryKeyRow } from '@/components/backup/recovery-key-row';
 import { RestoreRow } from '@/components/backup/restore-row';
 import { Page, PageBody, PageTitle, TopBar } from '@/components/layout/page';
 import { AppearanceGroup } from '@/components/settings/appearance-group';
+import { BrowserStorage } from '@/components/settings/browser-storage';
 import { EraseRow } from '@/components/settings/erase-row';
 import { PrivacyGroup } from '@/components/settings/privacy-group';
 import { Labelled, RowCard } from '@/components/ui/group';
@@ -25,6 +26,7 @@ export default function SettingsRoute(): JSX.Element {
 			<PageBody>
 				<PageTitle kind="page" title={SETTINGS_WORDS.title} />
 				<PrivacyGroup />
+				<BrowserStorage />
 				<Labelled label={SETTINGS_WORDS.journal}>
 					<RowCard>
 						<BackupRow />

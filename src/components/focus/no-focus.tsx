@@ -3,10 +3,13 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Feather from 'lucide-react-native/icons/feather';
 import type { JSX } from 'react';
 
+import { AppText } from '@/components/ui/app-text';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { FOCUS_WORDS } from '@/constants/words/focus';
+import { BROWSER_WORDS } from '@/constants/words/settings';
+import { mayBeEvicted } from '@/db/room';
 import { useAppSelector } from '@/state/store';
 
 export function ChoosePrompt(): JSX.Element {
@@ -39,6 +42,11 @@ export function NothingYet(): JSX.Element {
 					label={FOCUS_WORDS.seeDrafts(drafts)}
 					onPress={() => router.navigate('/drafts')}
 				/>
+			)}
+			{mayBeEvicted() && (
+				<AppText kind="caption" className="mt-4 max-w-72 text-center">
+					{BROWSER_WORDS.install}
+				</AppText>
 			)}
 		</QuietNotice>
 	);
