@@ -103,5 +103,5 @@ test('a flood of marks pasted into a search is too long, and is not laid out', a
 	await page.getByRole('searchbox').click();
 	await page.keyboard.insertText(`a${'\u0301\u0316'.repeat(24_000)}`);
 	await app.sees('A search can be up to 200 characters.');
-	expect(await page.getByRole('searchbox').inputValue()).toHaveLength(2000);
+	await expect(page.getByRole('searchbox')).toHaveValue('');
 });

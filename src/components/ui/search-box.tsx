@@ -10,12 +10,6 @@ import { LONGEST_QUERY } from '@/constants/limits';
 import { SEARCH_WORDS } from '@/constants/words/search';
 import { classNames } from '@/utils/class-names';
 
-/**
- * Far past where the box says that a search is too long. An input takes seconds to lay out a
- * longer flood of combining marks.
- */
-const LONGEST_HELD = LONGEST_QUERY * 10;
-
 interface SearchBoxProps extends Pick<TextBoxProps, 'variant'> {
 	readonly label: string;
 	readonly onSearch: (typed: string) => void;
@@ -53,7 +47,6 @@ export function SearchBox({ label, variant, onSearch }: SearchBoxProps): JSX.Ele
 					enterKeyHint="search"
 					autoCapitalize="none"
 					autoCorrect={false}
-					maxLength={LONGEST_HELD}
 					text={typed}
 					onEdit={handleEdit}
 					onRefusal={setIsRefused}
