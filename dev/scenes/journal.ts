@@ -36,7 +36,7 @@ export const JOURNAL_SCENES: readonly Scene[] = [
 	['leave-draft', press('Back'), 'Keep the rest as another draft'],
 	['matters', via(answer('Discard'), tab('Matters')), 'In focus'],
 	['search', search('not'), /match(es)? in/],
-	['found-elsewhere', search('piano'), 'Found in Archived'],
+	['found-elsewhere', search('"this year"'), 'Found in Archived'],
 	['no-match', search('zzzz'), 'Nothing matches'],
 	['matter', via(search(''), press(/In focus$/)), 'See all History'],
 	['calendar', via(press(/^12 March, s/), scrollTo('Daily log')), 'March 2027'],
