@@ -26,15 +26,15 @@ const LockContext = createContext<Lock>({ isLocked: false, unlock: async () => f
 export function LockProvider({ children }: PropsWithChildren): JSX.Element {
 	const isLockOn = useAppSelector((state) => state.preferences.isLockOn);
 	const [isUnlocked, setIsUnlocked] = useState(false);
-	const isAsking = useRef(false);
+	// A prompt may never end, so an open one doesn't stand in the way of the next.
+	const openPrompts = useRef(0);
 	const isPromptDue = useRef(true);
 
 	const unlock = useCallback(async () => {
-		if (isAsking.current) return false;
-		isAsking.current = true;
+		openPrompts.current += 1;
 		isPromptDue.current = false;
 		const isOwner = await confirmOwner().catch(() => false);
-		isAsking.current = false;
+		openPrompts.current -= 1;
 		if (isOwner) setIsUnlocked(true);
 		return isOwner;
 	}, []);
@@ -47,7 +47,7 @@ export function LockProvider({ children }: PropsWithChildren): JSX.Element {
 			setIsUnlocked(false);
 			Keyboard.dismiss();
 			// Android's passcode screen sends the app to the background, and must not summon itself.
-			isPromptDue.current = !isAsking.current;
+			isPromptDue.current = openPrompts.current === 0;
 		};
 		handleState(AppState.currentState);
 		const subscription = AppState.addEventListener('change', handleState);

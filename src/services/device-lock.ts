@@ -1,4 +1,10 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+	authenticateAsync,
+	cancelAuthenticate,
+	getEnrolledLevelAsync,
+	SecurityLevel,
+} from 'expo-local-authentication';
+import { Platform } from 'react-native';
 
 import { LOCK_WORDS } from '@/constants/words/lock';
 
@@ -12,5 +18,7 @@ export async function hasDeviceLock(): Promise<boolean> {
  */
 export async function confirmOwner(): Promise<boolean> {
 	if (!(await hasDeviceLock())) return true;
+	// Android refuses a prompt while it believes that one is open, even one that it never showed.
+	if (Platform.OS === 'android') await cancelAuthenticate();
 	return (await authenticateAsync({ promptMessage: LOCK_WORDS.prompt })).success;
 }

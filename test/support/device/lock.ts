@@ -6,6 +6,8 @@ const DEFAULTS = {
 	/** What the person does at the prompt. */
 	respond: async () => ({ success: true }),
 	prompts: 0,
+	/** Ends the prompt that Android's module believes to be open. */
+	endPrompt: null,
 	isHiddenInSwitcher: false,
 	areScreenshotsBlocked: false,
 };
@@ -33,13 +35,27 @@ jest.mock('expo-local-authentication', () => ({
 			};
 		if (!mockDevice.hasWorkingSensor && disableDeviceFallback)
 			return { success: false, error: 'not_available' };
+		if (mockDevice.os === 'android' && mockDevice.endPrompt)
+			return { success: false, error: 'app_cancel' };
 		mockDevice.prompts++;
-		return mockDevice.respond();
+		return new Promise((resolve) => {
+			const end = (result) => {
+				if (mockDevice.endPrompt === end) mockDevice.endPrompt = null;
+				resolve(result);
+			};
+			mockDevice.endPrompt = end;
+			mockDevice.respond().then(end);
+		});
+	},
+	async cancelAuthenticate() {
+		if (mockDevice.os !== 'android') throw new Error('Unavailable');
+		mockDevice.endPrompt?.({ success: false, error: 'user_cancel' });
 	},
 }));
 
+// expo-screen-capture's own JavaScript runs, with its set of active keys, over this native module.
 // Switcher protection exists on iOS only. On Android, one flag does both jobs.
-jest.mock('expo-screen-capture', () => {
+jest.mock('../../../node_modules/expo-screen-capture/build/ExpoScreenCapture', () => {
 	const protect = (isOn) => async () => {
 		if (mockDevice.os !== 'ios') throw new Error('Unavailable');
 		mockDevice.isHiddenInSwitcher = isOn;
@@ -49,9 +65,9 @@ jest.mock('expo-screen-capture', () => {
 		if (mockDevice.os === 'android') mockDevice.isHiddenInSwitcher = isOn;
 	};
 	return {
-		enableAppSwitcherProtectionAsync: protect(true),
-		disableAppSwitcherProtectionAsync: protect(false),
-		preventScreenCaptureAsync: prevent(true),
-		allowScreenCaptureAsync: prevent(false),
+		enableAppSwitcherProtection: protect(true),
+		disableAppSwitcherProtection: protect(false),
+		preventScreenCapture: prevent(true),
+		allowScreenCapture: prevent(false),
 	};
 });
