@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { type JSX, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Message } from '@/components/ui/message';
@@ -25,7 +25,8 @@ export function ShownKey({ recoveryKey }: ShownKeyProps): JSX.Element {
 	return (
 		<View className="items-center gap-3">
 			<AppText
-				selectable
+				// Android's own Copy wouldn't mark the key as sensitive.
+				selectable={Platform.OS !== 'android' || isCopied === false}
 				kind="lead"
 				className="text-center leading-[2rem] tracking-[1px] max-[359px]:text-base"
 			>
