@@ -1,4 +1,5 @@
 import { createContext, type JSX, type PropsWithChildren, use, useCallback, useState } from 'react';
+import { Platform } from 'react-native';
 
 export interface Question {
 	readonly title: string;
@@ -14,6 +15,8 @@ type Answer = 'verb' | 'offer' | null;
 
 interface OpenQuestion extends Question {
 	readonly answer: (chosen: Answer) => void;
+	/** Present once it is answered, to be called when its dialog has gone. */
+	readonly afterClosing?: () => void;
 }
 
 type Ask = (question: Question) => Promise<Answer>;
@@ -28,8 +31,13 @@ export function QuestionProvider({ children }: PropsWithChildren): JSX.Element {
 		(question) =>
 			new Promise((resolve) => {
 				const answer = (chosen: Answer): void => {
-					setOpen(null);
-					resolve(chosen);
+					const afterClosing = (): void => {
+						setOpen(null);
+						resolve(chosen);
+					};
+					// The asker may close its screen, and iOS dismisses only one modal at a time.
+					if (Platform.OS === 'ios') setOpen({ ...question, answer, afterClosing });
+					else afterClosing();
 				};
 				setOpen({ ...question, answer });
 			}),

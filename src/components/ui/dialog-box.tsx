@@ -42,11 +42,12 @@ export function DialogBox({
 	title,
 	body,
 	onClose,
+	afterClosing,
 	children,
 	...buttons
 }: DialogBoxProps): JSX.Element {
 	return (
-		<Overlay title={title} onClose={onClose}>
+		<Overlay title={title} onClose={onClose} afterClosing={afterClosing}>
 			<Backdrop onClose={onClose} className="justify-center p-4">
 				<View className="w-full max-w-100 shrink overflow-hidden rounded-3xl bg-surface">
 					<ScrollView

@@ -1,4 +1,4 @@
-import type { JSX, PropsWithChildren } from 'react';
+import { type JSX, type PropsWithChildren, useEffect } from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,17 +12,33 @@ import { tapProps } from '@/utils/presses';
 export interface OverlayProps extends PropsWithChildren {
 	readonly title: string;
 	readonly onClose: () => void;
+	/** For iOS. Passing it hides the overlay, and it is called once that has gone. */
+	readonly afterClosing?: () => void;
 }
 
 /**
  * The platform's own modal: it takes focus, holds it, gives it back, and closes on Escape and on
  * Android's back. It would sit above the lock, so it steps aside while the app is locked.
  */
-export function Overlay({ title, onClose, children }: OverlayProps): JSX.Element | null {
+export function Overlay({
+	title,
+	onClose,
+	afterClosing,
+	children,
+}: OverlayProps): JSX.Element | null {
+	const { isLocked } = useLock();
 	useOverlayEscape(onClose);
-	if (useLock().isLocked) return null;
+
+	// A Modal that is unmounted never reports its dismissal.
+	useEffect(() => {
+		if (isLocked) afterClosing?.();
+	}, [isLocked, afterClosing]);
+
+	if (isLocked) return null;
 	return (
 		<Modal
+			visible={!afterClosing}
+			onDismiss={afterClosing}
 			transparent
 			statusBarTranslucent
 			navigationBarTranslucent
