@@ -13,6 +13,8 @@ export const PHONE = {
 	viewport: { width: 390, height: 844 },
 	locale: 'en-GB',
 	timezoneId: 'Europe/London',
+	// Each fresh profile would otherwise copy the whole build into its cache.
+	serviceWorkers: 'block' as const,
 };
 
 /** Serves the web build as plain files until the process ends, and resolves to its address. */

@@ -5,7 +5,7 @@ import { ROOT_KEY } from '@/db/keys';
 
 import { PHONE, serveWebBuild, WebApp } from '../../dev/web-app';
 
-class TestedApp extends WebApp {
+export class TestedApp extends WebApp {
 	async launch() {
 		await this.page.goto('/');
 		await this.page.getByRole('heading', { name: 'Focus', exact: true }).waitFor();

@@ -1,0 +1,61 @@
+import { expect } from '@playwright/test';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import { TROUBLE_WORDS } from '@/constants/words/trouble';
+
+import { sampleJournal } from '../../dev/journals/sample';
+import { createFocus } from '../support/acceptance-checks';
+import { test } from '../support/installed-app';
+
+test('after one visit, the main job is done with the server gone', async ({ site, device }) => {
+	await device.firstVisit();
+	site.stop();
+	await expect(fetch(site.address)).rejects.toThrow();
+
+	let app = await device.start();
+	await app.launch();
+	await createFocus(app, 'Rent');
+	await app.press('I took a step');
+	await app.sees('You took a step today');
+
+	app = await device.start();
+	await app.launch();
+	await app.sees('Rent');
+	await app.stores({ entries: [{ outcome: 'stepped' }] });
+});
+
+test('with the server gone, every route opens with its query and its fonts', async ({
+	site,
+	device,
+}) => {
+	const journal = sampleJournal();
+	const routes = readdirSync(site.folder, { recursive: true })
+		.filter((file) => path.basename(file) === 'index.html')
+		.map((file) => path.dirname(file));
+	expect(routes).toEqual(expect.arrayContaining(['.', 'capture', 'draft', 'matter']));
+
+	async function readHeadings({ page }) {
+		const headings = {};
+		for (const route of routes) {
+			const id = route === 'draft' ? journal.drafts[0].id : journal.focusMatterId;
+			await page.goto(`/${route}?id=${id}`);
+			headings[route] = await page.getByRole('heading').first().textContent();
+			const readFonts = () => [...document.fonts].map((font) => font.status);
+			expect(new Set(await page.evaluate(readFonts)), route).toEqual(new Set(['loaded']));
+		}
+		return headings;
+	}
+
+	await (await device.firstVisit()).load(journal);
+	site.stop();
+
+	const app = await device.start();
+	const headings = await readHeadings(app);
+	expect(headings.matter).toBe(
+		journal.matters.find(({ id }) => id === journal.focusMatterId).title,
+	);
+	expect(Object.values(headings)).not.toContain(TROUBLE_WORDS.notFound);
+	await app.page.goto('/nowhere');
+	await app.sees(TROUBLE_WORDS.notFound);
+});
