@@ -14,14 +14,20 @@ interface Picture {
 	readonly scale?: number;
 }
 
-/** Android crops an adaptive icon to its middle two thirds. */
+const TILE: Picture = { ground: PAPER, radius: '22%' };
+
+/** Android crops an adaptive icon to its middle two thirds, and a maskable one to four fifths. */
 const PICTURES: Readonly<Record<string, Picture>> = {
-	icon: { ground: PAPER },
-	favicon: { size: 48, ground: PAPER, radius: '22%', scale: 1.3 },
-	'android-foreground': { scale: 2 / 3 },
-	'android-monochrome': { scale: 2 / 3, ink: '#ffffff' },
-	'splash-light': {},
-	'splash-dark': { ink: '#fcfcfc' },
+	'assets/icon': { ground: PAPER },
+	'assets/favicon': { ...TILE, size: 48, scale: 1.3 },
+	'assets/android-foreground': { scale: 2 / 3 },
+	'assets/android-monochrome': { scale: 2 / 3, ink: '#ffffff' },
+	'assets/splash-light': {},
+	'assets/splash-dark': { ink: '#fcfcfc' },
+	'public/app-icons/any-192': { ...TILE, size: 192 },
+	'public/app-icons/any-512': { ...TILE, size: 512 },
+	'public/app-icons/maskable-512': { size: 512, ground: PAPER, scale: 4 / 5 },
+	'public/app-icons/apple-180': { size: 180, ground: PAPER },
 };
 
 async function drawIcons(): Promise<void> {
@@ -35,7 +41,7 @@ async function drawIcons(): Promise<void> {
 			div { color: ${ink}; background: ${ground}; border-radius: ${radius}; overflow: hidden }
 			svg { display: block; scale: ${scale} }
 		</style><div>${mark}</div>`);
-		await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+		await page.screenshot({ path: `${name}.png`, omitBackground: true });
 	}
 	await browser.close();
 

@@ -8,6 +8,7 @@ import { Page, PageBody } from '@/components/layout/page';
 import { TaskStatus } from '@/components/ui/task-status';
 import { TROUBLE_WORDS } from '@/constants/words/trouble';
 import { useAppliedPreferences } from '@/hooks/shell/use-applied-preferences';
+import { useCaptureShortcut } from '@/hooks/shell/use-capture-shortcut';
 import { useLaunch } from '@/hooks/shell/use-launch';
 import { LockProvider } from '@/providers/lock';
 
@@ -19,6 +20,7 @@ export function ThemedStatusBar(): JSX.Element {
 export function LaunchGate({ children }: PropsWithChildren): ReactNode {
 	const phase = useLaunch();
 	useAppliedPreferences();
+	useCaptureShortcut(phase === 'ready');
 
 	switch (phase) {
 		case 'splash':
