@@ -3,6 +3,7 @@ import type { JSX, PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { KeyboardRoot } from '@/components/ui/keyboard';
+import { SafeAreaRoot } from '@/components/ui/safe-area-root';
 import { PickedFileProvider } from '@/providers/picked-file';
 import { ToastProvider } from '@/providers/toast';
 
@@ -12,13 +13,15 @@ const HEROUI_CONFIG = { devInfo: { stylingPrinciples: false } };
 export function AppProviders({ children }: PropsWithChildren): JSX.Element {
 	return (
 		<GestureHandlerRootView>
-			<KeyboardRoot>
-				<HeroUINativeProviderRaw config={HEROUI_CONFIG}>
-					<ToastProvider>
-						<PickedFileProvider>{children}</PickedFileProvider>
-					</ToastProvider>
-				</HeroUINativeProviderRaw>
-			</KeyboardRoot>
+			<SafeAreaRoot>
+				<KeyboardRoot>
+					<HeroUINativeProviderRaw config={HEROUI_CONFIG}>
+						<ToastProvider>
+							<PickedFileProvider>{children}</PickedFileProvider>
+						</ToastProvider>
+					</HeroUINativeProviderRaw>
+				</KeyboardRoot>
+			</SafeAreaRoot>
 		</GestureHandlerRootView>
 	);
 }
