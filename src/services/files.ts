@@ -11,12 +11,25 @@ const OUTGOING = 'outgoing';
 const INCOMING = 'DocumentPicker';
 
 function removeFolder(name: string): void {
-	const folder = new Directory(Paths.cache, name);
-	if (folder.exists) folder.delete();
+	remove(new Directory(Paths.cache, name));
+}
+
+function remove(entry: Directory | File): void {
+	if (entry.exists) entry.delete();
+}
+
+function removePickedCopies(): void {
+	removeFolder(INCOMING);
+	if (Platform.OS !== 'ios') return;
+	// iOS puts its own copies in tmp/<application id>-Inbox.
+	const tmp = new Directory(Paths.document.parentDirectory, 'tmp');
+	const entries = tmp.exists ? tmp.list() : [];
+	entries.filter(({ name }) => name.endsWith('-Inbox')).forEach(remove);
 }
 
 export async function clearTemporaryFiles(): Promise<void> {
-	[OUTGOING, INCOMING].forEach(removeFolder);
+	removeFolder(OUTGOING);
+	removePickedCopies();
 }
 
 /** Opens the share sheet, which doesn't report whether the person went on to send the file. */
@@ -37,12 +50,14 @@ export async function sendFile({ name, mimeType, text }: OutgoingFile): Promise<
 
 /** Offers files of any type, since a backup may have been renamed. Null if none is chosen. */
 export async function pickFile(): Promise<PickedFile | null> {
-	const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
-	if (!asset) return null;
-	const file = new File(asset.uri);
-	return {
-		size: file.size,
-		readBytes: () => file.bytes(),
-		release: () => removeFolder(INCOMING),
-	};
+	try {
+		// iOS has made a copy already.
+		const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' });
+		if (!assets?.[0]) return null;
+		const file = new File(assets[0].uri);
+		return { size: file.size, readBytes: () => file.bytes(), release: () => remove(file) };
+	} catch (error) {
+		removePickedCopies();
+		throw error;
+	}
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { files } from './device/files';
 import { storage } from './device/storage';
@@ -37,6 +38,11 @@ export async function launchIntoDraft(fields) {
 }
 
 const AT_WORK = /^(Preparing|Checking|Restoring) (the|your)/;
+
+const findTab = (name) =>
+	screen
+		.getAllByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name })
+		.find(({ props }) => props.accessibilityState.selected !== undefined);
 
 const inDialog = () => within(screen.container.queryAll((node) => node.type === 'Modal').at(-1));
 
@@ -89,7 +95,7 @@ export const phone = {
 	pressFirst: (name) => phone.tap(screen.getAllByRole('button', { name })[0]),
 
 	async tab(...names) {
-		for (const name of names) await phone.tap(screen.getByRole('tab', { name }));
+		for (const name of names) await phone.tap(findTab(name));
 	},
 
 	/** Presses, and waits for the task that starts. Encryption runs off the main thread, in real time. */
@@ -101,6 +107,13 @@ export const phone = {
 	async pickBackup(contents) {
 		files.toPick = contents;
 		await phone.run('Restore from backup');
+	},
+
+	/** Keeps the next share sheet or picker open, until the function that this returns is called. */
+	holdSystemScreen() {
+		let close;
+		files.meanwhile = new Promise((resolve) => (close = resolve));
+		return () => phone.do(close);
 	},
 
 	async erase() {

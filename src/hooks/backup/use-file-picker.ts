@@ -1,5 +1,6 @@
 import attempt from 'lodash/attempt';
 import once from 'lodash/once';
+import { useEffect, useRef } from 'react';
 
 import { RESTORE_WORDS } from '@/constants/words/restore';
 import { useShowToast } from '@/providers/toast';
@@ -8,10 +9,20 @@ import type { PickedFile } from '@/types/files';
 
 export function useFilePicker(onPicked: (file: PickedFile) => void): () => Promise<void> {
 	const showToast = useShowToast();
+	const isMounted = useRef(false);
+
+	useEffect(() => {
+		isMounted.current = true;
+		return () => void (isMounted.current = false);
+	}, []);
 
 	return async () => {
 		const file = await pickFile().catch(() => showToast(RESTORE_WORDS.checking.failed));
+		if (!file) return;
 		// A second release would take a later pick's copy. After a failed one, the next launch tidies up.
-		if (file) onPicked({ ...file, release: once(() => void attempt(file.release)) });
+		const release = once(() => void attempt(file.release));
+		// Android may have made the Activity anew behind the picker.
+		if (isMounted.current) onPicked({ ...file, release });
+		else release();
 	};
 }
