@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -32,19 +33,20 @@ export async function clearTemporaryFiles(): Promise<void> {
 	removePickedCopies();
 }
 
-/** Opens the share sheet, which doesn't report whether the person went on to send the file. */
+/**
+ * The share sheet doesn't report whether the person went on to send the file, and the receiving app
+ * may read it after the sheet has closed. So it stays until `clearTemporaryFiles`.
+ */
 export async function sendFile({ name, mimeType, text }: OutgoingFile): Promise<void> {
-	removeFolder(OUTGOING);
-	let mayBeInUse = false;
+	const file = new File(Paths.cache, OUTGOING, randomUUID(), name);
 	try {
-		const file = new File(Paths.cache, OUTGOING, name);
 		file.create({ intermediates: true });
 		await file.write(text);
-		await shareAsync(file.uri, { mimeType });
-		// Android returns while the receiving app may still be reading. The next launch removes it.
-		mayBeInUse = Platform.OS === 'android';
-	} finally {
-		if (!mayBeInUse) removeFolder(OUTGOING);
+		// iOS goes by the name. Given a type as well, expo-sharing may keep a copy of its own.
+		await shareAsync(file.uri, Platform.OS === 'ios' ? {} : { mimeType });
+	} catch (error) {
+		remove(file);
+		throw error;
 	}
 }
 
