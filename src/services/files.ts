@@ -4,7 +4,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { OutgoingFile, PickedFile } from '@/types/files';
+import type { Destination, OutgoingFile, PickedFile } from '@/types/files';
+
+/** iOS's share sheet always has "Save to Files". Android's lists only apps, and may list none. */
+export const CAN_SAVE_TO_FOLDER = Platform.OS === 'android';
 
 const OUTGOING = 'outgoing';
 
@@ -37,7 +40,7 @@ export async function clearTemporaryFiles(): Promise<void> {
  * The share sheet doesn't report whether the person went on to send the file, and the receiving app
  * may read it after the sheet has closed. So it stays until `clearTemporaryFiles`.
  */
-export async function sendFile({ name, mimeType, text }: OutgoingFile): Promise<void> {
+async function share({ name, mimeType, text }: OutgoingFile): Promise<void> {
 	const file = new File(Paths.cache, OUTGOING, randomUUID(), name);
 	try {
 		file.create({ intermediates: true });
@@ -48,6 +51,34 @@ export async function sendFile({ name, mimeType, text }: OutgoingFile): Promise<
 		remove(file);
 		throw error;
 	}
+}
+
+function pickFolder(): Promise<Directory | null> {
+	return Directory.pickDirectoryAsync().catch((error: { readonly code?: string }) => {
+		if (error.code === 'ERR_PICKER_CANCELLED') return null;
+		throw error;
+	});
+}
+
+async function saveToFolder({ name, mimeType, text }: OutgoingFile): Promise<boolean> {
+	const file = (await pickFolder())?.createFile(name, mimeType);
+	if (!file) return false;
+	// Android's own storage numbers a name that is taken, but another app's folder need not.
+	if (file.size > 0) throw new Error('The name is taken');
+	try {
+		await file.write(text);
+		return true;
+	} catch (error) {
+		remove(file);
+		throw error;
+	}
+}
+
+/** Resolves to false if the person chose no folder. */
+export async function sendFile(file: OutgoingFile, destination: Destination): Promise<boolean> {
+	if (destination === 'folder') return saveToFolder(file);
+	await share(file);
+	return true;
 }
 
 /** Offers files of any type, since a backup may have been renamed. Null if none is chosen. */

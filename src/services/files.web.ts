@@ -2,6 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { OutgoingFile, PickedFile } from '@/types/files';
 
+export const CAN_SAVE_TO_FOLDER = false;
+
 /** Kept until the next file, since a browser doesn't say when a download has ended. */
 let downloadUrl = '';
 
@@ -9,10 +11,11 @@ export async function clearTemporaryFiles(): Promise<void> {
 	URL.revokeObjectURL(downloadUrl);
 }
 
-export async function sendFile({ name, mimeType, text }: OutgoingFile): Promise<void> {
+export async function sendFile({ name, mimeType, text }: OutgoingFile): Promise<boolean> {
 	await clearTemporaryFiles();
 	downloadUrl = URL.createObjectURL(new Blob([text], { type: mimeType }));
 	Object.assign(document.createElement('a'), { href: downloadUrl, download: name }).click();
+	return true;
 }
 
 export async function pickFile(): Promise<PickedFile | null> {

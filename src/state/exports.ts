@@ -2,27 +2,30 @@ import { journalCopy, matterCopy } from '@/rules/files/readable-copy';
 import { toJournal } from '@/rules/open-journal';
 import { createBackupFile } from '@/services/backup';
 import { readClock } from '@/services/clock';
-import { sendFile } from '@/services/files';
-import { saveBackupState } from '@/state/backup-slice';
+import { adoptRecoveryKey, saveBackupState } from '@/state/backup-slice';
 import { listEvents, readAll } from '@/state/reads';
 import { selectEntriesOf } from '@/state/selectors';
 import type { AppThunk } from '@/state/store';
+import type { OutgoingFile } from '@/types/files';
 import type { Matter } from '@/types/journal';
 import { succeeds } from '@/utils/async';
 import { createDateFormats } from '@/utils/date-format';
 
-export function sendBackup(recoveryKey: string | null, signal: AbortSignal): AppThunk {
+export function makeBackup(recoveryKey: string | null): AppThunk<OutgoingFile> {
 	return async (dispatch) => {
-		const file = await createBackupFile(await dispatch(readAll()), recoveryKey);
-		signal.throwIfAborted();
-		await sendFile(file);
-		// The file has gone, so a full store must not make the backup look failed.
-		await succeeds(dispatch(saveBackupState({ lastBackupAt: readClock().at })));
+		// A full device needs its backup most, so a key that can't be stored doesn't stop one.
+		if (recoveryKey) await succeeds(dispatch(adoptRecoveryKey(recoveryKey)));
+		return createBackupFile(await dispatch(readAll()), recoveryKey);
 	};
 }
 
+/** The file has gone by now, so a full store must not make the backup look failed. */
+export const recordBackup: AppThunk = async (dispatch) => {
+	await succeeds(dispatch(saveBackupState({ lastBackupAt: readClock().at })));
+};
+
 /** One matter as Markdown, or the whole journal where `matter` is left out. */
-export function sendReadableCopy(hasHistory: boolean, matter?: Matter): AppThunk {
+export function makeReadableCopy(hasHistory: boolean, matter?: Matter): AppThunk<OutgoingFile> {
 	return async (dispatch, getState) => {
 		const state = getState();
 		const dates = createDateFormats(state.clock);
@@ -37,19 +40,20 @@ export function sendReadableCopy(hasHistory: boolean, matter?: Matter): AppThunk
 			);
 		}
 		const name = `setdown-${matter ? 'matter' : 'journal'}-${readClock().localDate}.md`;
-		await sendFile({ name, mimeType: 'text/markdown', text: `${text}\n` });
+		return { name, mimeType: 'text/markdown', text: `${text}\n` };
 	};
 }
 
-export function sendStoredValues(): AppThunk {
-	return async (_dispatch, _getState, store) =>
-		sendFile({
-			name: `setdown-stored-${readClock().localDate}.json`,
-			mimeType: 'application/json',
-			text: JSON.stringify(
-				{ format: 'setdown-stored-values', values: await store.readStored() },
-				null,
-				'\t',
-			),
-		});
-}
+export const makeStoredValuesFile: AppThunk<OutgoingFile> = async (
+	_dispatch,
+	_getState,
+	store,
+) => ({
+	name: `setdown-stored-${readClock().localDate}.json`,
+	mimeType: 'application/json',
+	text: JSON.stringify(
+		{ format: 'setdown-stored-values', values: await store.readStored() },
+		null,
+		'\t',
+	),
+});

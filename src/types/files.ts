@@ -5,6 +5,9 @@ export interface OutgoingFile {
 	readonly text: string;
 }
 
+/** The share sheet, which in a browser is a download, or a folder that the person picks. */
+export type Destination = 'share' | 'folder';
+
 export interface PickedFile {
 	/** In bytes. */
 	readonly size: number;

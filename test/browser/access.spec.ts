@@ -41,7 +41,6 @@ test('from a worry to a recorded day, by keyboard alone', async ({ app, page }) 
 
 for (const [path, opener] of [
 	['/', 'Choose a different matter'],
-	['/settings', 'Make a readable copy'],
 	['/settings', 'Erase all data'],
 ]) {
 	test(`"${opener}" takes focus, holds it, and gives it back on Escape`, async ({
@@ -61,13 +60,13 @@ for (const [path, opener] of [
 }
 
 test('a sheet closes on a tap outside it, and on a pull down', async ({ app, page }) => {
-	await page.goto('/settings');
-	await app.press('Make a readable copy');
+	await app.load(sampleJournal());
+	await app.press('Choose a different matter');
 	await page.mouse.click(200, 100);
 	await expect(page.getByRole('dialog')).toHaveCount(0);
 
-	await app.press('Make a readable copy');
-	await page.getByRole('heading', { name: 'A readable copy' }).hover();
+	await app.press('Choose a different matter');
+	await page.getByRole('heading', { name: 'Choose a matter' }).hover();
 	await page.mouse.down();
 	await page.mouse.move(200, 830, { steps: 5 });
 	await page.mouse.up();

@@ -103,7 +103,6 @@ for (const [pointer, { tap, doubleTap }] of Object.entries(POINTERS)) {
 
 		for (const [path, opener, answer] of [
 			['/', 'Choose a different matter', 'Close'],
-			['/settings', 'Make a readable copy', 'Close'],
 			['/settings', 'Erase all data', 'Continue'],
 		]) {
 			test(`a double tap on "${opener}" neither closes nor answers what it opens`, async ({

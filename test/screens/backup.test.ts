@@ -44,11 +44,11 @@ test('back up, erase and restore with the key brings everything back', async () 
 	expect(files.shared).toEqual([
 		{
 			name: 'setdown-backup-2027-04-03.json',
-			mimeType: 'application/json',
+			mimeType: Platform.select({ android: 'application/json' }),
 			text: expect.not.stringContaining('landlord'),
 		},
 	]);
-	expect(files.cache.size).toBe(Platform.OS === 'android' ? 1 : 0);
+	expect(files.cache.size).toBe(1);
 
 	await phone.press('Done');
 	await phone.erase();
@@ -204,7 +204,7 @@ describe('where the stored key is damaged', () => {
 test('a readable copy has History only if asked, and no title in its name', async () => {
 	await phone.press('Make a readable copy');
 	await phone.run('Save copy');
-	await phone.press('Back', /^Talk to/, 'Make a readable copy');
+	await phone.press('Back', 'Back', /^Talk to/, 'Make a readable copy');
 	await phone.flip('Include History');
 	await phone.run('Save copy');
 
@@ -218,4 +218,11 @@ test('a readable copy has History only if asked, and no title in its name', asyn
 	expect(one.text).toContain('- 6 March 2027 · Skipped · Long shift.');
 	expect(one.text).toMatch(/## History[^]*Title changed from 'The damp'/);
 	expect(one.text).not.toContain('tax return');
+});
+
+test.each(['gone', ''])('a link to a copy of the matter %j offers no other copy', async (id) => {
+	await phone.launch(`/copy?id=${id}`);
+	phone.sees('Save copy', 0);
+	await phone.launch('/copy');
+	phone.sees('Save copy');
 });

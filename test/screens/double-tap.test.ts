@@ -21,7 +21,6 @@ const tapBackdrop = (event) => phone.do(() => backdrops()[0].props.onResponderRe
 
 test.each([
 	['Choose a different matter', null],
-	['Make a readable copy', '/settings'],
 	['Erase all data', '/settings'],
 	['Delete', '/matter'],
 ])('a double tap on "%s" leaves it open, and a later tap outside closes it', async (name, path) => {

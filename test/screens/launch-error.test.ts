@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
 import { BACKUP_KEYS, ROOT_KEY, SPARE_KEY } from '@/db/keys';
@@ -83,7 +84,8 @@ test.each(['/', '/settings/restore'])(
 		writeRoots('{"appState":{"schemaVersion":99}}');
 		await phone.launch(path);
 		phone.sees(/saved by a newer version/);
-		expect(offers()).toEqual(['Save what is stored', 'Erase all data']);
+		const onAndroid = Platform.OS === 'android' ? ['Save to this phone'] : [];
+		expect(offers()).toEqual(['Save what is stored', ...onAndroid, 'Erase all data']);
 	},
 );
 

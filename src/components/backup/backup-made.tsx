@@ -14,12 +14,16 @@ import { BACKUP_WORDS } from '@/constants/words/backup';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { selectHasDamage } from '@/state/damage-slice';
 import { useAppSelector } from '@/state/store';
+import type { Destination } from '@/types/files';
+
+const DEVICE = Platform.OS === 'web' ? 'browser' : 'phone';
 
 interface BackupMadeProps {
+	readonly savedTo: Destination;
 	readonly isKeyUnstored: boolean;
 }
 
-export function BackupMade({ isKeyUnstored }: BackupMadeProps): JSX.Element {
+export function BackupMade({ savedTo, isKeyUnstored }: BackupMadeProps): JSX.Element {
 	const hasDamage = useAppSelector(selectHasDamage);
 	return (
 		<StepPage footer={<PillButton label={COMMON_WORDS.done} onPress={router.back} />}>
@@ -28,7 +32,7 @@ export function BackupMade({ isKeyUnstored }: BackupMadeProps): JSX.Element {
 				level={1}
 				icon={FileCheck}
 				title={BACKUP_WORDS.made}
-				line={BACKUP_WORDS.madeLine[Platform.OS === 'web' ? 'browser' : 'phone']}
+				line={BACKUP_WORDS.madeLine[savedTo === 'folder' ? 'folder' : DEVICE]}
 			>
 				{(hasDamage || isKeyUnstored) && (
 					<RowCard className="self-stretch">

@@ -2,10 +2,10 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import type { JSX } from 'react';
 
+import { SaveButtons } from '@/components/backup/save-buttons';
 import { StepPage } from '@/components/backup/step-page';
 import { PageTitle } from '@/components/layout/page';
 import { RowCard } from '@/components/ui/group';
-import { PillButton } from '@/components/ui/pill-button';
 import { SwitchRow } from '@/components/ui/rows';
 import { TaskStatus } from '@/components/ui/task-status';
 import { BACKUP_WORDS } from '@/constants/words/backup';
@@ -19,7 +19,7 @@ export function BackupOptions({
 }: BackupFlow): JSX.Element {
 	const label = isEncrypted ? BACKUP_WORDS.save : BACKUP_WORDS.savePlain;
 	return (
-		<StepPage footer={<PillButton label={label} onPress={save} />}>
+		<StepPage footer={<SaveButtons label={label} onSave={save} />}>
 			<PageTitle title={BACKUP_WORDS.action} line={BACKUP_WORDS.introduction} />
 			<RowCard>
 				<SwitchRow

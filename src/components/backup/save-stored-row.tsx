@@ -1,26 +1,34 @@
 import FileDown from 'lucide-react-native/icons/file-down';
+import FolderDown from 'lucide-react-native/icons/folder-down';
 import type { JSX } from 'react';
 
+import { SaveStatus } from '@/components/backup/save-status';
 import { ActionRow } from '@/components/ui/rows';
-import { TaskStatus } from '@/components/ui/task-status';
-import { BACKUP_WORDS } from '@/constants/words/backup';
+import { FILE_WORDS } from '@/constants/words/backup';
 import { TROUBLE_WORDS } from '@/constants/words/trouble';
-import { useTask } from '@/hooks/ui/use-task';
-import { sendStoredValues } from '@/state/exports';
-import { useAppDispatch } from '@/state/store';
+import { useFileSaving } from '@/hooks/backup/use-file-saving';
+import { CAN_SAVE_TO_FOLDER } from '@/services/files';
+import { makeStoredValuesFile } from '@/state/exports';
 
 export function SaveStoredRow(): JSX.Element {
-	const dispatch = useAppDispatch();
-	const task = useTask();
+	const { save, ...status } = useFileSaving();
 	return (
 		<>
 			<ActionRow
 				icon={FileDown}
 				title={TROUBLE_WORDS.saveStored}
 				line={TROUBLE_WORDS.saveStoredLine}
-				onPress={() => task.run(BACKUP_WORDS, () => dispatch(sendStoredValues()))}
+				onPress={() => save(makeStoredValuesFile, 'share')}
 			/>
-			<TaskStatus {...task} className="justify-start pr-4 pb-4 pl-12" />
+			{CAN_SAVE_TO_FOLDER && (
+				<ActionRow
+					icon={FolderDown}
+					title={FILE_WORDS.toFolder}
+					line={FILE_WORDS.toFolderLine}
+					onPress={() => save(makeStoredValuesFile, 'folder')}
+				/>
+			)}
+			<SaveStatus {...status} className="justify-start pr-4 pb-4 pl-12" />
 		</>
 	);
 }

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type JSX, useMemo } from 'react';
-import { PanResponder, Platform, ScrollView, View } from 'react-native';
+import { PanResponder, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Heading } from '@/components/ui/app-text';
@@ -47,23 +47,6 @@ function Panel({ title, onClose, isTall, children }: PanelProps): JSX.Element {
 				{children}
 			</View>
 		</Backdrop>
-	);
-}
-
-export function Sheet({ children, ...props }: OverlayProps): JSX.Element {
-	return (
-		<Overlay {...props}>
-			<Panel {...props}>
-				<ScrollView
-					tabIndex={Platform.OS === 'web' ? 0 : undefined}
-					className="grow-0"
-					contentContainerClassName="gap-5 px-6 pt-2 pb-6"
-					keyboardShouldPersistTaps="handled"
-				>
-					{children}
-				</ScrollView>
-			</Panel>
-		</Overlay>
 	);
 }
 

@@ -8,18 +8,28 @@ export const BACKUP_WORDS = {
 	plainLine: 'Anyone who gets the file can read it.',
 	save: 'Save backup',
 	savePlain: 'Save unencrypted backup',
-	working: 'Preparing the file',
-	failed: "Couldn't make the file. Your journal is unchanged.",
 	made: 'Your backup is made',
 	madeLine: {
 		phone: "Setdown can't see where it went, so check that it arrived.",
 		browser: 'Look for it in your downloads.',
+		folder: 'It is in the folder that you chose.',
 	},
 	withDamage: 'It holds all that can be read',
 	withDamageLine: 'Keep your earlier backups too. They may hold the rest.',
 	keyNotStored: "This device couldn't store your key",
 	keyNotStoredLine:
 		'The key that you kept opens this file. A later backup may come with a new one.',
+} as const;
+
+export const FILE_WORDS = {
+	working: 'Preparing the file',
+	failed: {
+		share: "Couldn't make the file. Your journal is unchanged.",
+		folder: "Couldn't save the file there. Your journal is unchanged, and you can try another folder.",
+	},
+	toFolder: 'Save to this phone',
+	toFolderLine: 'The same file, in a folder that you choose.',
+	inFolder: 'Saved in the folder that you chose.',
 } as const;
 
 export const KEY_WORDS = {

@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { JSX } from 'react';
+
+import { ReadableCopyPage } from '@/components/backup/readable-copy-page';
+import { RoutedMatter } from '@/components/matter/routed-matter';
+
+export default function ReadableCopyRoute(): JSX.Element {
+	const { id } = useLocalSearchParams<{ id?: string }>();
+	return id === undefined ? <ReadableCopyPage /> : <RoutedMatter page={ReadableCopyPage} />;
+}
