@@ -4,6 +4,7 @@ import { Platform, useWindowDimensions } from 'react-native';
 import { useUniwind } from 'uniwind';
 
 import { usePasteGuard } from '@/hooks/ui/use-paste-guard';
+import { useTextHeight } from '@/hooks/ui/use-text-height';
 import { wouldFreezeField } from '@/utils/characters';
 import { classNames } from '@/utils/class-names';
 import { isRightToLeft } from '@/utils/direction';
@@ -44,6 +45,7 @@ export function TextBox({
 	}, [focusRequest]);
 
 	usePasteGuard(input, () => onRefusal(true));
+	const fitHeight = useTextHeight(input);
 
 	function handleChange(typed: string): void {
 		const isRefused = typed.length > text.length + 1 && wouldFreezeField(typed);
@@ -59,12 +61,17 @@ export function TextBox({
 			ref={input}
 			defaultValue={box.given}
 			onChangeText={handleChange}
+			onLayout={fitHeight}
+			// On its side, Android would cover the page and its messages with an editor of its own.
+			disableFullscreenUI
 			// Autofill keeps what is typed, and a browser's spelling check may send it to a server.
 			autoComplete="off"
 			importantForAutofill="no"
 			spellCheck={Platform.OS === 'web' ? false : undefined}
 			className={classNames(
-				'py-3 text-base web:shadow-field',
+				'py-3 web:shadow-field',
+				// `text-base` has a line height, which pushes a single line off centre on iOS.
+				Platform.OS === 'ios' && !props.multiline ? 'text-[1rem]' : 'text-base',
 				isReversed && 'text-right',
 				className,
 			)}

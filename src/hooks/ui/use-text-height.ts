@@ -1,0 +1,6 @@
+import type { RefObject } from 'react';
+
+/** A phone's field grows with its text by itself. */
+export function useTextHeight(_input: RefObject<unknown>): (() => void) | undefined {
+	return undefined;
+}
