@@ -37,6 +37,14 @@
 			--danger: #c51d25;
 			--danger-foreground: #ffffff;
 			--backdrop: #00000080;
+			--matter-sage: #9db59a;
+			--matter-sky: #93b0cf;
+			--matter-clay: #d3a18a;
+			--matter-heather: #ad9fc9;
+			--matter-sand: #d2bd88;
+			--matter-sea: #86b7b3;
+			--matter-rose: #d0a0ad;
+			--matter-slate: #9aa5b5;
 			--surface-shadow: 0 1px 3px 0 #00000014;
 			--field-shadow: 0 1px 3px 0 #00000014;
 		}
@@ -55,6 +63,14 @@
 			--danger: #f66d67;
 			--danger-foreground: #18181b;
 			--backdrop: #000000a6;
+			--matter-sage: #4f6a50;
+			--matter-sky: #45627f;
+			--matter-clay: #84573f;
+			--matter-heather: #5f537d;
+			--matter-sand: #7a6a3b;
+			--matter-sea: #3c6a67;
+			--matter-rose: #7f5360;
+			--matter-slate: #515c6c;
 			--surface-shadow: 0 0 0 0 #00000000;
 			--field-shadow: 0 0 0 0 #00000000;
 		}
