@@ -1,7 +1,9 @@
+import { saveClosingWords } from '@/rules/commands/closing-words';
 import { recordEntry } from '@/rules/commands/entries';
 import { setFocus } from '@/rules/commands/focus';
 import { saveMatter } from '@/rules/commands/matters';
 import { setStatus } from '@/rules/commands/status';
+import { saveStep } from '@/rules/commands/steps';
 import { MATTER_FIELDS, toWriting } from '@/rules/writing';
 import type { LocalDate, Journal } from '@/types/journal';
 import { daysFrom, shiftDays } from '@/utils/local-date';
@@ -48,6 +50,8 @@ export function generateJournal(recipe: JournalRecipe): Journal {
 		recorder.run((state, context) =>
 			setStatus(state, id, pick(['complete', 'complete', 'end']), context),
 		);
+		if (random() < 0.5)
+			recorder.run((state, context) => saveClosingWords(state, id, prose(70), context));
 		if (random() < 0.3)
 			recorder.run((state, context) => setStatus(state, id, 'archive', context));
 	}
@@ -67,8 +71,15 @@ export function generateJournal(recipe: JournalRecipe): Journal {
 		const id = pick(active);
 		const field = habit === 'heavy' ? 'note' : pick(MATTER_FIELDS);
 		const writing = toWriting(recorder.state.matters.findLast((matter) => matter.id === id)!);
+		const text = prose(lengths[field]);
 		recorder.run((state, context) =>
-			saveMatter(state, { id, ...writing, [field]: prose(lengths[field]) }, context),
+			field === 'firstStep'
+				? saveStep(
+						state,
+						{ matterId: id, finishedStep: writing.firstStep, nextStep: text },
+						context,
+					)
+				: saveMatter(state, { id, ...writing, [field]: text }, context),
 		);
 	}
 

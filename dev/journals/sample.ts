@@ -1,7 +1,9 @@
+import { saveClosingWords } from '@/rules/commands/closing-words';
 import { recordEntry } from '@/rules/commands/entries';
 import { setFocus } from '@/rules/commands/focus';
 import { saveMatter } from '@/rules/commands/matters';
 import { setStatus } from '@/rules/commands/status';
+import { saveStep } from '@/rules/commands/steps';
 import type { Outcome, Journal } from '@/types/journal';
 
 import { Recorder } from './recorder';
@@ -23,6 +25,13 @@ const DAYS: readonly (readonly [string, Outcome, string?])[] = [
 	['03-17', 'stepped', 'He replied. Someone can come next week.'],
 ];
 
+/** The days on which a step was finished, and the step that followed. */
+const NEXT_STEPS: Readonly<Record<string, string>> = {
+	'02-26': 'Read what it says about repairs',
+	'03-08': 'Write to him',
+	'03-15': 'Offer him two mornings',
+};
+
 /** A few weeks in the life of someone made up. */
 export function sampleJournal(): Journal {
 	const recorder = new Recorder('sample');
@@ -36,6 +45,9 @@ export function sampleJournal(): Journal {
 	const piano = recorder.addMatter({ title: 'Selling Dad’s piano', note: 'Not this year.' });
 	recorder.startDay('2027-01-30');
 	recorder.run((state, context) => setStatus(state, tax, 'complete', context));
+	recorder.run((state, context) =>
+		saveClosingWords(state, tax, 'It took one evening. They owed me forty pounds.', context),
+	);
 	recorder.run((state, context) => setStatus(state, reunion, 'end', context));
 	recorder.run((state, context) => setStatus(state, piano, 'archive', context));
 	recorder.addMatter({
@@ -65,6 +77,12 @@ export function sampleJournal(): Journal {
 		recorder.run((state, context) =>
 			recordEntry(state, { matterId: id, outcome, note }, context),
 		);
+		const nextStep = NEXT_STEPS[day];
+		const finishedStep = recorder.state.matters.at(-1)!.firstStep;
+		if (nextStep)
+			recorder.run((state, context) =>
+				saveStep(state, { matterId: id, finishedStep, nextStep }, context),
+			);
 	}
 	const reworded = {
 		title: 'Talk to the landlord about the damp',

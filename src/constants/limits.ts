@@ -1,5 +1,11 @@
 /** The most characters that each field holds. */
-export const LIMITS = { title: 120, note: 2000, firstStep: 200, entryNote: 280 } as const;
+export const LIMITS = {
+	title: 120,
+	note: 2000,
+	firstStep: 200,
+	entryNote: 280,
+	closingWords: 500,
+} as const;
 
 /** Counting stops this far past a limit, so that a huge paste is refused at once. */
 export const MOST_EXCESS_COUNTED = 10_000;

@@ -19,6 +19,7 @@ export interface JournalDb {
 
 	/** In order of writing. */
 	readonly readEventsOf: (matterId: string, latest: number) => Promise<readonly ChangeEvent[]>;
+	readonly readFinishedSteps: (matterId?: string) => Promise<readonly ChangeEvent[]>;
 	readonly readAll: () => Promise<Journal>;
 	/** The journal's stored values as they are, whether or not they make sense. */
 	readonly dump: () => Promise<Record<string, string | null>>;

@@ -8,6 +8,7 @@ import { joinTables, tablesWithout } from '@/db/tables';
 import { readKeys, readValues } from '@/db/values';
 import type { Volume } from '@/db/volumes';
 import type { ChangeEvent, Journal, Rows } from '@/types/journal';
+import { without } from '@/utils/rows';
 
 /** What was read, and the root with any damage that reading came upon. */
 export type Reading<Value> = readonly [value: Value, root: Root];
@@ -59,6 +60,28 @@ export async function readEventsOf(
 		events = history.flat().filter(isWanted).concat(events);
 	}
 	return [events.slice(-latest), checked];
+}
+
+/** Volumes are immutable, and their finished steps are few, so each is searched for them once. */
+const stepsIn = new WeakMap<Volume, readonly ChangeEvent[]>();
+
+export async function readFinishedSteps(
+	root: Root,
+	matterId?: string,
+): Promise<Reading<readonly ChangeEvent[]>> {
+	const isStep = (event: ChangeEvent): boolean => event.kind === 'step_finished';
+	const volumes = root.volumes.filter(
+		({ rows }) => !matterId || rows.historyOf.includes(matterId),
+	);
+	const unread = volumes.filter((volume) => !stepsIn.has(volume));
+	const [history, checked] = await readHistory(root, unread);
+	unread.forEach((volume, index) => stepsIn.set(volume, history[index]?.filter(isStep) ?? []));
+
+	const steps = volumes
+		.flatMap((volume) => stepsIn.get(volume) ?? [])
+		.concat(root.recent.events.filter(isStep))
+		.filter((event) => !matterId || event.matterId === matterId);
+	return [without(steps, { matterIds: root.deletedMatterIds }), checked];
 }
 
 export async function dump(): Promise<Record<string, string | null>> {

@@ -4,6 +4,7 @@ import { EMPTY_JOURNAL } from '@/constants/empty-journal';
 import { createJournalDb } from '@/db/create-journal-db';
 import type { JournalDb } from '@/db/journal-db';
 import { UnreadableError } from '@/errors/unreadable-error';
+import { saveClosingWords } from '@/rules/commands/closing-words';
 import {
 	deleteDraft,
 	moveTextToDraft,
@@ -16,6 +17,7 @@ import type { CommandContext } from '@/rules/commands/events';
 import { setFocus } from '@/rules/commands/focus';
 import { deleteMatter, saveMatter } from '@/rules/commands/matters';
 import { setStatus } from '@/rules/commands/status';
+import { saveStep } from '@/rules/commands/steps';
 import { discardText, keepText } from '@/rules/commands/unsaved';
 import { mergeJournals } from '@/rules/files/merge/merge-journals';
 import { applyChange, toOpenJournal } from '@/rules/open-journal';
@@ -109,6 +111,9 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 		keepText: (owner, texts) => write((context) => keepText(journal(), owner, texts, context)),
 		moveTextToDraft: (id) => write((context) => moveTextToDraft(journal(), id, context)),
 		saveMatter: (matter) => write((context) => saveMatter(journal(), matter, context)),
+		saveStep: (step) => write((context) => saveStep(journal(), step, context)),
+		saveClosingWords: (id, text) =>
+			write((context) => saveClosingWords(journal(), id, text, context)),
 		setStatus: (id, action) => write((context) => setStatus(journal(), id, action, context)),
 		setFocus: (id) => write((context) => setFocus(journal(), id, context)),
 		recordEntry: (entry) => write((context) => recordEntry(journal(), entry, context)),
@@ -131,6 +136,7 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 		listMatters: (status, query) => enqueue(() => listMatters(journal(), status, query)),
 		listEvents: (matterId, latest = Infinity) =>
 			enqueue(() => db.readEventsOf(matterId, latest)),
+		listFinishedSteps: (matterId) => enqueue(() => db.readFinishedSteps(matterId)),
 		previewRestore: (backup) =>
 			enqueue(async () => {
 				const { journal: merged, summary } = await mergeWith(backup);

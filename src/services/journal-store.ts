@@ -1,4 +1,5 @@
 import type { EntrySubmission, EntryTarget } from '@/rules/commands/entries';
+import type { StepSubmission } from '@/rules/commands/steps';
 import type { MergeSummary } from '@/rules/files/merge/merge-journals';
 import type { BackupState } from '@/types/backup-state';
 import type { Commit } from '@/types/change-set';
@@ -29,6 +30,8 @@ export interface JournalWrites {
 	/** Turns the draft into an active matter that holds the submitted text. */
 	readonly promoteDraft: (draft: Submission) => Promise<Commit>;
 	readonly saveMatter: (matter: Submission) => Promise<Commit>;
+	readonly saveStep: (step: StepSubmission) => Promise<Commit>;
+	readonly saveClosingWords: (matterId: string, text: string) => Promise<Commit>;
 	readonly setStatus: (id: string, action: StatusAction) => Promise<Commit>;
 	readonly setFocus: (id: string | null) => Promise<Commit>;
 	/** Records today, which is the day at the moment of this call. */
@@ -63,6 +66,8 @@ export interface JournalStore extends JournalWrites {
 	readonly listMatters: (status: Segment, query: string) => Promise<readonly Matter[]>;
 	/** In order of writing: all of the matter's events, or only the `latest` so many. */
 	readonly listEvents: (matterId: string, latest?: number) => Promise<readonly ChangeEvent[]>;
+	/** The `step_finished` events of one matter or of all, in order of writing. */
+	readonly listFinishedSteps: (matterId?: string) => Promise<readonly ChangeEvent[]>;
 	/** Includes the entries and History that wait for a matter that can't be read. */
 	readonly readAll: () => Promise<Journal>;
 	readonly previewRestore: (backup: Journal) => Promise<RestorePreview>;

@@ -7,6 +7,10 @@ export function listEvents(matterId: string, latest?: number): AppThunk<readonly
 	return callStore((store) => store.listEvents(matterId, latest));
 }
 
+export function listFinishedSteps(matterId?: string): AppThunk<readonly ChangeEvent[]> {
+	return callStore((store) => store.listFinishedSteps(matterId));
+}
+
 export function readAll(): AppThunk<Journal> {
 	return callStore((store) => store.readAll());
 }

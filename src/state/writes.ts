@@ -48,6 +48,8 @@ export const discardText = write((store) => store.discardText);
 export const moveTextToDraft = write((store) => store.moveTextToDraft);
 export const promoteDraft = write((store) => store.promoteDraft);
 export const saveMatter = write((store) => store.saveMatter);
+export const saveStep = write((store) => store.saveStep);
+export const saveClosingWords = write((store) => store.saveClosingWords);
 export const setStatus = write((store) => store.setStatus);
 export const setFocus = write((store) => store.setFocus);
 export const recordEntry = write((store) => store.recordEntry);

@@ -43,6 +43,9 @@ const matter = v.object({
 	updatedAt: instant,
 	closedAt: v.nullable(instant),
 	sourceDraftId: v.nullable(id),
+	// These are left out until they apply, so that format 1's pages stand as they are.
+	hasFinishedStep: v.exactOptional(v.literal(true)),
+	closingWords: v.exactOptional(v.string()),
 });
 
 const entry = v.object({
@@ -70,6 +73,8 @@ const event = v.object({
 		'entry_recorded',
 		'entry_changed',
 		'entry_removed',
+		'step_finished',
+		'closing_words_changed',
 	]),
 	field: v.nullable(v.picklist(['title', 'note', 'firstStep'])),
 	before: v.nullable(v.string()),

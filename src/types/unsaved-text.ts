@@ -1,7 +1,7 @@
 import type { Instant, LocalDate, MatterField } from '@/types/journal';
 
 /** Each field whose text is kept as it is typed. */
-export type TextField = MatterField | 'entryNote';
+export type TextField = MatterField | 'entryNote' | 'nextStep' | 'closingWords';
 
 export type Texts<Field extends TextField> = Readonly<Record<Field, string>>;
 

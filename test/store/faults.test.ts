@@ -46,6 +46,10 @@ const OPERATIONS = {
 			store.saveMatter({ id: matters[0].id, ...toWriting(NEW_DRAFT) }),
 	},
 	'set status': { run: (store, { focusMatterId }) => store.setStatus(focusMatterId, 'complete') },
+	'finish step': {
+		run: (store, { matters: [{ id, firstStep }] }) =>
+			store.saveStep({ matterId: id, finishedStep: firstStep, nextStep: 'Next' }),
+	},
 	'set focus': { run: (store) => store.setFocus(null) },
 	record: {
 		run: (store, { focusMatterId }) =>

@@ -68,5 +68,5 @@ test('overlapping commands, some failing, keep the rules, and Redux, the store a
 		),
 		{ seed: 20270107, numRuns: 120, endOnFailure: true },
 	);
-	expect(kindsSeen.size).toBe(12);
+	expect(kindsSeen.size).toBe(14);
 });

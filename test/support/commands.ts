@@ -20,6 +20,8 @@ export const anyCommand = fc.oneof(
 	command(8, 'promoteDraft', writing),
 	command(4, 'saveMatter', writing),
 	command(4, 'setStatus', fc.constantFrom('complete', 'end', 'reopen', 'archive', 'restore')),
+	command(3, 'saveStep', text(10)),
+	command(3, 'saveClosingWords', text(20)),
 	command(6, 'setFocus'),
 	command(8, 'recordEntry', fc.constantFrom('stepped', 'skipped'), text(20)),
 	command(2, 'removeEntry'),
@@ -49,6 +51,13 @@ export async function perform(app, [name, index, first, second]) {
 		promoteDraft: () => writes.promoteDraft({ id: draftId, ...first }),
 		saveMatter: () => writes.saveMatter({ id: matterId, ...first }),
 		setStatus: () => writes.setStatus(matterId, first),
+		saveStep: () =>
+			writes.saveStep({
+				matterId,
+				finishedStep: matters[index % matters.length]?.firstStep,
+				nextStep: first,
+			}),
+		saveClosingWords: () => writes.saveClosingWords(matterId, first),
 		setFocus: () => writes.setFocus(index === 0 ? null : matterId),
 		recordEntry: () =>
 			writes.recordEntry({

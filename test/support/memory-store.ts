@@ -44,6 +44,10 @@ export function createMemoryStore(journal = EMPTY_JOURNAL) {
 		},
 		readEventsOf: async (id, latest) =>
 			events.filter((event) => event.matterId === id).slice(-latest),
+		readFinishedSteps: async (id) =>
+			events.filter(
+				({ kind, matterId }) => kind === 'step_finished' && (id ?? matterId) === matterId,
+			),
 		readAll,
 		dump: async () => ({ memory: JSON.stringify(await readAll()) }),
 		knownDamage: () => NO_DAMAGE,

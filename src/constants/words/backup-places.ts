@@ -29,6 +29,8 @@ const FIELDS: Readonly<Record<RowField, string>> = {
 	updatedAt: 'date of last change',
 	closedAt: 'date of closing',
 	sourceDraftId: 'link to its draft',
+	hasFinishedStep: 'mark of a finished step',
+	closingWords: 'closing words',
 	matterId: 'link to its matter',
 	localDate: 'day',
 	outcome: 'answer',

@@ -28,6 +28,10 @@ export const HISTORY_WORDS = {
 		stepped: (day: string): string => `Answer for ${day} changed from skipped to stepped`,
 		skipped: (day: string): string => `Answer for ${day} changed from stepped to skipped`,
 	},
+	stepFinished: (step: string): string => `Finished the step '${step}'`,
+	stepFollowed: (step: string, next: string): string =>
+		`Finished the step '${step}'. Next: '${next}'`,
+	closingWords: 'Closing words',
 	withNote: (sentence: string, note: string): string => `${sentence}, with the note '${note}'`,
 	noteFor: (day: string): string => `Note for ${day}`,
 	edited: (name: string): string => `${name} changed`,

@@ -1,7 +1,13 @@
 import { MOST_EXCESS_COUNTED } from '@/constants/limits';
 import { counted } from '@/constants/words/common';
+import type { Matter } from '@/types/journal';
 
 export const FIELD_NAMES = { title: 'Title', note: 'Note', firstStep: 'First step' } as const;
+
+/** What the step at hand is called. */
+export function stepName({ hasFinishedStep }: Pick<Matter, 'hasFinishedStep'>): string {
+	return hasFinishedStep ? 'Next step' : FIELD_NAMES.firstStep;
+}
 
 export const FIELD_PROMPTS = {
 	title: "What's on your mind?",

@@ -1,4 +1,5 @@
 import { RefusalError } from '@/errors/refusal-error';
+import { withClosingWords } from '@/rules/commands/closing-words';
 import { newEvent, type CommandContext } from '@/rules/commands/events';
 import { releaseFocus } from '@/rules/commands/focus';
 import { requireMatter } from '@/rules/open-journal';
@@ -50,9 +51,10 @@ export function setStatus(
 	if (!ACTIONS_BY_STATUS[matter.status].includes(action)) throw new RefusalError('wrong-status');
 
 	const [kind, fields] = transition(matter, action, context.at);
+	const kept = action === 'reopen' ? withClosingWords(matter, null) : matter;
 	return {
 		added: {
-			matters: [{ ...matter, ...fields, updatedAt: context.at }],
+			matters: [{ ...kept, ...fields, updatedAt: context.at }],
 			events: [newEvent(context, id, kind)],
 		},
 		removed: { matters: [matter] },

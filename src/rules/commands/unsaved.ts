@@ -55,10 +55,10 @@ export function keepText(
 	const matter = findMatter(journal.matters, owner.ownerId);
 	if (!matter) return {};
 
+	const entryNote = entryOn(journal, matter.id, owner.day ?? '')?.note;
+	const saved = { ...matter, entryNote, nextStep: '' };
 	const isSaved = (text: string, field: TextField): boolean =>
-		field === 'entryNote'
-			? toOneLine(text) === (entryOn(journal, matter.id, owner.day ?? '')?.note ?? '')
-			: text.trim() === (matter[field] ?? '');
+		(field === 'entryNote' ? toOneLine(text) : text.trim()) === (saved[field] ?? '');
 	const differing = mapValues(texts, (text = '', field) =>
 		isSaved(text, field as TextField) ? undefined : text,
 	);

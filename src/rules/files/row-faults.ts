@@ -23,7 +23,7 @@ function farDate<Field extends RowField>(
 	return field ? { fault: 'far-date', field } : null;
 }
 
-function unfitText(field: RowField | undefined): RowFault | null {
+function invalidText(field: RowField | undefined): RowFault | null {
 	return field ? { fault: 'invalid-text', field } : null;
 }
 
@@ -35,18 +35,20 @@ function hasSoundStatus({ status, statusBeforeArchive, closedAt }: Matter): bool
 }
 
 export function draftFault(draft: Draft): RowFault | null {
-	return farDate(draft, ['createdAt', 'updatedAt']) ?? unfitText(overlongField(draft));
+	return farDate(draft, ['createdAt', 'updatedAt']) ?? invalidText(overlongField(draft));
 }
 
 export function matterFault(matter: Matter): RowFault | null {
 	if (!hasSoundStatus(matter)) return { fault: 'wrong-status', field: 'status' };
+	if (countExcess(matter.closingWords ?? '', LIMITS.closingWords) > 0)
+		return invalidText('closingWords');
 	return (
-		farDate(matter, ['createdAt', 'updatedAt', 'closedAt']) ?? unfitText(invalidField(matter))
+		farDate(matter, ['createdAt', 'updatedAt', 'closedAt']) ?? invalidText(invalidField(matter))
 	);
 }
 
 export function entryFault(entry: DailyEntry): RowFault | null {
-	if (countExcess(entry.note, LIMITS.entryNote) > 0) return unfitText('note');
+	if (countExcess(entry.note, LIMITS.entryNote) > 0) return invalidText('note');
 	return farDate(entry, ['localDate', 'recordedAt', 'updatedAt']);
 }
 
@@ -65,5 +67,7 @@ function wordingFault(event: ChangeEvent, field: 'before' | 'after'): RowFault |
 export function eventFault(event: ChangeEvent): RowFault | null {
 	if (event.kind === 'field_edited' && event.field === null)
 		return { fault: 'wrong-event', field: 'field' };
+	if (event.kind === 'step_finished' && !event.before)
+		return { fault: 'wrong-event', field: 'before' };
 	return farDate(event, ['at']) ?? wordingFault(event, 'before') ?? wordingFault(event, 'after');
 }

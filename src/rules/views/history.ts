@@ -69,6 +69,12 @@ export function describeEvent(
 	switch (kind) {
 		case 'field_edited':
 			return describeEdit(FIELD_NAMES[field ?? 'note'], before, after);
+		case 'step_finished':
+			return after
+				? WORDS.stepFollowed(quote(before ?? ''), quote(after))
+				: WORDS.stepFinished(quote(before ?? ''));
+		case 'closing_words_changed':
+			return describeEdit(WORDS.closingWords, before, after);
 		case 'entry_recorded':
 			return describeAnswer(after, WORDS.recorded, dates);
 		case 'entry_removed':

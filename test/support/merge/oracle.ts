@@ -3,6 +3,7 @@ import { expectDraftsKept } from './draft-oracle';
 
 const CLOSING = ['completed', 'ended', 'reopened'];
 const STATUS = [...CLOSING, 'archived', 'restored'];
+const EDITS = ['field_edited', 'step_finished', 'closing_words_changed'];
 const FOCUS = ['focused', 'unfocused', 'completed', 'ended', 'archived'];
 
 const lastOf = (lines, kinds) => lines.findLast((line) => kinds.includes(line.kind));
@@ -20,7 +21,13 @@ function orderOfWriting(lines, seen) {
 
 function expectMatterFollows(matter, original, lines) {
 	const expected = { ...original };
-	for (const line of lines) if (line.field) expected[line.field] = line.after;
+	for (const [index, line] of lines.entries()) {
+		if (line.field) expected[line.field] = line.after;
+		if (line.kind === 'step_finished') expected.hasFinishedStep = true;
+		if (line.kind === 'closing_words_changed') expected.closingWords = line.after ?? undefined;
+		if (lastOf(lines.slice(0, index + 1), CLOSING)?.kind === 'reopened')
+			delete expected.closingWords;
+	}
 	const closing = lastOf(lines, CLOSING);
 	const isClosed = closing && closing.kind !== 'reopened';
 	const status = isClosed ? closing.kind : 'active';
@@ -30,7 +37,7 @@ function expectMatterFollows(matter, original, lines) {
 		status: isArchived ? 'archived' : status,
 		statusBeforeArchive: isArchived ? status : null,
 		closedAt: isClosed ? closing.at : null,
-		updatedAt: lastOf(lines, ['created', 'field_edited', ...STATUS]).at,
+		updatedAt: lastOf(lines, ['created', ...EDITS, ...STATUS]).at,
 	});
 }
 

@@ -1,6 +1,8 @@
+import { saveClosingWords } from '@/rules/commands/closing-words';
 import { deleteDraft } from '@/rules/commands/drafts';
 import { deleteMatter } from '@/rules/commands/matters';
 import { ACTIONS_BY_STATUS } from '@/rules/commands/status';
+import { saveStep } from '@/rules/commands/steps';
 import { MATTER_FIELDS } from '@/rules/writing';
 
 import { DAY, MINUTE } from './device';
@@ -45,6 +47,30 @@ export function doSomething(device) {
 		[matter, 1, () => device.edit(matter.id, { title: word(), note: word() })],
 		[matter, 4, () => device.setStatus(matter.id, any(...ACTIONS_BY_STATUS[matter.status]))],
 		[journal.matters[2], 1, () => device.run((state) => deleteMatter(state, matter.id))],
+		[
+			active,
+			3,
+			() =>
+				device.run((state, context) =>
+					saveStep(
+						state,
+						{
+							matterId: active.id,
+							finishedStep: active.firstStep,
+							nextStep: any(word(), word(), ''),
+						},
+						context,
+					),
+				),
+		],
+		[
+			matter?.closedAt,
+			10,
+			() =>
+				device.run((state, context) =>
+					saveClosingWords(state, matter.id, any(word(), word(), ''), context),
+				),
+		],
 		[active, focused ? 1 : 8, () => device.focus(active.id)],
 		[focused, 1, () => device.focus(null)],
 		[focused, 12, () => device.record(any('stepped', 'skipped'), any(undefined, '', word()))],

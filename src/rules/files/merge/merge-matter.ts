@@ -1,3 +1,5 @@
+import { withClosingWords } from '@/rules/commands/closing-words';
+import { CLOSING_WORDS_PART } from '@/rules/files/merge/closing-words-part';
 import { type History, weave } from '@/rules/files/merge/event-order';
 import type { MatterRows } from '@/rules/files/merge/matter-rows';
 import { mergeDays } from '@/rules/files/merge/merge-days';
@@ -15,6 +17,7 @@ const MATTER_PARTS = {
 	// Two parts, so that a matter completed here and then archived there is archived as completed.
 	closing: CLOSING_PART,
 	isArchived: ARCHIVED_PART,
+	closingWords: CLOSING_WORDS_PART,
 };
 
 function mergeRecord(ours: MatterRows, theirs: MatterRows, woven: History): Side<Matter> {
@@ -23,9 +26,18 @@ function mergeRecord(ours: MatterRows, theirs: MatterRows, woven: History): Side
 
 	const sides = [ours, theirs].map(({ matter, events }) => ({ row: matter, history: events }));
 	const { values, updatedAt, history } = mergeParts(MATTER_PARTS, base, sides, woven);
-	const { closing, isArchived, ...text } = values;
-	const matter = { ...base, ...text, ...toStatusFields(closing, isArchived), updatedAt };
-	return { row: reuseIfSame(base, matter), history };
+	const { closing, isArchived, closingWords, ...text } = values;
+	const hasFinishedStep =
+		sides.some(({ row }) => row?.hasFinishedStep) ||
+		history.some(({ kind }) => kind === 'step_finished');
+	const matter = {
+		...base,
+		...text,
+		...toStatusFields(closing, isArchived),
+		updatedAt,
+		...(hasFinishedStep && { hasFinishedStep }),
+	};
+	return { row: reuseIfSame(base, withClosingWords(matter, closingWords)), history };
 }
 
 /** Looks at no other matter, so deleting one never changes how another merges. */

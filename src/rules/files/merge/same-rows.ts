@@ -2,6 +2,7 @@
 export function isSameRow<Row extends object>(a: Row | undefined, b: Row | undefined): boolean {
 	if (a === b || !a || !b) return a === b;
 	for (const key in a) if (a[key] !== b[key]) return false;
+	for (const key in b) if (!(key in a)) return false;
 	return true;
 }
 

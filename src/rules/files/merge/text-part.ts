@@ -1,6 +1,8 @@
 import type { Part } from '@/rules/files/merge/part';
 import { NO_WRITING, invalidField } from '@/rules/writing';
-import type { Matter, MatterField } from '@/types/journal';
+import type { EventKind, Matter, MatterField } from '@/types/journal';
+
+const EDITS: readonly EventKind[] = ['field_edited', 'step_finished'];
 
 /** A line edited by hand may hold what no matter can, such as a blank title. */
 function canHold(field: MatterField, text: string | null): boolean {
@@ -16,7 +18,7 @@ export function textPart<Field extends MatterField>(
 		firstValue: (matter) => matter[field],
 		changesIn: (history) =>
 			history
-				.filter((event) => event.kind === 'field_edited' && event.field === field)
+				.filter((event) => EDITS.includes(event.kind) && event.field === field)
 				.filter((event) => canHold(field, event.after))
 				.map((event) => ({
 					event,
