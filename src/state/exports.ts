@@ -34,10 +34,8 @@ export function makeReadableCopy(hasHistory: boolean, matter?: Matter): AppThunk
 			const events = hasHistory ? await dispatch(listEvents(matter.id)) : [];
 			text = matterCopy(matter, selectEntriesOf(state, matter.id), events, dates);
 		} else {
-			text = journalCopy(
-				hasHistory ? await dispatch(readAll()) : toJournal(state.journal),
-				dates,
-			);
+			const journal = hasHistory ? await dispatch(readAll()) : toJournal(state.journal);
+			text = journalCopy({ ...journal, drafts: [] }, dates);
 		}
 		const name = `setdown-${matter ? 'matter' : 'journal'}-${readClock().localDate}.md`;
 		return { name, mimeType: 'text/markdown', text: `${text}\n` };

@@ -213,7 +213,8 @@ test('a readable copy has History only if asked, and no title in its name', asyn
 		'setdown-journal-2027-04-03.md',
 		'setdown-matter-2027-04-03.md',
 	]);
-	expect(whole.text).toMatch(/## The tax return[^]*### Passport runs out/);
+	expect(whole.text).toContain('## The tax return');
+	expect(whole.text).not.toContain('Passport runs out');
 	expect(whole.text).not.toContain('History');
 	expect(one.text).toContain('- 6 March 2027 · Skipped · Long shift.');
 	expect(one.text).toMatch(/## History[^]*Title changed from 'The damp'/);

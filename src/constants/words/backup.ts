@@ -65,7 +65,7 @@ export const COPY_WORDS = {
 	ofMatter:
 		"This matter's title, note, first step and daily log, as a Markdown text file. It isn't encrypted.",
 	ofJournal:
-		"Every matter with its daily log, and your drafts, as a Markdown text file. It isn't encrypted, and can't be restored from.",
+		"Every matter with its daily log, as a Markdown text file. It isn't encrypted, and can't be restored from.",
 	history: 'Include History',
 	historyLine: 'It holds your earlier wording too.',
 	save: 'Save copy',
