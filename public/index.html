@@ -57,9 +57,7 @@
 			#root {
 				display: flex;
 			}
-			/* A field grows with its text, as on a phone. */
 			textarea {
-				field-sizing: content;
 				resize: none;
 			}
 			/* Each paragraph runs in its own direction, instead of in the first one's. */
