@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import {
 	createContext,
 	type JSX,
@@ -13,28 +14,30 @@ import { announce } from '@/services/feedback';
 const SHORTEST_MS = 2000;
 const MS_PER_CHARACTER = 80;
 
+interface Place {
+	readonly rank: number;
+}
+
 interface Toaster {
 	/** Replaces the current toast. Null only takes it away. */
 	readonly show: (text: string | null) => void;
 	/** Offers a place to draw the toast, and returns the way to withdraw it. */
-	readonly addPlace: (place: number) => () => void;
+	readonly addPlace: (place: Place) => () => void;
 }
 
 const ToasterContext = createContext<Toaster>({ show: () => {}, addPlace: () => () => {} });
-const ShownContext = createContext<{ readonly text: string; readonly place: number } | null>(null);
-
-let placesMade = 0;
+const ShownContext = createContext<{ readonly text: string; readonly place?: Place } | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): JSX.Element {
 	const [toast, setToast] = useState<{ readonly text: string } | null>(null);
-	const [places, setPlaces] = useState<readonly number[]>([]);
+	const [places, setPlaces] = useState<readonly Place[]>([]);
 	const [toaster] = useState<Toaster>({
 		show(text) {
 			setToast(text === null ? null : { text });
 			if (text !== null) announce(text);
 		},
 		addPlace(place) {
-			setPlaces((current) => [...current, place]);
+			setPlaces((current) => [place, ...current]);
 			return () => setPlaces((current) => current.filter((other) => other !== place));
 		},
 	});
@@ -48,7 +51,10 @@ export function ToastProvider({ children }: PropsWithChildren): JSX.Element {
 		return () => clearTimeout(timer);
 	}, [toast]);
 
-	const shown = useMemo(() => toast && { ...toast, place: Math.max(...places) }, [toast, places]);
+	const shown = useMemo(
+		() => toast && { ...toast, place: maxBy(places, 'rank') },
+		[toast, places],
+	);
 	return (
 		<ToasterContext value={toaster}>
 			<ShownContext value={shown}>{children}</ShownContext>
@@ -60,11 +66,15 @@ export function useShowToast(): Toaster['show'] {
 	return use(ToasterContext).show;
 }
 
-/** The toast's text, for the screen or overlay that opened last, which is the one on top. */
-export function useShownToast(): string | null {
+/** False within a screen or tab that another is in front of. */
+export const InFrontContext = createContext(true);
+
+/** The toast's text, for the place of highest rank on the screen in front. */
+export function useShownToast(rank: number): string | null {
 	const { addPlace } = use(ToasterContext);
 	const shown = use(ShownContext);
-	const [place] = useState(() => ++placesMade);
-	useEffect(() => addPlace(place), [addPlace, place]);
+	const isInFront = use(InFrontContext);
+	const place = useMemo(() => ({ rank }), [rank]);
+	useEffect(() => (isInFront ? addPlace(place) : undefined), [addPlace, place, isInFront]);
 	return shown?.place === place ? shown.text : null;
 }

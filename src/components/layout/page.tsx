@@ -7,16 +7,18 @@ import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-conte
 import { AppText, Heading } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { CaretScroll, type CaretScrollProps } from '@/components/ui/keyboard';
+import { ToastView } from '@/components/ui/toast-view';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { classNames } from '@/utils/class-names';
 
 interface PageProps extends PropsWithChildren {
 	/** Overrides the safe area, at an edge where something else already keeps clear of it. */
 	readonly insets?: Partial<EdgeInsets>;
+	readonly toastClassName?: string;
 }
 
 /** A screen's safe area, as a centred column where the window is wide. */
-export function Page({ insets, children }: PageProps): JSX.Element {
+export function Page({ insets, toastClassName, children }: PageProps): JSX.Element {
 	const { top, right, bottom, left } = { ...useSafeAreaInsets(), ...insets };
 	return (
 		<View
@@ -29,7 +31,10 @@ export function Page({ insets, children }: PageProps): JSX.Element {
 				paddingLeft: left,
 			}}
 		>
-			<View className="w-full max-w-150 flex-1">{children}</View>
+			<View className="w-full max-w-150 flex-1">
+				{children}
+				<ToastView place="page" className={toastClassName} />
+			</View>
 		</View>
 	);
 }
@@ -74,7 +79,14 @@ interface PageBodyProps extends CaretScrollProps {
 export function PageBody({ footer, className, children }: PageBodyProps): JSX.Element {
 	return (
 		<CaretScroll
-			footer={footer && <View className="gap-2 bg-background px-4 py-3">{footer}</View>}
+			footer={
+				footer && (
+					<View className="gap-2 bg-background px-4 py-3">
+						<ToastView place="footer" className="p-0" />
+						{footer}
+					</View>
+				)
+			}
 		>
 			<View className={classNames('grow gap-6 px-4 pb-8', className)}>{children}</View>
 		</CaretScroll>

@@ -1,7 +1,8 @@
 import { useNavigationState } from 'expo-router/react-navigation';
-import type { JSX, PropsWithChildren } from 'react';
+import { type JSX, type PropsWithChildren, use } from 'react';
 import { Platform, View } from 'react-native';
 
+import { InFrontContext } from '@/providers/toast';
 import { classNames } from '@/utils/class-names';
 
 interface SceneProps extends PropsWithChildren {
@@ -19,12 +20,14 @@ export function Scene({ routeKey, seeThrough, children }: SceneProps): JSX.Eleme
 		);
 		return Platform.OS === 'web' && !inView.some(({ key }) => key === routeKey);
 	});
+	const isWithinFront = use(InFrontContext);
+	const isCurrent = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
 	return (
 		<View
 			aria-hidden={isCovered}
 			className={classNames('flex-1', isCovered && 'web:invisible')}
 		>
-			{children}
+			<InFrontContext value={isWithinFront && isCurrent}>{children}</InFrontContext>
 		</View>
 	);
 }

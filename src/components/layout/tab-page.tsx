@@ -38,7 +38,7 @@ interface TabPageProps extends PropsWithChildren {
 
 export function TabPage({ hasPlus = true, children }: TabPageProps): JSX.Element {
 	return (
-		<Page insets={{ bottom: 0 }}>
+		<Page insets={{ bottom: 0 }} toastClassName={hasPlus ? 'items-start pr-24' : undefined}>
 			{children}
 			{hasPlus && <PlusButton className="absolute right-4 bottom-4 size-16" />}
 		</Page>

@@ -3,7 +3,6 @@ import type { JSX, PropsWithChildren } from 'react';
 import { LockCover } from '@/components/shell/lock-cover';
 import { DialogBox } from '@/components/ui/dialog-box';
 import { PillButton } from '@/components/ui/pill-button';
-import { ToastView } from '@/components/ui/toast-view';
 import { QuestionProvider, useOpenQuestion } from '@/providers/questions';
 
 function QuestionDialog(): JSX.Element | null {
@@ -25,7 +24,6 @@ export function ScreenFrame({ children }: PropsWithChildren): JSX.Element {
 				{children}
 				<QuestionDialog />
 			</QuestionProvider>
-			<ToastView />
 		</LockCover>
 	);
 }

@@ -48,7 +48,6 @@ export function Overlay({
 			onRequestClose={Platform.OS === 'web' ? undefined : onClose}
 		>
 			{children}
-			<ToastView />
 		</Modal>
 	);
 }
@@ -70,6 +69,7 @@ export function Backdrop({ onClose, className, children }: BackdropProps): JSX.E
 					className={classNames('flex-1 items-center', className)}
 					style={{ marginTop: top }}
 				>
+					<ToastView place="overlay" />
 					{children}
 				</View>
 			</AboveKeyboard>

@@ -1,24 +1,38 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { useShownToast } from '@/providers/toast';
 import { classNames } from '@/utils/class-names';
 
-/** At the top, where no keyboard covers it. It lets taps through. */
-export function ToastView(): JSX.Element | null {
-	const { top } = useSafeAreaInsets();
-	const text = useShownToast();
+interface ToastViewProps {
+	/** Where several are on the screen, the toast shows in the one that is most in view. */
+	readonly place: 'page' | 'footer' | 'overlay';
+	readonly className?: string;
+}
+
+const RANKS = { page: 0, footer: 1, overlay: 2 };
+
+/** It takes room of its own, so that it covers nothing. */
+export function ToastView({ place, className }: ToastViewProps): JSX.Element | null {
+	const text = useShownToast(RANKS[place]);
 	if (text === null) return null;
 	return (
-		<View className="pointer-events-none absolute inset-x-4 items-center pt-2" style={{ top }}>
-			<View role="alert" className="max-w-full rounded-3xl bg-accent px-5 py-3">
+		<View
+			className={classNames(
+				'pointer-events-none max-w-full items-center px-4 py-2',
+				className,
+			)}
+		>
+			<View
+				role="alert"
+				className="max-w-full rounded-3xl border border-border bg-default px-5 py-3"
+			>
 				{text.split('\n').map((line, index) => (
 					<AppText
 						key={line}
 						className={classNames(
-							'max-w-130 text-center text-sm text-accent-foreground',
+							'max-w-130 text-center text-sm',
 							index === 0 && 'font-medium',
 						)}
 					>

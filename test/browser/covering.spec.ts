@@ -1,0 +1,49 @@
+import { expect } from '@playwright/test';
+
+import { capture, createFocus } from '../support/acceptance-checks';
+import { test } from '../support/browser';
+
+/** The words and controls that lie beneath any point of this element. */
+const beneath = (locator) =>
+	locator.evaluate((element) => {
+		const { left, right, top, bottom } = element.getBoundingClientRect();
+		const found = new Set();
+		for (let y = top + 2; y < bottom; y += 4)
+			for (let x = left + 2; x < right; x += 4)
+				for (const other of document.elementsFromPoint(x, y))
+					if (
+						!element.contains(other) &&
+						other.matches('[dir], button, textarea, [role=img]')
+					)
+						found.add(other.ariaLabel ?? other.textContent);
+		return [...found];
+	});
+
+for (const [width, height] of [
+	[320, 568],
+	[360, 640],
+	[375, 647],
+]) {
+	test(`at ${width}×${height}, neither "+" nor a toast covers anything`, async ({
+		app,
+		page,
+	}) => {
+		await page.setViewportSize({ width, height });
+		await app.launch();
+		await createFocus(app, 'Rent');
+		expect(await beneath(app.button('Set something down'))).toEqual([]);
+
+		for (const tab of ['Focus', 'Drafts']) {
+			await app.tab(tab);
+			await capture(app, 'Tooth');
+			expect(await beneath(page.getByRole('alert'))).toEqual([]);
+		}
+	});
+}
+
+test('a licence opened below a long open one stays in sight', async ({ app, page }) => {
+	await page.goto('/settings/licences');
+	await app.press(/dm-serif/, /google-sans/);
+	await expect(app.button(/google-sans/)).toHaveAttribute('aria-expanded', 'true');
+	await expect(app.button(/google-sans/)).toBeInViewport();
+});
