@@ -53,8 +53,9 @@
 			--background: #060607;
 			--surface: #18181b;
 			--foreground: #fcfcfc;
-			--accent: #fcfcfc;
-			--accent-foreground: #18181b;
+			/* White would glare at night. */
+			--accent: #56565f;
+			--accent-foreground: #fcfcfc;
 			--default: #27272a;
 			--segment: #46464c;
 			--border: #28282c;

@@ -111,7 +111,9 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): JSX.Ele
 				<Switch.Thumb
 					isAnimatedStyleActive={!IS_BROWSER}
 					className={
-						isOn ? 'web:end-0.5 web:bg-accent-foreground' : 'web:start-0.5 web:bg-white'
+						isOn
+							? 'web:end-0.5 web:bg-accent-foreground'
+							: 'web:start-0.5 web:bg-white web:dark:bg-muted'
 					}
 				/>
 			</Switch>
