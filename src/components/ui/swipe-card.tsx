@@ -13,10 +13,13 @@ interface SwipeCardProps extends PropsWithChildren {
 	readonly onDelete: () => Promise<unknown>;
 }
 
+/** Well inside the card's edge, or its colour would show around the corners. */
 function renderBin(): JSX.Element {
 	return (
-		<View className="mr-4 mb-3 w-18 items-center justify-center rounded-3xl bg-danger">
-			<Glyph icon={Trash} size={24} colour="accent-foreground" />
+		<View className="mr-4 mb-3 w-18 items-center justify-center">
+			<View className="size-12 items-center justify-center rounded-full bg-danger">
+				<Glyph icon={Trash} colour="background" />
+			</View>
 		</View>
 	);
 }
