@@ -1,3 +1,4 @@
+import xor from 'lodash/xor';
 import { type JSX, useState } from 'react';
 
 import { ListPage } from '@/components/layout/list-page';
@@ -6,7 +7,8 @@ import LICENCES from '@/constants/licences.json';
 import { SETTINGS_WORDS } from '@/constants/words/settings';
 
 export default function LicencesRoute(): JSX.Element {
-	const [openId, setOpenId] = useState<string | null>(null);
+	// Each stays open, since closing one above would pull the next out of sight.
+	const [openIds, setOpenIds] = useState<readonly string[]>([]);
 	return (
 		<ListPage
 			title={SETTINGS_WORDS.licencesTitle}
@@ -17,11 +19,11 @@ export default function LicencesRoute(): JSX.Element {
 					name={id}
 					licence={licence}
 					text={
-						id === openId
+						openIds.includes(id)
 							? paragraphs.map((index) => LICENCES.paragraphs[index]).join('\n\n')
 							: null
 					}
-					onPress={() => setOpenId(id === openId ? null : id)}
+					onPress={() => setOpenIds(xor(openIds, [id]))}
 				/>
 			)}
 		/>
