@@ -40,21 +40,8 @@ export default function CaptureRoute(): JSX.Element {
 				<IconButton icon={X} label={COMMON_WORDS.close} onPress={close} />
 			</TopBar>
 			<PageBody className="gap-2 pt-2" footer={footer}>
-				<WritingField
-					isBare
-					isDraft
-					autoFocus
-					form={form}
-					field="title"
-					className="max-h-56 font-book text-xl leading-[2rem]"
-				/>
-				<WritingField
-					isBare
-					isDraft
-					form={form}
-					field="note"
-					className="min-h-32 font-book leading-[1.75rem]"
-				/>
+				<WritingField isDraft autoFocus form={form} field="title" />
+				<WritingField isDraft form={form} field="note" />
 			</PageBody>
 		</Page>
 	);

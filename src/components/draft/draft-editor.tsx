@@ -1,10 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
 
-import { Page, PageBody, PageTitle, TopBar } from '@/components/layout/page';
-import { RowCard } from '@/components/ui/group';
+import { Page, PageBody } from '@/components/layout/page';
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
 import { PillButton } from '@/components/ui/pill-button';
-import { ActionRow } from '@/components/ui/rows';
+import { EditorBar } from '@/components/writing/editor-bar';
 import { LeaveGuard } from '@/components/writing/leave-guard';
 import { NotSaved } from '@/components/writing/not-saved';
 import { WritingFields } from '@/components/writing/writing-fields';
@@ -30,26 +31,21 @@ export function DraftEditor({ draft }: DraftEditorProps): JSX.Element {
 	return (
 		<Page>
 			<LeaveGuard {...editor} />
-			<TopBar />
-			<PageBody footer={footer}>
-				<PageTitle
-					title={DRAFT_WORDS.editorTitle}
-					line={retry ? DRAFT_WORDS.notKept : DRAFT_WORDS.autosaves}
-				/>
+			<EditorBar title={DRAFT_WORDS.editorTitle}>
+				<IconButton icon={Trash} label={DRAFT_WORDS.delete} onPress={editor.remove} />
+			</EditorBar>
+			<PageBody className="gap-2 pt-2" footer={footer}>
 				<WritingFields
 					isDraft
 					form={form}
 					fieldError={fieldError}
 					offeredTitle={offeredTitle}
 				/>
-				<RowCard>
-					<ActionRow
-						isDanger
-						icon={Trash}
-						title={DRAFT_WORDS.delete}
-						onPress={editor.remove}
-					/>
-				</RowCard>
+				{!retry && (
+					<AppText kind="caption" className="mt-auto px-1 pt-4">
+						{DRAFT_WORDS.autosaves}
+					</AppText>
+				)}
 			</PageBody>
 		</Page>
 	);

@@ -1,15 +1,17 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
 
-import { Page, PageBody, PageTitle, TopBar } from '@/components/layout/page';
+import { Page, PageBody } from '@/components/layout/page';
 import type { MatterProps } from '@/components/matter/routed-matter';
+import { AppText } from '@/components/ui/app-text';
 import { Message } from '@/components/ui/message';
 import { PillButton } from '@/components/ui/pill-button';
+import { EditorBar } from '@/components/writing/editor-bar';
 import { LeaveGuard } from '@/components/writing/leave-guard';
 import { WritingFields } from '@/components/writing/writing-fields';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { MATTER_WORDS } from '@/constants/words/matters';
-import { WRITING_WORDS } from '@/constants/words/writing';
+import { stepName, WRITING_WORDS } from '@/constants/words/writing';
 import { useMatterEditor } from '@/hooks/matter/use-matter-editor';
 
 export function MatterEditor({ matter }: MatterProps): JSX.Element {
@@ -34,13 +36,17 @@ export function MatterEditor({ matter }: MatterProps): JSX.Element {
 	return (
 		<Page>
 			<LeaveGuard {...editor} />
-			<TopBar />
-			<PageBody footer={footer}>
-				<PageTitle
-					title={MATTER_WORDS.editorTitle}
-					line={editor.isResumed ? MATTER_WORDS.resumedLine : MATTER_WORDS.editorLine}
+			<EditorBar title={MATTER_WORDS.editorTitle} />
+			<PageBody className="gap-2 pt-2" footer={footer}>
+				{editor.isResumed && <Message text={MATTER_WORDS.resumedLine} className="px-1" />}
+				<WritingFields
+					form={editor.form}
+					fieldError={editor.fieldError}
+					stepLabel={stepName(matter)}
 				/>
-				<WritingFields form={editor.form} fieldError={editor.fieldError} />
+				<AppText kind="caption" className="mt-auto px-1 pt-4">
+					{MATTER_WORDS.editorLine}
+				</AppText>
 			</PageBody>
 		</Page>
 	);

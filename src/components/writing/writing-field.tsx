@@ -9,6 +9,12 @@ import { spillTitle } from '@/rules/long-text';
 import type { MatterField, Writing } from '@/types/journal';
 import { isBlank } from '@/utils/text';
 
+const STYLES = {
+	title: 'max-h-56 font-book text-xl leading-[2rem]',
+	note: 'min-h-32 font-book leading-[1.75rem]',
+	firstStep: 'font-book leading-[1.75rem]',
+};
+
 export interface WritingFormProps {
 	readonly form: TextForm<MatterField>;
 	/** A draft's title takes any length, and its end goes to the note. */
@@ -18,7 +24,7 @@ export interface WritingFormProps {
 }
 
 interface WritingFieldProps
-	extends WritingFormProps, Pick<FieldProps, 'isBare' | 'autoFocus' | 'className'> {
+	extends WritingFormProps, Partial<Pick<FieldProps, 'label' | 'autoFocus'>> {
 	readonly field: MatterField;
 }
 
@@ -53,7 +59,9 @@ export function WritingField({
 
 	return (
 		<Field
+			isBare
 			multiline
+			className={STYLES[field]}
 			label={FIELD_NAMES[field]}
 			placeholder={FIELD_PROMPTS[field]}
 			text={text}

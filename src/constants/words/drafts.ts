@@ -11,7 +11,6 @@ export const DRAFT_WORDS = {
 	keep: 'Keep as draft',
 	kept: 'Draft kept',
 	autosaves: 'Kept as you type',
-	notKept: "The last save didn't work",
 	promote: 'Save as matter',
 	delete: 'Delete draft',
 	deleting: { done: 'Draft deleted', notDone: "The draft wasn't deleted." },
