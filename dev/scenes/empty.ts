@@ -7,7 +7,7 @@ import { breakStorage, go, press, store, tab, type, via } from './ways';
 export const EMPTY_SCENES: readonly Scene[] = [
 	['first-launch', go('/'), 'Nothing set down yet'],
 	['no-matters', tab('Matters'), 'No active matters.'],
-	['none-done', tab('Done'), 'No done matters.'],
+	['none-done', tab('Done'), 'Nothing rests here yet.'],
 	['none-archived', tab('Archived'), 'No archived matters.'],
 	['no-drafts', tab('Drafts'), 'No drafts.'],
 	['blank-capture', press('Set something down'), 'Keep as draft'],

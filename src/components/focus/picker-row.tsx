@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { JSX } from 'react';
 import { View } from 'react-native';
 
+import { MatterMark } from '@/components/matter/matter-colour';
 import { AppText } from '@/components/ui/app-text';
 import { Glyph } from '@/components/ui/glyph';
 import { RowSeparator } from '@/components/ui/group';
@@ -25,8 +26,14 @@ export function PickerRow({ matter, query, isFirst, onPress }: PickerRowProps): 
 		<View className="px-2">
 			{!isFirst && <RowSeparator />}
 			<Touchable onPress={onPress} className="flex-row items-center gap-3 p-4">
+				<MatterMark matterId={matter.id} />
 				<View className="flex-1">
 					<AppText kind="bookRow">{matter.title}</AppText>
+					{matter.firstStep ? (
+						<AppText kind="secondary" numberOfLines={2}>
+							{matter.firstStep}
+						</AppText>
+					) : null}
 					<NoteExcerpt text={matter.note} query={query} title={matter.title} />
 				</View>
 				{isInFocus && (

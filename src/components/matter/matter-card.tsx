@@ -3,24 +3,30 @@ import { Surface } from 'heroui-native/surface';
 import { type JSX, memo } from 'react';
 import { View } from 'react-native';
 
+import { MatterMark } from '@/components/matter/matter-colour';
 import { StatusMarks } from '@/components/matter/status-marks';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { NoteExcerpt } from '@/components/writing/note-excerpt';
-import { selectIsInFocus } from '@/state/selectors';
+import { listedAt, type MatterOrder } from '@/rules/views/lists';
+import { selectDateFormats, selectIsInFocus } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { Matter } from '@/types/journal';
 
 interface MatterCardProps {
 	readonly matter: Matter;
 	readonly query: string;
+	readonly order: MatterOrder;
 }
 
 export const MatterCard = memo(function MatterCard({
 	matter,
 	query,
+	order,
 }: MatterCardProps): JSX.Element {
 	const isInFocus = useAppSelector((state) => selectIsInFocus(state, matter.id));
+	const dates = useAppSelector(selectDateFormats);
+	const line = matter.closingWords ?? matter.firstStep;
 	return (
 		<Surface className="mx-4 mb-3 p-0">
 			<Touchable
@@ -29,14 +35,20 @@ export const MatterCard = memo(function MatterCard({
 			>
 				<View className="gap-1">
 					<AppText kind="bookRow">{matter.title}</AppText>
-					{matter.firstStep ? (
-						<AppText kind="secondary" numberOfLines={1}>
-							{matter.firstStep}
+					{line ? (
+						<AppText kind="secondary" numberOfLines={matter.closingWords ? 2 : 1}>
+							{line}
 						</AppText>
 					) : null}
 					<NoteExcerpt text={matter.note} query={query} title={matter.title} />
 				</View>
-				<StatusMarks status={matter.status} isInFocus={isInFocus} />
+				<View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+					<MatterMark matterId={matter.id} />
+					<AppText kind="caption" className="grow">
+						{dates.dayOf(listedAt(matter, order))}
+					</AppText>
+					<StatusMarks status={matter.status} isInFocus={isInFocus} />
+				</View>
 			</Touchable>
 		</Surface>
 	);

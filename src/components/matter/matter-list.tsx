@@ -1,4 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Layers from 'lucide-react-native/icons/layers';
 import { type JSX, useState } from 'react';
@@ -8,6 +9,8 @@ import { DamageNotice } from '@/components/damage/damage-notice';
 import { LongList } from '@/components/layout/long-list';
 import { CLEAR_OF_PLUS, TabTitle } from '@/components/layout/tab-page';
 import { MatterCard } from '@/components/matter/matter-card';
+import { SortChoices } from '@/components/matter/sort-choices';
+import { IconButton } from '@/components/ui/icon-button';
 import { NoMatch } from '@/components/ui/no-match';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
@@ -15,22 +18,43 @@ import { SearchBox } from '@/components/ui/search-box';
 import { Segments } from '@/components/ui/segments';
 import { MATTER_WORDS } from '@/constants/words/matters';
 import { SEARCH_WORDS } from '@/constants/words/search';
+import { SORT_WORDS } from '@/constants/words/sort';
 import { useMatterSearch } from '@/hooks/matter/use-matter-search';
 import { useSearch } from '@/hooks/ui/use-search';
+import type { MatterOrder } from '@/rules/views/lists';
 import type { Segment } from '@/types/journal';
 
 const ICONS = { active: Layers, done: CircleCheck, archived: Archive };
 
 export function MatterList(): JSX.Element {
 	const [segment, setSegment] = useState<Segment>('active');
+	const [order, setOrder] = useState<MatterOrder>('newest');
+	const [isSorting, setIsSorting] = useState(false);
 	const { query, searchFor } = useSearch();
-	const { found, elsewhere } = useMatterSearch(segment, query);
+	const { found, elsewhere } = useMatterSearch(segment, query, order);
+
+	function handleOrder(chosen: MatterOrder): void {
+		setOrder(chosen);
+		setIsSorting(false);
+	}
 
 	const header = (
 		<>
 			<TabTitle title={MATTER_WORDS.title} />
 			<DamageNotice />
-			<SearchBox label={MATTER_WORDS.search} onSearch={searchFor} />
+			<View className="flex-row gap-1">
+				<View className="flex-1">
+					<SearchBox label={MATTER_WORDS.search} onSearch={searchFor} />
+				</View>
+				<IconButton
+					icon={ArrowUpDown}
+					label={SORT_WORDS.action}
+					aria-expanded={isSorting}
+					onPress={() => setIsSorting(!isSorting)}
+					className={order === 'newest' ? undefined : 'bg-default'}
+				/>
+			</View>
+			{isSorting && <SortChoices order={order} onChoose={handleOrder} />}
 			<Segments
 				label={MATTER_WORDS.filter}
 				names={MATTER_WORDS.segments}
@@ -66,7 +90,7 @@ export function MatterList(): JSX.Element {
 	return (
 		<LongList
 			rows={found}
-			renderRow={(matter) => <MatterCard matter={matter} query={query} />}
+			renderRow={(matter) => <MatterCard matter={matter} query={query} order={order} />}
 			header={header}
 			footer={<View className={CLEAR_OF_PLUS}>{found.length === 0 && empty}</View>}
 		/>

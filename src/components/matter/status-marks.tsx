@@ -13,7 +13,7 @@ interface StatusMarksProps {
 /** Plain views, since HeroUI's chip is a control and would take a keyboard's focus. */
 export function StatusMarks({ status, isInFocus }: StatusMarksProps): JSX.Element {
 	return (
-		<View className="flex-row flex-wrap gap-2">
+		<View className="max-w-full flex-row flex-wrap gap-2">
 			<View className="rounded-full border border-separator px-3 py-1">
 				<AppText kind="caption" className="font-medium">
 					{MATTER_WORDS.statuses[status]}

@@ -7,12 +7,12 @@ export const MATTER_WORDS = {
 	segments: { active: 'Active', done: 'Done', archived: 'Archived' },
 	none: {
 		active: 'No active matters.',
-		done: 'No done matters.',
+		done: 'Nothing rests here yet.',
 		archived: 'No archived matters.',
 	},
 	noneLine: {
 		active: 'Save a draft as a matter, and it appears here.',
-		done: 'What you complete or let go of rests here.',
+		done: 'What you complete or let go of comes here.',
 		archived: 'What you put away is kept here.',
 	},
 	statuses: { active: 'Active', completed: 'Completed', ended: 'Ended', archived: 'Archived' },

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { listMatters, SEGMENTS } from '@/rules/views/lists';
+import { listMatters, type MatterOrder, SEGMENTS } from '@/rules/views/lists';
 import { termsOf } from '@/rules/views/search';
 import { useAppSelector } from '@/state/store';
 import type { Matter, Segment } from '@/types/journal';
@@ -11,17 +11,17 @@ interface MatterSearch {
 	readonly elsewhere: readonly (readonly [Segment, number])[];
 }
 
-export function useMatterSearch(open: Segment, query: string): MatterSearch {
+export function useMatterSearch(open: Segment, query: string, order: MatterOrder): MatterSearch {
 	const matters = useAppSelector((state) => state.journal.matters);
 	const focusMatterId = useAppSelector((state) => state.journal.focusMatterId);
 
 	return useMemo(() => {
 		const foundIn = (segment: Segment): readonly Matter[] =>
-			listMatters({ matters, focusMatterId }, segment, query);
+			listMatters({ matters, focusMatterId }, segment, query, order);
 		const isSearching = termsOf(query).length > 0;
 		const elsewhere = SEGMENTS.filter((segment) => isSearching && segment !== open)
 			.map((segment) => [segment, foundIn(segment).length] as const)
 			.filter(([, count]) => count > 0);
 		return { found: foundIn(open), elsewhere };
-	}, [matters, focusMatterId, open, query]);
+	}, [matters, focusMatterId, open, query, order]);
 }

@@ -54,11 +54,34 @@ export function mattersIn(
 	return focused > 0 ? [...listed.splice(focused, 1), ...listed] : listed;
 }
 
+export const MATTER_ORDERS = ['newest', 'oldest', 'changed', 'title'] as const;
+
+export type MatterOrder = (typeof MATTER_ORDERS)[number];
+
+/** The time by which a matter has its place in its list. */
+export function listedAt(matter: Matter, order: MatterOrder): Instant {
+	return order === 'changed' ? matter.updatedAt : ORDERED_BY[SEGMENT_OF[matter.status]](matter);
+}
+
+const ALPHABET = new Intl.Collator('en', { numeric: true });
+
+const REORDER: Readonly<Record<MatterOrder, (newest: Matter[]) => Matter[]>> = {
+	newest: (matters) => matters,
+	oldest: (matters) => matters.reverse(),
+	changed: (matters) => newestFirst(matters.reverse(), (matter) => matter.updatedAt),
+	title: (matters) => matters.sort((left, right) => ALPHABET.compare(left.title, right.title)),
+};
+
 /** What the Matters screen shows, and what `JournalStore.listMatters` resolves to. */
 export function listMatters(
 	{ matters, focusMatterId }: Pick<Journal, 'matters' | 'focusMatterId'>,
 	segment: Segment,
 	query: string,
+	order: MatterOrder = 'newest',
 ): readonly Matter[] {
-	return searchMatters(mattersIn(matters, segment, focusMatterId), query);
+	const found = searchMatters(
+		matters.filter(({ status }) => SEGMENT_OF[status] === segment),
+		query,
+	);
+	return REORDER[order](mattersIn(found, segment, order === 'newest' ? focusMatterId : null));
 }
