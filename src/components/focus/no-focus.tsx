@@ -3,12 +3,14 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Feather from 'lucide-react-native/icons/feather';
 import type { JSX } from 'react';
 
+import { Welcome } from '@/components/focus/welcome';
 import { AppText } from '@/components/ui/app-text';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { FOCUS_WORDS } from '@/constants/words/focus';
 import { BROWSER_WORDS } from '@/constants/words/settings';
+import { WELCOME_WORDS } from '@/constants/words/welcome';
 import { mayBeEvicted } from '@/db/room';
 import { useAppSelector } from '@/state/store';
 
@@ -27,7 +29,7 @@ export function ChoosePrompt(): JSX.Element {
 export function NothingYet(): JSX.Element {
 	const hasFinished = useAppSelector((state) => state.journal.matters.length > 0);
 	const drafts = useAppSelector((state) => state.journal.drafts.length);
-	const firstLine = drafts > 0 ? FOCUS_WORDS.hasDrafts : FOCUS_WORDS.introduction;
+	const firstLine = drafts > 0 ? FOCUS_WORDS.hasDrafts : WELCOME_WORDS.line;
 
 	return (
 		<QuietNotice
@@ -43,6 +45,7 @@ export function NothingYet(): JSX.Element {
 					onPress={() => router.navigate('/drafts')}
 				/>
 			)}
+			{!hasFinished && drafts === 0 && <Welcome />}
 			{mayBeEvicted() && (
 				<AppText kind="caption" className="mt-4 max-w-72 text-center">
 					{BROWSER_WORDS.install}
