@@ -12,7 +12,7 @@ export const askToKeepStorage = once((): void => {
 
 /** Browsers spare an app that is installed. */
 export function mayBeEvicted(): boolean {
-	return matchMedia('(display-mode: browser)').matches;
+	return !matchMedia('(display-mode: standalone)').matches;
 }
 
 /** Browsers count characters, but WebKit counts two for each in a value that goes beyond Latin-1. */

@@ -33,7 +33,7 @@ test('the first screen and Settings say how to install, in a tab only', async ({
 
 		await page.addInitScript(() => {
 			const inTab = matchMedia;
-			window.matchMedia = (query) => inTab(query.replace(': browser', ': standalone'));
+			window.matchMedia = (query) => inTab(query.replace(': standalone', ': browser'));
 		});
 	}
 });

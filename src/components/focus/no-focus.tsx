@@ -45,12 +45,12 @@ export function NothingYet(): JSX.Element {
 					onPress={() => router.navigate('/drafts')}
 				/>
 			)}
-			{!hasFinished && drafts === 0 && <Welcome />}
 			{mayBeEvicted() && (
-				<AppText kind="caption" className="mt-4 max-w-72 text-center">
+				<AppText kind="caption" className="mt-1 max-w-72 text-center">
 					{BROWSER_WORDS.install}
 				</AppText>
 			)}
+			{!hasFinished && drafts === 0 && <Welcome />}
 		</QuietNotice>
 	);
 }

@@ -22,10 +22,7 @@ export const SETTINGS_WORDS = {
 export const BROWSER_WORDS = {
 	install:
 		"A browser may clear a tab's journal. Before you write, choose Install or Add to Home Screen in its menu.",
-	inTab: {
-		title: 'Setdown can be installed',
-		line: 'A browser may clear what a tab stores. Choose Install or Add to Home Screen in its menu or under Share. From Safari, bring your journal along in a backup.',
-	},
+	inTab: "A browser may clear a tab's journal, so choose Install or Add to Home Screen in its menu. From Safari, bring your journal along in a backup.",
 	nearlyFull: {
 		title: "This browser's storage is over three quarters full",
 		line: 'When it is full, nothing more can be saved. To make room, back up and then delete matters that you no longer need.',
