@@ -5,6 +5,7 @@ import type { JSX, PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { Page, PageTitle } from '@/components/layout/page';
+import { AppText } from '@/components/ui/app-text';
 import { Glyph } from '@/components/ui/glyph';
 import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
@@ -38,33 +39,37 @@ interface TabPageProps extends PropsWithChildren {
 
 export function TabPage({ hasPlus = true, children }: TabPageProps): JSX.Element {
 	return (
-		<Page insets={{ bottom: 0 }} toastClassName={hasPlus ? 'items-start pr-24' : undefined}>
+		<Page insets={{ bottom: 0 }} toastClassName={hasPlus ? 'pr-24' : undefined}>
 			{children}
 			{hasPlus && <PlusButton className="absolute right-4 bottom-4 size-16" />}
 		</Page>
 	);
 }
 
-interface TabTitleProps {
+interface TabTitleProps extends PropsWithChildren {
 	readonly title: string;
 	readonly line?: string;
 	/** For a page whose controls and words a floating "+" would cover. */
 	readonly hasPlus?: boolean;
 }
 
-export function TabTitle({ hasPlus, ...props }: TabTitleProps): JSX.Element {
+/** Its children are more buttons. Where they don't all fit beside the title, they go above it. */
+export function TabTitle({ title, line, hasPlus, children }: TabTitleProps): JSX.Element {
 	return (
-		<View className="flex-row pt-4">
-			<View className="flex-1">
-				<PageTitle kind="page" {...props} />
+		<View className="pt-4">
+			<View className="flex-row flex-wrap-reverse items-center">
+				<PageTitle kind="page" title={title} />
+				<View className="ml-auto flex-row">
+					{children}
+					<IconButton
+						icon={Settings}
+						label={SETTINGS_WORDS.title}
+						onPress={() => router.navigate('/settings')}
+					/>
+					{hasPlus && <PlusButton className="ml-1 size-12" />}
+				</View>
 			</View>
-			{hasPlus && <PlusButton className="mt-2 mr-1 size-12" />}
-			<IconButton
-				icon={Settings}
-				label={SETTINGS_WORDS.title}
-				onPress={() => router.navigate('/settings')}
-				className="mt-2"
-			/>
+			{line ? <AppText className="px-1 text-muted">{line}</AppText> : null}
 		</View>
 	);
 }

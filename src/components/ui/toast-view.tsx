@@ -18,23 +18,12 @@ export function ToastView({ place, className }: ToastViewProps): JSX.Element | n
 	const text = useShownToast(RANKS[place]);
 	if (text === null) return null;
 	return (
-		<View
-			className={classNames(
-				'pointer-events-none max-w-full items-center px-4 py-2',
-				className,
-			)}
-		>
-			<View
-				role="alert"
-				className="max-w-full rounded-3xl border border-border bg-default px-5 py-3"
-			>
+		<View className={classNames('pointer-events-none w-full max-w-150 px-4 py-2', className)}>
+			<View role="alert" className="rounded-xl border border-border bg-surface px-4 py-3">
 				{text.split('\n').map((line, index) => (
 					<AppText
 						key={line}
-						className={classNames(
-							'max-w-130 text-center text-sm',
-							index === 0 && 'font-medium',
-						)}
+						className={classNames('text-sm', index === 0 && 'font-medium')}
 					>
 						{line}
 					</AppText>
