@@ -72,7 +72,29 @@ test.each([
 	],
 	['entry_removed', null, answer('skipped'), null, 'Undid the skip recorded for 3 Apr'],
 ])('%s (%s, %j, %j) reads: %s', (kind, field, before, after, sentence) => {
-	expect(describeEvent({ kind, field, before, after }, dates)).toBe(sentence);
+	const at = '2027-04-02T22:30:00Z';
+	expect(describeEvent({ kind, field, before, after, at }, dates)).toBe(sentence);
+});
+
+test.each([
+	['entry_recorded', null, answer('skipped'), 'Skipped'],
+	['entry_recorded', null, answer('stepped', 'Rang'), "Took a step, with the note 'Rang'"],
+	[
+		'entry_changed',
+		answer('skipped'),
+		answer('stepped'),
+		'Answer changed from skipped to stepped',
+	],
+	[
+		'entry_changed',
+		answer('skipped'),
+		answer('skipped', 'Tired'),
+		"Note for the day added: 'Tired'",
+	],
+	['entry_removed', answer('stepped'), null, "Undid the day's step"],
+])("%s (%j, %j) leaves the day to the line's own date: %s", (kind, before, after, sentence) => {
+	const at = '2027-04-02T23:30:00Z';
+	expect(describeEvent({ kind, field: null, before, after, at }, dates)).toBe(sentence);
 });
 
 describe('the words that an edit changed', () => {

@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 import MarkdownIt from 'markdown-it';
 import { randomUUID } from 'node:crypto';
 
-import { journalCopy } from '@/rules/files/readable-copy';
+import { toMarkdown } from '@/rules/files/readable-copy/to-markdown';
 import { readRegion } from '@/services/region';
 import { createDateFormats } from '@/utils/date-format';
 
+import { copyOf } from '../support/copy';
 import { setRegion } from '../support/device/region';
 import { storage } from '../support/device/storage';
 import { storedJournal } from '../support/journals';
@@ -59,19 +60,20 @@ describe.each(['Pacific/Kiritimati', 'America/Los_Angeles'])('in %s', (timeZone)
 		await phone.tab('Matters');
 		await phone.press(/^Rent/);
 		phone.sees(new RegExp(`Created ${day}`));
-		phone.sees(new RegExp(`^Took a step on ${day}.*${day},\\s${time}$`));
+		phone.sees(new RegExp(`^Took a step · ${day},\\s${time}$`));
 
+		await phone.press('See the whole log');
 		if (turn) await phone.press(turn);
 		phone.sees(day.slice(0, 7));
 		expect(button(`${day}, stepped`)).toBeOnTheScreen();
 		await phone.press(turn ? 'Next month' : 'Previous month');
 		phone.sees('April 2027');
 
-		const dates = createDateFormats(readRegion());
-		const copy = new MarkdownIt().render(journalCopy(await storedJournal(), dates));
-		expect(copy).toContain(`Active · Created ${day}`);
+		const blocks = copyOf(await storedJournal(), { hasHistory: true }, readRegion());
+		const copy = new MarkdownIt().render(toMarkdown(blocks));
+		expect(copy).toContain(`Active · Set down ${day}`);
 		expect(copy).toContain(`<li>${day} · Took a step`);
-		expect(copy).toContain(`<li>Took a step on ${day} · ${day}, ${time}`);
+		expect(copy).toContain(`<li>${day}, ${time} · Took a step`);
 	});
 });
 
@@ -79,7 +81,7 @@ test('a clock reset to 1970 gives ordinary dates, one page of the calendar from 
 	setRegion({ timeZone: 'America/Los_Angeles' });
 	storeWithDate('1970-01-01T00:00:00.000Z');
 	await phone.launch('/matters');
-	await phone.press(/^Rent/, 'Previous month');
+	await phone.press(/^Rent/, 'See the whole log', 'Previous month');
 	phone.sees(/Created 31 Dec 1969/);
 	phone.sees('January 1970');
 	expect(button('Previous month')).toBeDisabled();

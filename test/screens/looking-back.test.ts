@@ -55,10 +55,11 @@ describe('in the sample journal', () => {
 	});
 
 	test("the calendar pages back to the first entry, and shows a day's note", async () => {
-		await phone.press(/^Talk to/);
+		await phone.press(/^Talk to/, 'See the whole log');
 		expect(button('Next month')).toBeDisabled();
 		await phone.press('Previous month', '26 February, stepped');
-		phone.sees(/^Found the lease/);
+		expect(button('26 February, stepped')).toBeExpanded();
+		expect(screen.getAllByText(/^Found the lease/)[0]).toBeOnTheScreen();
 		expect(button('Previous month')).toBeDisabled();
 	});
 
@@ -69,7 +70,7 @@ describe('in the sample journal', () => {
 	])('weekday %i starts the week as %s', async (firstWeekday, initials) => {
 		setRegion({ firstWeekday });
 		await phone.comeBack();
-		await phone.press(/^Talk to/);
+		await phone.press(/^Talk to/, 'See the whole log');
 		const shown = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true }).slice(-7);
 		expect(shown.map((initial) => initial.props.children).join('')).toBe(initials);
 	});
@@ -98,7 +99,7 @@ test('ten years on one matter show a short page, and lists that draw only a few 
 	await storeJournal(journal);
 	await phone.launch(`/matter?id=${journal.focusMatterId}`);
 	phone.sees(/^(Took a step|Skipped)$/, 3);
-	phone.sees(/^· \d+ Dec 2026, /, 8);
+	phone.sees(/^· \d+ Dec 2026, /, 5);
 
 	await phone.press('See the whole log');
 	expect(screen.getAllByText(/^(Took a step|Skipped)$/).length).toBeLessThan(60);

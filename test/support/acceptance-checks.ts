@@ -120,10 +120,7 @@ const CHECKS = {
 			await app.sees('You took a step today');
 			await app.stores({ entries: [{ localDate: '2027-04-03', outcome: 'stepped' }] });
 			await openMatter(app, 'Rent');
-			await app.sees(
-				/^(Skipped on 3 Apr|Answer for 3 Apr changed from skipped to stepped) ·/,
-				2,
-			);
+			await app.sees(/^(Skipped|Answer changed from skipped to stepped) ·/, 2);
 		};
 	},
 

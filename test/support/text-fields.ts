@@ -40,6 +40,27 @@ const FOCUS = {
 	back: (app) => app.press('Settings').then(app.systemBack),
 	isForOneDay: true,
 };
+const STEP_SHEET = {
+	screen: 'the step sheet',
+	file: 'matter/matter-field.tsx',
+	async open(app) {
+		await app.press('Add a step');
+		await app.type('First step', 'Find the lease');
+		await app.press('Save step', 'This step is done');
+	},
+	reopen: (app) => app.press('This step is done'),
+	close: (app) => app.press('Close'),
+};
+const ENDING = {
+	screen: "a matter's ending",
+	file: 'matter/matter-field.tsx',
+	open: (app) => app.press(/^Rent/, 'Complete'),
+	async reopen(app) {
+		await app.tab('Matters', 'Done');
+		await app.press(/^Rent/);
+	},
+	close: (app) => app.press('Back'),
+};
 
 const fieldsOf = (form, ...labels) =>
 	labels.map((label) => ({
@@ -58,12 +79,19 @@ export const KEPT_FIELDS = [
 	...fieldsOf(DRAFT_EDITOR, 'Title', 'Note', 'First step'),
 	...fieldsOf(MATTER_EDITOR, 'Title', 'Note', 'First step'),
 	...fieldsOf(FOCUS, 'Note for today'),
+	...fieldsOf(STEP_SHEET, 'Next step'),
+	...fieldsOf(ENDING, 'How did it turn out?'),
 ];
 
 /** The fields whose text must never reach storage. */
 export const UNSTORED_FIELDS = [
 	{ label: 'Search matters', file: 'ui/search-box.tsx', open: (app) => app.tab('Matters') },
 	{ label: 'Search drafts', file: 'ui/search-box.tsx', open: (app) => app.tab('Drafts') },
+	{
+		label: 'Search your journal',
+		file: 'ui/search-box.tsx',
+		open: (app) => app.press('Look back'),
+	},
 	{
 		label: 'Type ERASE',
 		file: 'settings/erase-row.tsx',

@@ -1,4 +1,5 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type JSX, useCallback } from 'react';
 
 import { DamageNotice } from '@/components/damage/damage-notice';
@@ -9,6 +10,7 @@ import { ChoosePrompt, NothingYet } from '@/components/focus/no-focus';
 import { RecentDays } from '@/components/focus/recent-days';
 import { PageBody } from '@/components/layout/page';
 import { TabPage, TabTitle } from '@/components/layout/tab-page';
+import { IconButton } from '@/components/ui/icon-button';
 import { FOCUS_WORDS } from '@/constants/words/focus';
 import { checkClock } from '@/state/clock-slice';
 import { selectDateFormats, selectFocusedMatter, selectSegment } from '@/state/selectors';
@@ -32,13 +34,19 @@ export default function FocusRoute(): JSX.Element {
 					title={FOCUS_WORDS.title}
 					line={dates.day(today, 'full')}
 					hasPlus={hasActive}
-				/>
+				>
+					<IconButton
+						icon={CalendarDays}
+						label={FOCUS_WORDS.lookBack}
+						onPress={() => router.navigate('/look-back')}
+					/>
+				</TabTitle>
 				<DamageNotice />
 				{matter && (
 					<>
 						<FocusCard matter={matter} />
 						<AnswerPanel key={matter.id + today} matterId={matter.id} today={today} />
-						<RecentDays matterId={matter.id} />
+						<RecentDays matter={matter} />
 					</>
 				)}
 				<EarlierNotes />

@@ -3,35 +3,36 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { type JSX, memo } from 'react';
 import { View } from 'react-native';
 
+import { MatterHills } from '@/components/matter/matter-colour';
+import type { MatterProps } from '@/components/matter/routed-matter';
+import { StepAtHand, StepButton, StepRing } from '@/components/step/step-at-hand';
 import { AppText } from '@/components/ui/app-text';
 import { Glyph } from '@/components/ui/glyph';
 import { RowCard } from '@/components/ui/group';
 import { Touchable } from '@/components/ui/touchable';
 import { FOCUS_WORDS } from '@/constants/words/focus';
-import { FIELD_NAMES } from '@/constants/words/writing';
-import type { Matter } from '@/types/journal';
 
-interface FocusCardProps {
-	readonly matter: Matter;
-}
-
-export const FocusCard = memo(function FocusCard({ matter }: FocusCardProps): JSX.Element {
+export const FocusCard = memo(function FocusCard({ matter }: MatterProps): JSX.Element {
 	return (
 		<RowCard>
-			<Touchable
-				onPress={() => router.navigate(`/matter?id=${matter.id}`)}
-				className="gap-3 p-4"
-			>
-				<AppText kind="book" className="text-xl leading-[2rem]">
-					{matter.title}
-				</AppText>
-				{matter.firstStep ? (
-					<View className="gap-1">
-						<AppText kind="label">{FIELD_NAMES.firstStep}</AppText>
-						<AppText kind="bookRow">{matter.firstStep}</AppText>
+			<View>
+				<MatterHills matterId={matter.id} className="rounded-t-3xl" />
+				<Touchable
+					onPress={() => router.navigate(`/matter?id=${matter.id}`)}
+					className="px-4 pt-3 pb-2"
+				>
+					<AppText kind="book" className="text-xl leading-[2rem]">
+						{matter.title}
+					</AppText>
+				</Touchable>
+				<View className="flex-row items-center gap-2 pr-2.5 pb-3 pl-4">
+					<View className="flex-1 gap-2">
+						<StepAtHand matter={matter} />
+						{matter.firstStep === null && <StepButton matter={matter} />}
 					</View>
-				) : null}
-			</Touchable>
+					{matter.firstStep !== null && <StepRing matter={matter} />}
+				</View>
+			</View>
 			<Touchable
 				onPress={() => router.navigate('/picker')}
 				className="flex-row items-center gap-3 px-4 py-3"

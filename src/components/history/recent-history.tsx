@@ -8,7 +8,7 @@ import { TaskStatus } from '@/components/ui/task-status';
 import { HISTORY_WORDS } from '@/constants/words/history';
 import { useHistory } from '@/hooks/history/use-history';
 
-const SHOWN = 8;
+const SHOWN = 5;
 
 interface RecentHistoryProps {
 	readonly matterId: string;

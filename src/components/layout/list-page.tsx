@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import type { JSX, PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { LongList, type LongListProps } from '@/components/layout/long-list';
@@ -6,7 +6,7 @@ import { Page, PageTitle, TopBar } from '@/components/layout/page';
 import { RowSeparator } from '@/components/ui/group';
 import { classNames } from '@/utils/class-names';
 
-interface ListPageProps<Row> extends Omit<LongListProps<Row>, 'header'> {
+interface ListPageProps<Row> extends Omit<LongListProps<Row>, 'header'>, PropsWithChildren {
 	readonly title: string;
 	readonly line: string;
 }
@@ -16,6 +16,7 @@ export function ListPage<Row extends { readonly id: string }>({
 	title,
 	line,
 	renderRow,
+	children,
 	...list
 }: ListPageProps<Row>): JSX.Element {
 	const last = list.rows.length - 1;
@@ -24,7 +25,12 @@ export function ListPage<Row extends { readonly id: string }>({
 			<TopBar />
 			<LongList
 				isReadOnly
-				header={<PageTitle title={title} line={line} />}
+				header={
+					<>
+						<PageTitle title={title} line={line} />
+						{children}
+					</>
+				}
 				renderRow={(row, index) => (
 					<View
 						className={classNames(

@@ -7,15 +7,15 @@ import { classNames } from '@/utils/class-names';
 
 interface SceneProps extends PropsWithChildren {
 	readonly routeKey: string | undefined;
-	/** The route, if any, that leaves the screen beneath it in view. */
-	readonly seeThrough?: string;
+	/** The routes that leave the screen beneath them in view. */
+	readonly seeThrough?: readonly string[];
 }
 
 /** A phone hides a covered screen itself. In a browser it would stay within a keyboard's reach. */
 export function Scene({ routeKey, seeThrough, children }: SceneProps): JSX.Element {
 	const isCovered = useNavigationState(({ routes, index }) => {
 		const inView = routes.slice(
-			routes[index]?.name === seeThrough ? index - 1 : index,
+			seeThrough?.includes(routes[index]?.name ?? '') ? index - 1 : index,
 			index + 1,
 		);
 		return Platform.OS === 'web' && !inView.some(({ key }) => key === routeKey);

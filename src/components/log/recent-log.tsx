@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { JSX } from 'react';
 
 import { LogRow } from '@/components/log/log-row';
-import { MonthCalendar } from '@/components/log/month-calendar';
 import { Labelled, RowCard } from '@/components/ui/group';
 import { LinkRow } from '@/components/ui/rows';
 import { LOG_WORDS } from '@/constants/words/log';
@@ -21,17 +20,14 @@ export function RecentLog({ matterId }: RecentLogProps): JSX.Element | null {
 
 	return (
 		<Labelled label={LOG_WORDS.title}>
-			<MonthCalendar entries={entries} />
 			<RowCard>
 				{entries.slice(0, SHOWN).map((entry) => (
 					<LogRow key={entry.id} entry={entry} />
 				))}
-				{entries.length > SHOWN && (
-					<LinkRow
-						title={LOG_WORDS.all}
-						onPress={() => router.navigate(`/matter/log?id=${matterId}`)}
-					/>
-				)}
+				<LinkRow
+					title={LOG_WORDS.all}
+					onPress={() => router.navigate(`/matter/log?id=${matterId}`)}
+				/>
 			</RowCard>
 		</Labelled>
 	);

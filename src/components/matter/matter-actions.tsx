@@ -8,12 +8,12 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import Wind from 'lucide-react-native/icons/wind';
 import type { JSX } from 'react';
+import { View } from 'react-native';
 
-import type { MatterProps } from '@/components/matter/routed-matter';
-import { Labelled, RowCard } from '@/components/ui/group';
+import { ActionTile } from '@/components/matter/action-tile';
 import { ActionRow } from '@/components/ui/rows';
-import { ACTION_WORDS } from '@/constants/words/matters';
-import { type MatterAction, useMatterActions } from '@/hooks/matter/use-matter-actions';
+import { ACTION_WORDS } from '@/constants/words/actions';
+import type { MatterAction, MatterActions } from '@/hooks/matter/use-matter-actions';
 
 const ICONS: Readonly<Record<MatterAction, LucideIcon>> = {
 	focus: CircleDot,
@@ -26,29 +26,28 @@ const ICONS: Readonly<Record<MatterAction, LucideIcon>> = {
 	delete: Trash,
 };
 
-interface MatterActionsProps extends MatterProps {
-	readonly isInFocus: boolean;
+export function ActionBar({ offered, perform }: MatterActions): JSX.Element {
+	return (
+		<View role="group" aria-label={ACTION_WORDS.title} className="flex-row flex-wrap gap-y-2">
+			{offered.map((action) => (
+				<ActionTile
+					key={action}
+					{...ACTION_WORDS[action]}
+					icon={ICONS[action]}
+					onPress={() => perform(action)}
+				/>
+			))}
+		</View>
+	);
 }
 
-export function MatterActions({ matter, isInFocus }: MatterActionsProps): JSX.Element {
-	const { offered, perform } = useMatterActions(matter, isInFocus);
+export function DeleteRow({ perform }: MatterActions): JSX.Element {
 	return (
-		<Labelled label={ACTION_WORDS.title}>
-			<RowCard>
-				{offered.map((action) => {
-					const words = ACTION_WORDS[action];
-					return (
-						<ActionRow
-							key={action}
-							icon={ICONS[action]}
-							title={words.name}
-							line={'line' in words ? words.line : undefined}
-							isDanger={action === 'delete'}
-							onPress={() => perform(action)}
-						/>
-					);
-				})}
-			</RowCard>
-		</Labelled>
+		<ActionRow
+			isDanger
+			icon={ICONS.delete}
+			title={ACTION_WORDS.delete.name}
+			onPress={() => perform('delete')}
+		/>
 	);
 }

@@ -20,7 +20,7 @@ interface MatterColourProps {
 }
 
 /** It comes from the id alone, so it never changes and says nothing of the matter's status. */
-function useMatterColour(matterId: string): string {
+export function useMatterColour(matterId: string): string {
 	const colour = COLOURS[parseInt(matterId.slice(-2), 16) % COLOURS.length];
 	return String(useCSSVariable(`--matter-${colour}`));
 }

@@ -2,19 +2,23 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { JSX } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReadableCopyRow } from '@/components/backup/readable-copy-row';
 import { RecentHistory } from '@/components/history/recent-history';
 import { Page, PageBody, TopBar } from '@/components/layout/page';
 import { RecentLog } from '@/components/log/recent-log';
-import { MatterActions } from '@/components/matter/matter-actions';
+import { ActionBar, DeleteRow } from '@/components/matter/matter-actions';
+import { MatterHills } from '@/components/matter/matter-colour';
+import { MatterEnding } from '@/components/matter/matter-ending';
 import type { MatterProps } from '@/components/matter/routed-matter';
 import { StatusMarks } from '@/components/matter/status-marks';
+import { StepPath } from '@/components/step/step-path';
 import { AppText, Heading } from '@/components/ui/app-text';
-import { Labelled, RowCard } from '@/components/ui/group';
+import { RowCard } from '@/components/ui/group';
 import { IconButton } from '@/components/ui/icon-button';
 import { MATTER_WORDS } from '@/constants/words/matters';
-import { FIELD_NAMES } from '@/constants/words/writing';
+import { useMatterActions } from '@/hooks/matter/use-matter-actions';
 import { selectDateFormats, selectIsInFocus } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 
@@ -26,17 +30,22 @@ function titleKind({ length }: string): 'detail' | 'sheet' | 'modest' {
 export function MatterDetail({ matter }: MatterProps): JSX.Element {
 	const dates = useAppSelector(selectDateFormats);
 	const isInFocus = useAppSelector((state) => selectIsInFocus(state, matter.id));
+	const actions = useMatterActions(matter, isInFocus);
+	const { top } = useSafeAreaInsets();
 
 	return (
-		<Page>
-			<TopBar>
-				<IconButton
-					icon={Pencil}
-					label={MATTER_WORDS.edit}
-					onPress={() => router.navigate(`/matter/edit?id=${matter.id}`)}
-				/>
-			</TopBar>
-			<PageBody>
+		<Page insets={{ top: 0 }}>
+			<View className="pb-5" style={{ paddingTop: top }}>
+				<MatterHills matterId={matter.id} className="absolute inset-0 h-auto" />
+				<TopBar>
+					<IconButton
+						icon={Pencil}
+						label={MATTER_WORDS.edit}
+						onPress={() => router.navigate(`/matter/edit?id=${matter.id}`)}
+					/>
+				</TopBar>
+			</View>
+			<PageBody className="pt-5">
 				<View className="gap-3 px-1">
 					<Heading level={1} kind={titleKind(matter.title)}>
 						{matter.title}
@@ -52,18 +61,14 @@ export function MatterDetail({ matter }: MatterProps): JSX.Element {
 						{matter.note}
 					</AppText>
 				) : null}
-				{matter.firstStep ? (
-					<Labelled label={FIELD_NAMES.firstStep}>
-						<AppText selectable kind="book" className="px-1">
-							{matter.firstStep}
-						</AppText>
-					</Labelled>
-				) : null}
-				<MatterActions matter={matter} isInFocus={isInFocus} />
+				<MatterEnding matter={matter} isInFocus={isInFocus} />
+				<ActionBar {...actions} />
+				<StepPath matter={matter} />
 				<RecentLog matterId={matter.id} />
 				<RecentHistory matterId={matter.id} />
 				<RowCard>
 					<ReadableCopyRow matter={matter} />
+					<DeleteRow {...actions} />
 				</RowCard>
 			</PageBody>
 		</Page>

@@ -16,6 +16,8 @@ import { useAppSelector } from '@/state/store';
  */
 const IN_BROWSER = Platform.OS === 'web' ? 'transparentModal' : undefined;
 
+const SHEETS = ['picker', 'step'];
+
 export function AppStack(): JSX.Element {
 	const backgroundColor = useColour('background');
 	const isStill = useReducedMotion();
@@ -30,7 +32,7 @@ export function AppStack(): JSX.Element {
 				contentStyle: { backgroundColor },
 			}}
 			screenLayout={({ route, children }) => (
-				<Scene routeKey={route.key} seeThrough={isOpen ? 'picker' : undefined}>
+				<Scene routeKey={route.key} seeThrough={isOpen ? SHEETS : undefined}>
 					<ScreenFrame>
 						<JournalGate routeName={route.name}>{children}</JournalGate>
 					</ScreenFrame>
@@ -39,14 +41,17 @@ export function AppStack(): JSX.Element {
 		>
 			<Stack.Screen name="(tabs)" />
 			<Stack.Screen name="capture" options={{ presentation: IN_BROWSER ?? 'modal' }} />
-			<Stack.Screen
-				name="picker"
-				options={{
-					presentation: 'transparentModal',
-					animation: isStill ? 'none' : 'fade',
-					contentStyle: { backgroundColor: 'transparent' },
-				}}
-			/>
+			{SHEETS.map((name) => (
+				<Stack.Screen
+					key={name}
+					name={name}
+					options={{
+						presentation: 'transparentModal',
+						animation: isStill ? 'none' : 'fade',
+						contentStyle: { backgroundColor: 'transparent' },
+					}}
+				/>
+			))}
 		</Stack>
 	);
 }

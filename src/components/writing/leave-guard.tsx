@@ -3,12 +3,12 @@ import { useEffect, useState } from 'react';
 
 import type { FormExit } from '@/hooks/writing/use-form-exit';
 import { type TextForm, useTyped } from '@/hooks/writing/use-text-form';
-import type { MatterField, Writing } from '@/types/journal';
+import type { TextField, Texts } from '@/types/unsaved-text';
 
-interface LeaveGuardProps {
-	readonly form: TextForm<MatterField>;
+interface LeaveGuardProps<Field extends TextField> {
+	readonly form: TextForm<Field>;
 	readonly exit: FormExit;
-	readonly isGuarded: (typed: Writing) => boolean;
+	readonly isGuarded: (typed: Texts<Field>) => boolean;
 	readonly mayLeave: () => Promise<boolean>;
 }
 
@@ -16,7 +16,12 @@ interface LeaveGuardProps {
  * While `isGuarded`, every way off the screen waits for `mayLeave`: a button, the system's back, a
  * swipe or a link. It is a component, so that watching the text doesn't redraw the form.
  */
-export function LeaveGuard({ form, exit, isGuarded, mayLeave }: LeaveGuardProps): null {
+export function LeaveGuard<Field extends TextField>({
+	form,
+	exit,
+	isGuarded,
+	mayLeave,
+}: LeaveGuardProps<Field>): null {
 	const [isLeaving, setIsLeaving] = useState(false);
 	const dropGuard = usePreventRemove(
 		useTyped(form, isGuarded) && !isLeaving,

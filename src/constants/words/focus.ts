@@ -4,7 +4,6 @@ import { DRAFT_WORDS } from '@/constants/words/drafts';
 export const FOCUS_WORDS = {
 	title: 'Focus',
 	nothingYet: 'Nothing set down yet',
-	introduction: "Set down what you're carrying.\nThen take one matter, a day at a time.",
 	allFinished: 'Choose one matter to focus on once you have set one down',
 	hasDrafts: 'Save a draft as a matter to focus on it.',
 	seeDrafts: (count: number): string =>
@@ -14,7 +13,7 @@ export const FOCUS_WORDS = {
 	choose: 'Choose a matter',
 	chooseAnother: 'Choose a different matter',
 	answers: { stepped: 'I took a step', skipped: 'I skipped today' },
-	results: { stepped: 'You took a step today', skipped: 'You skipped today' },
+	results: { stepped: 'You took a step today', skipped: 'You let it rest today' },
 	answering: { notDone: "Today's answer wasn't recorded." },
 	otherDay: (day: string): string => `A new day has begun, so this is recorded for ${day}.`,
 	change: "Change today's answer",
@@ -37,4 +36,7 @@ export const FOCUS_WORDS = {
 		discarding: { notDone: "The note wasn't discarded." },
 	},
 	recentDays: 'Last 14 days',
+	noDays: 'The days that you record on Focus are kept here.',
+	lastNote: (day: string): string => `Your last note, on ${day}`,
+	lookBack: 'Look back',
 } as const;

@@ -1,3 +1,6 @@
+/** Null where the line's own date says it already. */
+type Day = string | null;
+
 export const HISTORY_WORDS = {
 	title: 'History',
 	all: 'See all History',
@@ -17,23 +20,31 @@ export const HISTORY_WORDS = {
 	changed: (name: string, before: string, after: string): string =>
 		`${name} changed from '${before}' to '${after}'`,
 	recorded: {
-		stepped: (day: string): string => `Took a step on ${day}`,
-		skipped: (day: string): string => `Skipped on ${day}`,
+		stepped: (day: Day): string => (day ? `Took a step on ${day}` : 'Took a step'),
+		skipped: (day: Day): string => (day ? `Skipped on ${day}` : 'Skipped'),
 	},
 	undone: {
-		stepped: (day: string): string => `Undid the step recorded for ${day}`,
-		skipped: (day: string): string => `Undid the skip recorded for ${day}`,
+		stepped: (day: Day): string =>
+			day ? `Undid the step recorded for ${day}` : "Undid the day's step",
+		skipped: (day: Day): string =>
+			day ? `Undid the skip recorded for ${day}` : "Undid the day's skip",
 	},
 	answerChanged: {
-		stepped: (day: string): string => `Answer for ${day} changed from skipped to stepped`,
-		skipped: (day: string): string => `Answer for ${day} changed from stepped to skipped`,
+		stepped: (day: Day): string =>
+			day
+				? `Answer for ${day} changed from skipped to stepped`
+				: 'Answer changed from skipped to stepped',
+		skipped: (day: Day): string =>
+			day
+				? `Answer for ${day} changed from stepped to skipped`
+				: 'Answer changed from stepped to skipped',
 	},
 	stepFinished: (step: string): string => `Finished the step '${step}'`,
 	stepFollowed: (step: string, next: string): string =>
 		`Finished the step '${step}'. Next: '${next}'`,
 	closingWords: 'Closing words',
 	withNote: (sentence: string, note: string): string => `${sentence}, with the note '${note}'`,
-	noteFor: (day: string): string => `Note for ${day}`,
+	noteFor: (day: Day): string => (day ? `Note for ${day}` : 'Note for the day'),
 	edited: (name: string): string => `${name} changed`,
 	spoken: {
 		added: (words: string): string => `Added: ${words}`,

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
-import { ACTION_WORDS } from '@/constants/words/matters';
+import { ACTION_WORDS } from '@/constants/words/actions';
 import { useTask } from '@/hooks/ui/use-task';
 import { playHaptic } from '@/services/feedback';
 import { useAppDispatch } from '@/state/store';
 import { setFocus } from '@/state/writes';
 
-/** Focuses on a matter, then closes the picker. */
+/** Focuses on a matter, then closes the picker and shows Focus. */
 export function useFocusChoice(): (id: string) => Promise<void> {
 	const dispatch = useAppDispatch();
 	const task = useTask();
@@ -17,6 +17,6 @@ export function useFocusChoice(): (id: string) => Promise<void> {
 		)
 			return;
 		playHaptic();
-		router.back();
+		router.dismissTo('/');
 	};
 }

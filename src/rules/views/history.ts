@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { HISTORY_WORDS as WORDS } from '@/constants/words/history';
 import { FIELD_NAMES } from '@/constants/words/writing';
-import type { ChangeEvent, DayAnswer } from '@/types/journal';
+import type { ChangeEvent, DayAnswer, LocalDate } from '@/types/journal';
 import { answerTextSchema } from '@/types/schema';
 import { countExcess } from '@/utils/characters';
 import type { DateFormats } from '@/utils/date-format';
@@ -41,18 +41,20 @@ function describeEdit(name: string, before: string | null, after: string | null)
 	return WORDS.changed(name, quote(before), quote(after));
 }
 
+type NameDay = (date: LocalDate) => string | null;
+
 function describeAnswer(
 	text: string | null,
 	words: typeof WORDS.recorded,
-	dates: DateFormats,
+	nameDay: NameDay,
 ): string {
 	const { localDate, outcome, note } = v.parse(answerTextSchema, text);
-	const sentence = words[outcome](isolate(dates.day(localDate, 'short')));
+	const sentence = words[outcome](nameDay(localDate));
 	return note ? WORDS.withNote(sentence, quote(note)) : sentence;
 }
 
-function describeNewAnswer(before: DayAnswer, after: DayAnswer, dates: DateFormats): string {
-	const day = isolate(dates.day(after.localDate, 'short'));
+function describeNewAnswer(before: DayAnswer, after: DayAnswer, nameDay: NameDay): string {
+	const day = nameDay(after.localDate);
 	if (before.outcome === after.outcome)
 		return describeEdit(WORDS.noteFor(day), before.note, after.note);
 	const sentence = WORDS.answerChanged[after.outcome](day);
@@ -61,11 +63,18 @@ function describeNewAnswer(before: DayAnswer, after: DayAnswer, dates: DateForma
 		: `${sentence}. ${describeEdit(FIELD_NAMES.note, before.note, after.note)}`;
 }
 
-/** The event as a sentence, which quotes any wording in full. */
+/**
+ * The event as a sentence, which quotes any wording in full. It is shown beside the event's date, so
+ * it names an entry's day only where that is another, as after travel.
+ */
 export function describeEvent(
-	{ kind, field, before, after }: ChangeEvent,
+	{ kind, field, before, after, at }: ChangeEvent,
 	dates: DateFormats,
 ): string {
+	const nameDay: NameDay = (date) => {
+		const day = dates.day(date, 'short');
+		return day === dates.dayOf(at) ? null : isolate(day);
+	};
 	switch (kind) {
 		case 'field_edited':
 			return describeEdit(FIELD_NAMES[field ?? 'note'], before, after);
@@ -76,14 +85,14 @@ export function describeEvent(
 		case 'closing_words_changed':
 			return describeEdit(WORDS.closingWords, before, after);
 		case 'entry_recorded':
-			return describeAnswer(after, WORDS.recorded, dates);
+			return describeAnswer(after, WORDS.recorded, nameDay);
 		case 'entry_removed':
-			return describeAnswer(before, WORDS.undone, dates);
+			return describeAnswer(before, WORDS.undone, nameDay);
 		case 'entry_changed':
 			return describeNewAnswer(
 				v.parse(answerTextSchema, before),
 				v.parse(answerTextSchema, after),
-				dates,
+				nameDay,
 			);
 		default:
 			return WORDS.plain[kind];

@@ -1,0 +1,14 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { JSX } from 'react';
+
+import { StepSheet } from '@/components/step/step-sheet';
+import { selectMatter } from '@/state/selectors';
+import { useAppSelector } from '@/state/store';
+
+export default function StepRoute(): JSX.Element {
+	const { id } = useLocalSearchParams<{ id: string }>();
+	const matter = useAppSelector((state) => selectMatter(state, id));
+	if (matter?.status !== 'active')
+		return <Redirect href={{ pathname: '/matter', params: { id } }} />;
+	return <StepSheet key={id} matter={matter} />;
+}

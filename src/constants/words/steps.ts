@@ -1,0 +1,15 @@
+export const STEP_WORDS = {
+	title: 'Steps',
+	finish: 'This step is done',
+	add: 'Add a step',
+	askNext: 'What comes next?',
+	prompt: 'One small thing you could do',
+	optional: "Leave it blank if you don't know yet.",
+	save: 'Save step',
+	saved: 'Step saved',
+	begun: "You began writing a step. It isn't saved yet.",
+	finishedOn: (day: string): string => `Done ${day}`,
+	earlier: 'See earlier steps',
+	finished: 'Finished steps',
+	loading: 'Opening the steps',
+} as const;
