@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 
 import type { Instant, LocalDate } from '@/types/journal';
 import type { Region, Zone } from '@/types/region';
-import { isFarDate, toUtcDate, utcDayOf, yearOf } from '@/utils/local-date';
+import { firstOfMonth, isFarDate, toUtcDate, utcDayOf, yearOf } from '@/utils/local-date';
 
 type Options = Intl.DateTimeFormatOptions;
 
@@ -31,6 +31,13 @@ export function localDateOf(instant: Date, { timeZone, offset = 0 }: Zone): Loca
 	return `${year}-${month}-${day}`;
 }
 
+/** The first of the instant's month. Only a month's edge depends on the zone, which is slow to ask. */
+export function localMonthOf(at: Instant, zone: Zone): LocalDate {
+	const utcDay = at.slice(0, at.indexOf('T'));
+	const isAtEdge = /-(01|02-2[89]|3[01])$/.test(utcDay);
+	return firstOfMonth(isAtEdge ? localDateOf(new Date(at), zone) : utcDay);
+}
+
 const DAY_STYLES = {
 	short: { day: 'numeric', month: 'short' },
 	long: { day: 'numeric', month: 'long' },
@@ -39,6 +46,7 @@ const DAY_STYLES = {
 
 const DAY_PARTS = {
 	month: { month: 'long', year: 'numeric' },
+	monthName: { month: 'short' },
 	initial: { weekday: 'narrow' },
 } satisfies Record<string, Options>;
 

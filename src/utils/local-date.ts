@@ -46,6 +46,11 @@ export function daysFrom(first: LocalDate, length: number): LocalDate[] {
 	return Array.from({ length }, (_, index) => shiftDays(first, index));
 }
 
+/** The first day of each. */
+export function monthsOfYear(year: string): LocalDate[] {
+	return Array.from({ length: 12 }, (_, index) => shiftMonths(`${year}-01-01`, index));
+}
+
 /** The whole weeks that cover a month. `weekStart` counts from Sunday, which is 0. */
 export function weeksOfMonth(first: LocalDate, weekStart: number): LocalDate[][] {
 	const lead = (toUtcDate(first).getDay() - weekStart + 7) % 7;

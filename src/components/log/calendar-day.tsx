@@ -1,49 +1,66 @@
-import type { JSX } from 'react';
+import type { JSX, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DayDot, GridText } from '@/components/log/day-dot';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { LOG_WORDS } from '@/constants/words/log';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
-import type { DailyEntry, LocalDate } from '@/types/journal';
+import type { LocalDate, Outcome } from '@/types/journal';
 import { classNames } from '@/utils/class-names';
 import { toUtcDate } from '@/utils/local-date';
 
 const CELL = 'min-h-12 min-w-0 items-center justify-center gap-1 rounded-2xl';
+const MARK = 'h-3.5 justify-center';
 
-interface CalendarDayProps {
+const numberOf = (date: LocalDate): string => String(toUtcDate(date).getDate());
+
+interface BlankDayProps {
 	readonly date: LocalDate;
-	readonly entry: DailyEntry | undefined;
-	readonly isOpen: boolean;
-	readonly onPress: () => void;
+	readonly since?: LocalDate;
 }
 
-export function CalendarDay({ date, entry, isOpen, onPress }: CalendarDayProps): JSX.Element {
-	const dates = useAppSelector(selectDateFormats);
-	const label = LOG_WORDS.dot(dates.day(date, 'long'), entry?.outcome);
-	const face = (
-		<>
-			<GridText isStrong={entry !== undefined} text={String(toUtcDate(date).getDate())} />
-			<DayDot outcome={entry?.outcome} />
-		</>
+/** A day to come, or one before the beginning, is a bare number: it could have had no entry. */
+export function BlankDay({ date, since = date }: BlankDayProps): JSX.Element {
+	const day = useAppSelector(selectDateFormats).day(date, 'long');
+	const isInSpan = useAppSelector(({ clock }) => date >= since && date <= clock.today);
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={isInSpan ? LOG_WORDS.dot(day) : day}
+			className={CELL}
+		>
+			<GridText text={numberOf(date)} />
+			<View className={MARK}>{isInSpan && <DayDot outcome={undefined} />}</View>
+		</View>
 	);
+}
 
-	if (!entry)
-		return (
-			<View accessible role="img" aria-label={label} className={CELL}>
-				{face}
-			</View>
-		);
+interface CalendarDayProps extends TouchableProps {
+	readonly date: LocalDate;
+	readonly outcome?: Outcome;
+	/** Stands in for the dot, on a day that holds something other than an answer. */
+	readonly mark?: ReactNode;
+	readonly isChosen: boolean;
+}
+
+export function CalendarDay({
+	date,
+	outcome,
+	mark,
+	isChosen,
+	...props
+}: CalendarDayProps): JSX.Element {
+	const dates = useAppSelector(selectDateFormats);
 	return (
 		<Touchable
-			aria-label={label}
-			aria-expanded={isOpen}
-			accessibilityHint={entry.note}
-			onPress={onPress}
-			className={classNames(CELL, isOpen && 'bg-default')}
+			aria-label={LOG_WORDS.dot(dates.day(date, 'long'), outcome)}
+			className={classNames(CELL, isChosen && 'bg-default')}
+			{...props}
 		>
-			{face}
+			<GridText isStrong text={numberOf(date)} />
+			<View className={MARK}>{mark ?? <DayDot outcome={outcome} />}</View>
 		</Touchable>
 	);
 }

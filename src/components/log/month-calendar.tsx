@@ -1,78 +1,53 @@
-import { Surface } from 'heroui-native/surface';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type JSX, useState } from 'react';
+import groupBy from 'lodash/groupBy';
+import { type JSX, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { Calendar } from '@/components/log/calendar';
 import { CalendarDay } from '@/components/log/calendar-day';
-import { GridText } from '@/components/log/day-dot';
 import { LogRow } from '@/components/log/log-row';
-import { AppText } from '@/components/ui/app-text';
 import { RowSeparator } from '@/components/ui/group';
-import { IconButton } from '@/components/ui/icon-button';
-import { LOG_WORDS } from '@/constants/words/log';
 import { useCalendar } from '@/hooks/log/use-calendar';
-import { selectDateFormats } from '@/state/selectors';
-import { useAppSelector } from '@/state/store';
 import type { DailyEntry, LocalDate } from '@/types/journal';
 import { firstOfMonth } from '@/utils/local-date';
 
 interface MonthCalendarProps {
+	/** Newest first. */
 	readonly entries: readonly DailyEntry[];
+	/** The day on which the matter began. */
+	readonly since?: LocalDate;
 }
 
-export function MonthCalendar({ entries }: MonthCalendarProps): JSX.Element {
-	const dates = useAppSelector(selectDateFormats);
-	const { month, weeks, days, hasEarlier, hasLater, turn } = useCalendar(entries);
+/** One matter's calendar. A day opens its entry beneath the weeks. */
+export function MonthCalendar({ entries, since }: MonthCalendarProps): JSX.Element {
+	const byMonth = useMemo(
+		() => groupBy(entries, ({ localDate }) => firstOfMonth(localDate)),
+		[entries],
+	);
+	const paging = useCalendar(Object.keys(byMonth));
 	const [openDate, setOpenDate] = useState<LocalDate | null>(null);
-	const openEntry = days.get(openDate);
+
+	const entryOn = (date: LocalDate | null): DailyEntry | undefined =>
+		byMonth[paging.month]?.find(({ localDate }) => localDate === date);
+	const openEntry = entryOn(openDate);
+
+	function renderDay(date: LocalDate): JSX.Element | null {
+		const entry = entryOn(date);
+		if (!entry) return null;
+		const isOpen = date === openDate;
+		return (
+			<CalendarDay
+				date={date}
+				outcome={entry.outcome}
+				isChosen={isOpen}
+				aria-expanded={isOpen}
+				accessibilityHint={entry.note}
+				onPress={() => setOpenDate(isOpen ? null : date)}
+			/>
+		);
+	}
 
 	return (
-		<Surface className="mb-1 p-0">
-			<View className="p-2">
-				<View className="flex-row items-center">
-					<IconButton
-						isRepeatable
-						icon={ChevronLeft}
-						label={LOG_WORDS.earlier}
-						disabled={!hasEarlier}
-						onPress={() => turn(-1)}
-					/>
-					<AppText aria-live="polite" kind="strong" className="flex-1 text-center">
-						{dates.part(month, 'month')}
-					</AppText>
-					<IconButton
-						isRepeatable
-						icon={ChevronRight}
-						label={LOG_WORDS.later}
-						disabled={!hasLater}
-						onPress={() => turn(1)}
-					/>
-				</View>
-				<View aria-hidden className="flex-row py-2">
-					{weeks[0]?.map((date) => (
-						<View key={date} className="flex-1">
-							<GridText text={dates.part(date, 'initial')} />
-						</View>
-					))}
-				</View>
-				{weeks.map((week) => (
-					<View key={week[0]} className="flex-row">
-						{week.map((date) => (
-							<View key={date} className="flex-1">
-								{firstOfMonth(date) === month && (
-									<CalendarDay
-										date={date}
-										entry={days.get(date)}
-										isOpen={date === openDate}
-										onPress={() => setOpenDate(date === openDate ? null : date)}
-									/>
-								)}
-							</View>
-						))}
-					</View>
-				))}
-			</View>
+		<Calendar paging={paging} since={since} renderDay={renderDay}>
 			<View role="status">
 				{openEntry && (
 					<>
@@ -81,6 +56,6 @@ export function MonthCalendar({ entries }: MonthCalendarProps): JSX.Element {
 					</>
 				)}
 			</View>
-		</Surface>
+		</Calendar>
 	);
 }

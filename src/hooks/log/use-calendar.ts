@@ -1,26 +1,21 @@
 import { useState } from 'react';
 
 import { useAppSelector } from '@/state/store';
-import type { DailyEntry, LocalDate } from '@/types/journal';
-import { firstOfMonth, shiftMonths, weeksOfMonth, yearOf } from '@/utils/local-date';
+import type { LocalDate } from '@/types/journal';
+import { firstOfMonth, shiftMonths, yearOf } from '@/utils/local-date';
 
-interface Calendar {
+export interface CalendarPaging {
 	readonly month: LocalDate;
-	readonly weeks: readonly (readonly LocalDate[])[];
-	/** The month's entries, by date. */
-	readonly days: ReadonlyMap<LocalDate | null, DailyEntry>;
+	/** The months that hold something, newest first. */
+	readonly months: readonly LocalDate[];
 	readonly hasEarlier: boolean;
 	readonly hasLater: boolean;
 	readonly turn: (direction: 1 | -1) => void;
+	readonly turnTo: (month: LocalDate) => void;
 }
 
 /** Skips whole years with no entry. One made under a wrong clock can be centuries from the rest. */
-function monthBeside(
-	month: LocalDate,
-	direction: 1 | -1,
-	entries: readonly DailyEntry[],
-): LocalDate {
-	const months = entries.map(({ localDate }) => firstOfMonth(localDate));
+function monthBeside(month: LocalDate, direction: 1 | -1, months: readonly LocalDate[]): LocalDate {
 	const nearest =
 		direction > 0
 			? months.findLast((other) => other > month)
@@ -29,21 +24,18 @@ function monthBeside(
 	return isYearsAway ? nearest : shiftMonths(month, direction);
 }
 
-/** Pages from the month of the newest entry back to that of the first. `entries` are newest first. */
-export function useCalendar(entries: readonly DailyEntry[]): Calendar {
-	const { today, weekStart } = useAppSelector((state) => state.clock);
-	const [turnedTo, setTurnedTo] = useState<LocalDate | null>(null);
-
-	const latest = firstOfMonth(entries[0]?.localDate ?? today);
-	const month = turnedTo ?? latest;
-	const inMonth = entries.filter(({ localDate }) => firstOfMonth(localDate) === month);
+/** Pages between the newest of `months`, which comes first, and the oldest. */
+export function useCalendar(months: readonly LocalDate[], opening = months[0]): CalendarPaging {
+	const today = useAppSelector((state) => state.clock.today);
+	const [turnedTo, turnTo] = useState<LocalDate | null>(null);
+	const month = turnedTo ?? opening ?? firstOfMonth(today);
 
 	return {
 		month,
-		weeks: weeksOfMonth(month, weekStart),
-		days: new Map(inMonth.map((entry) => [entry.localDate, entry])),
-		hasEarlier: month > (entries.at(-1)?.localDate ?? today),
-		hasLater: month < latest,
-		turn: (direction) => setTurnedTo(monthBeside(month, direction, entries)),
+		months,
+		hasEarlier: month > (months.at(-1) ?? month),
+		hasLater: month < (months[0] ?? month),
+		turn: (direction) => turnTo(monthBeside(month, direction, months)),
+		turnTo,
 	};
 }
