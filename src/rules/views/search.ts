@@ -1,4 +1,4 @@
-import type { Draft, Matter } from '@/types/journal';
+import type { ChangeEvent, DailyEntry, Draft, Matter } from '@/types/journal';
 import { fold } from '@/utils/fold';
 
 /** It may still be open, so that results don't vanish while it is being typed. */
@@ -20,7 +20,8 @@ export function termsOf(query: string): string[] {
 	return [...new Set(terms)].filter(Boolean);
 }
 
-type Search<Row> = (rows: readonly Row[], query: string) => readonly Row[];
+/** It stops reading once it has found `most`. */
+export type Search<Row> = (rows: readonly Row[], query: string, most?: number) => readonly Row[];
 
 /** The search keeps the rows whose fields hold every term, in any order. */
 function createSearch<Row extends object>(fieldsOf: (row: Row) => string[]): Search<Row> {
@@ -34,10 +35,16 @@ function createSearch<Row extends object>(fieldsOf: (row: Row) => string[]): Sea
 		return text;
 	}
 
-	return (rows, query) => {
+	return (rows, query, most = Infinity) => {
 		const terms = termsOf(query);
 		if (terms.length === 0) return rows;
-		return rows.filter((row) => terms.every((term) => textOf(row).includes(term)));
+
+		const found: Row[] = [];
+		for (const row of rows) {
+			if (found.length === most) break;
+			if (terms.every((term) => textOf(row).includes(term))) found.push(row);
+		}
+		return found;
 	};
 }
 
@@ -48,3 +55,14 @@ export const searchDrafts = createSearch<Draft>((draft) => [
 	draft.note,
 	draft.firstStep,
 ]);
+
+export const searchWholeMatters = createSearch<Matter>((matter) => [
+	matter.title,
+	matter.note,
+	matter.firstStep ?? '',
+	matter.closingWords ?? '',
+]);
+
+export const searchEntries = createSearch<DailyEntry>(({ note }) => [note]);
+
+export const searchFinishedSteps = createSearch<ChangeEvent>(({ before }) => [before ?? '']);
