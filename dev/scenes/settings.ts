@@ -23,8 +23,7 @@ export const SETTINGS_SCENES: readonly Scene[] = [
 	['kept-key', press('Show recovery key'), 'Copy key'],
 	['erase-warning', via(press('Back'), press('Erase all data')), 'keep a copy first'],
 	['erase-key', answer('Show recovery key'), 'Copy key'],
-	['readable-copy', via(answer('Cancel'), press('Make a readable copy')), 'Include History'],
-	['restore-refused', via(press('Back'), pick('Shopping list')), 'not a Setdown backup'],
+	['restore-refused', via(answer('Cancel'), pick('Shopping list')), 'not a Setdown backup'],
 	[
 		'restore-key',
 		via(press('Back'), pick(SEALED_BACKUP), type('Recovery key', 'QPZR'), press('Continue')),

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { JSX } from 'react';
 
-import { ReadableCopyPage } from '@/components/backup/readable-copy-page';
+import { ReadableCopyPage } from '@/components/copy/readable-copy-page';
 import { RoutedMatter } from '@/components/matter/routed-matter';
 
 export default function ReadableCopyRoute(): JSX.Element {

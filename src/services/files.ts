@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { Destination, OutgoingFile, PickedFile } from '@/types/files';
+import type { Destination, FileToSend, PickedFile } from '@/types/files';
 
 /** iOS's share sheet always has "Save to Files". Android's lists only apps, and may list none. */
 export const CAN_SAVE_TO_FOLDER = Platform.OS === 'android';
@@ -13,6 +13,13 @@ const OUTGOING = 'outgoing';
 
 /** Where expo-document-picker puts its copies. */
 const INCOMING = 'DocumentPicker';
+
+/** Where expo-print puts its PDFs, even those that it fails to finish. */
+const PRINTED = 'Print';
+
+function contentsOf(file: FileToSend): string | Uint8Array {
+	return 'text' in file ? file.text : file.bytes;
+}
 
 function removeFolder(name: string): void {
 	remove(new Directory(Paths.cache, name));
@@ -31,8 +38,13 @@ function removePickedCopies(): void {
 	entries.filter(({ name }) => name.endsWith('-Inbox')).forEach(remove);
 }
 
+export function removePrintedCopies(): void {
+	removeFolder(PRINTED);
+}
+
 export async function clearTemporaryFiles(): Promise<void> {
 	removeFolder(OUTGOING);
+	removePrintedCopies();
 	removePickedCopies();
 }
 
@@ -40,11 +52,12 @@ export async function clearTemporaryFiles(): Promise<void> {
  * The share sheet doesn't report whether the person went on to send the file, and the receiving app
  * may read it after the sheet has closed. So it stays until `clearTemporaryFiles`.
  */
-async function share({ name, mimeType, text }: OutgoingFile): Promise<void> {
+async function share(outgoing: FileToSend): Promise<void> {
+	const { name, mimeType } = outgoing;
 	const file = new File(Paths.cache, OUTGOING, randomUUID(), name);
 	try {
 		file.create({ intermediates: true });
-		await file.write(text);
+		await file.write(contentsOf(outgoing));
 		// iOS goes by the name. Given a type as well, expo-sharing may keep a copy of its own.
 		await shareAsync(file.uri, Platform.OS === 'ios' ? {} : { mimeType });
 	} catch (error) {
@@ -60,13 +73,13 @@ function pickFolder(): Promise<Directory | null> {
 	});
 }
 
-async function saveToFolder({ name, mimeType, text }: OutgoingFile): Promise<boolean> {
-	const file = (await pickFolder())?.createFile(name, mimeType);
+async function saveToFolder(outgoing: FileToSend): Promise<boolean> {
+	const file = (await pickFolder())?.createFile(outgoing.name, outgoing.mimeType);
 	if (!file) return false;
 	// Android's own storage numbers a name that is taken, but another app's folder need not.
 	if (file.size > 0) throw new Error('The name is taken');
 	try {
-		await file.write(text);
+		await file.write(contentsOf(outgoing));
 		return true;
 	} catch (error) {
 		remove(file);
@@ -75,7 +88,7 @@ async function saveToFolder({ name, mimeType, text }: OutgoingFile): Promise<boo
 }
 
 /** Resolves to false if the person chose no folder. */
-export async function sendFile(file: OutgoingFile, destination: Destination): Promise<boolean> {
+export async function sendFile(file: FileToSend, destination: Destination): Promise<boolean> {
 	if (destination === 'folder') return saveToFolder(file);
 	await share(file);
 	return true;

@@ -1,15 +1,14 @@
-import { journalCopy, matterCopy } from '@/rules/files/readable-copy';
-import { toJournal } from '@/rules/open-journal';
+import { toHtml } from '@/rules/files/readable-copy/to-html';
+import { toMarkdown } from '@/rules/files/readable-copy/to-markdown';
 import { createBackupFile } from '@/services/backup';
 import { readClock } from '@/services/clock';
+import { printPdf, readPrintStyle } from '@/services/print';
 import { adoptRecoveryKey, saveBackupState } from '@/state/backup-slice';
-import { listEvents, readAll } from '@/state/reads';
-import { selectEntriesOf } from '@/state/selectors';
+import { readAll } from '@/state/reads';
 import type { AppThunk } from '@/state/store';
-import type { OutgoingFile } from '@/types/files';
-import type { Matter } from '@/types/journal';
+import type { CopyBlock } from '@/types/copy';
+import type { FileToSend, OutgoingFile } from '@/types/files';
 import { succeeds } from '@/utils/async';
-import { createDateFormats } from '@/utils/date-format';
 
 export function makeBackup(recoveryKey: string | null): AppThunk<OutgoingFile> {
 	return async (dispatch) => {
@@ -24,21 +23,23 @@ export const recordBackup: AppThunk = async (dispatch) => {
 	await succeeds(dispatch(saveBackupState({ lastBackupAt: readClock().at })));
 };
 
-/** One matter as Markdown, or the whole journal where `matter` is left out. */
-export function makeReadableCopy(hasHistory: boolean, matter?: Matter): AppThunk<OutgoingFile> {
-	return async (dispatch, getState) => {
-		const state = getState();
-		const dates = createDateFormats(state.clock);
-		let text: string;
-		if (matter) {
-			const events = hasHistory ? await dispatch(listEvents(matter.id)) : [];
-			text = matterCopy(matter, selectEntriesOf(state, matter.id), events, dates);
-		} else {
-			const journal = hasHistory ? await dispatch(readAll()) : toJournal(state.journal);
-			text = journalCopy({ ...journal, drafts: [] }, dates);
-		}
-		const name = `setdown-${matter ? 'matter' : 'journal'}-${readClock().localDate}.md`;
-		return { name, mimeType: 'text/markdown', text: `${text}\n` };
+function copyName(): string {
+	return `setdown-copy-${readClock().localDate}`;
+}
+
+export function makeMarkdownCopy(blocks: readonly CopyBlock[]): AppThunk<OutgoingFile> {
+	return async () => ({
+		name: `${copyName()}.md`,
+		mimeType: 'text/markdown',
+		text: toMarkdown(blocks),
+	});
+}
+
+export function makePdfCopy(blocks: readonly CopyBlock[]): AppThunk<FileToSend | null> {
+	return async () => {
+		const name = copyName();
+		const bytes = await printPdf(toHtml(blocks, name, await readPrintStyle()));
+		return bytes && { name: `${name}.pdf`, mimeType: 'application/pdf', bytes };
 	};
 }
 

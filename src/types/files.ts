@@ -5,6 +5,12 @@ export interface OutgoingFile {
 	readonly text: string;
 }
 
+interface BinaryFile extends Omit<OutgoingFile, 'text'> {
+	readonly bytes: Uint8Array;
+}
+
+export type FileToSend = OutgoingFile | BinaryFile;
+
 /** The share sheet, which in a browser is a download, or a folder that the person picks. */
 export type Destination = 'share' | 'folder';
 

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { JSX } from 'react';
 
 import { LinkRow } from '@/components/ui/rows';
-import { COPY_WORDS } from '@/constants/words/backup';
+import { COPY_WORDS } from '@/constants/words/copy';
 import type { Matter } from '@/types/journal';
 
 interface ReadableCopyRowProps {

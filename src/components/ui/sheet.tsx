@@ -16,7 +16,7 @@ interface PanelProps extends OverlayProps {
 	readonly isTall?: boolean;
 }
 
-function Panel({ title, onClose, isTall, children }: PanelProps): JSX.Element {
+export function Panel({ title, onClose, isTall, children }: PanelProps): JSX.Element {
 	const { bottom } = useSafeAreaInsets();
 	const { panHandlers } = useMemo(
 		() =>

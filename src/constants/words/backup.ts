@@ -57,18 +57,3 @@ export const KEY_WORDS = {
 	typeKeptLine: 'Type or paste it, and your backups will go on using it.',
 	notStored: "Couldn't store the key. This device may be short of room.",
 } as const;
-
-export const COPY_WORDS = {
-	action: 'Make a readable copy',
-	actionLine: 'To keep, or to show someone.',
-	title: 'A readable copy',
-	ofMatter:
-		"This matter's title, note, first step and daily log, as a Markdown text file. It isn't encrypted.",
-	ofJournal:
-		"Every matter with its daily log, as a Markdown text file. It isn't encrypted, and can't be restored from.",
-	history: 'Include History',
-	historyLine: 'It holds your earlier wording too.',
-	save: 'Save copy',
-	heading: 'Setdown journal',
-	untitled: 'Untitled',
-} as const;

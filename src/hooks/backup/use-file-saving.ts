@@ -5,13 +5,16 @@ import { useWaitForReturn } from '@/hooks/backup/use-wait-for-return';
 import { type Task, useTask } from '@/hooks/ui/use-task';
 import { sendFile } from '@/services/files';
 import { type AppThunk, useAppDispatch } from '@/state/store';
-import type { Destination, OutgoingFile } from '@/types/files';
+import type { Destination, FileToSend } from '@/types/files';
+
+/** Resolves to null where the platform has taken the saving over. */
+type MakeFile = AppThunk<FileToSend | null>;
 
 export interface FileSaving {
 	readonly task: Task;
 	/** Where the latest try put its file. Null if it put none anywhere. */
 	readonly savedTo: Destination | null;
-	readonly save: (makeFile: AppThunk<OutgoingFile>, destination: Destination) => void;
+	readonly save: (makeFile: MakeFile, destination: Destination) => void;
 }
 
 /** For pages only: iOS would present the share sheet from a `Modal`, which the lock takes away. */
@@ -21,7 +24,7 @@ export function useFileSaving(afterSaving?: AppThunk): FileSaving {
 	const waitForReturn = useWaitForReturn();
 	const [savedTo, setSavedTo] = useState<Destination | null>(null);
 
-	function save(makeFile: AppThunk<OutgoingFile>, destination: Destination): void {
+	function save(makeFile: MakeFile, destination: Destination): void {
 		const words = { working: FILE_WORDS.working, failed: FILE_WORDS.failed[destination] };
 		setSavedTo(null);
 		void task.run(words, async (signal) => {
@@ -29,7 +32,7 @@ export function useFileSaving(afterSaving?: AppThunk): FileSaving {
 			// iOS would offer the file above the lock, and Android opens nothing from the background.
 			await waitForReturn();
 			signal.throwIfAborted();
-			if (!(await sendFile(file, destination))) return;
+			if (!file || !(await sendFile(file, destination))) return;
 			if (afterSaving) await dispatch(afterSaving);
 			setSavedTo(destination);
 		});

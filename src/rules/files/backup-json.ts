@@ -1,4 +1,4 @@
-import { COPY_WORDS } from '@/constants/words/backup';
+import { DOCUMENT_WORDS } from '@/constants/words/copy';
 import { BackupError, type BackupFault } from '@/errors/backup-error';
 import { findJsonMistake, type JsonMistake } from '@/utils/json-mistake';
 import { exceededJsonLimit } from '@/utils/json-size';
@@ -33,7 +33,7 @@ function wrongFileFault(bytes: Uint8Array): BackupFault {
 function wrongTextFault(text: string): BackupFault | null {
 	if (text.trim() === '') return 'empty';
 	if (text.length < GLANCE && OPENING.startsWith(text.replace(/\s/g, ''))) return 'cut-short';
-	if (text.startsWith(`# ${COPY_WORDS.heading}`)) return 'readable-copy';
+	if (text.startsWith(`# ${DOCUMENT_WORDS.title}`)) return 'readable-copy';
 	return STORED_VALUES_MARK.test(text) ? 'stored-values' : null;
 }
 

@@ -1,0 +1,108 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type JSX, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { ChoiceSheet } from '@/components/copy/choice-sheet';
+import { LongList } from '@/components/layout/long-list';
+import { AppText } from '@/components/ui/app-text';
+import { Glyph } from '@/components/ui/glyph';
+import { NoMatch } from '@/components/ui/no-match';
+import { PillButton } from '@/components/ui/pill-button';
+import { SearchBox } from '@/components/ui/search-box';
+import { Touchable } from '@/components/ui/touchable';
+import { COMMON_WORDS } from '@/constants/words/common';
+import { COPY_WORDS } from '@/constants/words/copy';
+import { MATTER_WORDS } from '@/constants/words/matters';
+import { useSearch } from '@/hooks/ui/use-search';
+import { mattersInCopyOrder } from '@/rules/files/readable-copy/document';
+import { searchMatters } from '@/rules/views/search';
+import { useAppSelector } from '@/state/store';
+import type { Matter } from '@/types/journal';
+
+interface ChecklistProps {
+	readonly ids: ReadonlySet<string>;
+	readonly onChange: (ids: ReadonlySet<string>) => void;
+}
+
+function Checklist({ ids, onChange }: ChecklistProps): JSX.Element {
+	const { matters, focusMatterId } = useAppSelector((state) => state.journal);
+	const { query, searchFor } = useSearch();
+	const found = useMemo(
+		() => searchMatters(mattersInCopyOrder(matters, focusMatterId), query),
+		[matters, focusMatterId, query],
+	);
+	const selectFound = (): void => onChange(new Set([...ids, ...found.map(({ id }) => id)]));
+
+	function toggle(id: string): void {
+		const next = new Set(ids);
+		if (!next.delete(id)) next.add(id);
+		onChange(next);
+	}
+
+	const renderRow = ({ id, title, status }: Matter): JSX.Element => (
+		<Touchable
+			role="checkbox"
+			aria-checked={ids.has(id)}
+			onPress={() => toggle(id)}
+			className="mx-2 flex-row items-center gap-3 px-4 py-3"
+		>
+			<View className="flex-1">
+				<AppText kind="bookRow">{title}</AppText>
+				<AppText kind="caption">{MATTER_WORDS.statuses[status]}</AppText>
+			</View>
+			{ids.has(id) ? (
+				<Glyph icon={CircleCheck} size={24} colour="foreground" />
+			) : (
+				<Glyph icon={Circle} size={24} />
+			)}
+		</Touchable>
+	);
+
+	const header = (
+		<View className="gap-3 px-2 pt-2">
+			<SearchBox variant="secondary" label={MATTER_WORDS.search} onSearch={searchFor} />
+			<View className="flex-row flex-wrap gap-2">
+				<PillButton
+					size="sm"
+					variant="tertiary"
+					label={COPY_WORDS.selectAll}
+					onPress={selectFound}
+				/>
+				<PillButton
+					size="sm"
+					variant="tertiary"
+					label={COPY_WORDS.selectNone}
+					onPress={() => onChange(new Set())}
+				/>
+			</View>
+		</View>
+	);
+
+	return (
+		<LongList
+			rows={found}
+			renderRow={renderRow}
+			header={header}
+			footer={found.length === 0 && <NoMatch />}
+		/>
+	);
+}
+
+interface MattersSheetProps {
+	readonly initialIds: ReadonlySet<string>;
+	/** However the sheet is closed, so that a matter that was unticked never goes. */
+	readonly onClose: (chosenIds: ReadonlySet<string>) => void;
+}
+
+export function MattersSheet({ initialIds, onClose }: MattersSheetProps): JSX.Element {
+	const [ids, setIds] = useState(initialIds);
+	return (
+		<ChoiceSheet isTall title={COPY_WORDS.matters} onClose={() => onClose(ids)}>
+			<Checklist ids={ids} onChange={setIds} />
+			<View className="px-4 py-3">
+				<PillButton label={COMMON_WORDS.done} onPress={() => onClose(ids)} />
+			</View>
+		</ChoiceSheet>
+	);
+}

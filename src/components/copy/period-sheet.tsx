@@ -1,0 +1,55 @@
+import Check from 'lucide-react-native/icons/check';
+import { type JSX, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { ChoiceSheet } from '@/components/copy/choice-sheet';
+import { DayPicker } from '@/components/copy/day-picker';
+import { Glyph } from '@/components/ui/glyph';
+import { ActionRow } from '@/components/ui/rows';
+import { COPY_WORDS } from '@/constants/words/copy';
+import type { CopyPeriod } from '@/types/copy';
+
+const KINDS = ['all', 'week', 'month', 'since'] as const;
+
+interface PeriodSheetProps {
+	readonly period: CopyPeriod;
+	readonly onClose: (chosen: CopyPeriod) => void;
+}
+
+export function PeriodSheet({ period, onClose }: PeriodSheetProps): JSX.Element {
+	const [isPickingDay, setIsPickingDay] = useState(false);
+	return (
+		<ChoiceSheet
+			title={isPickingDay ? COPY_WORDS.periods.since : COPY_WORDS.period}
+			onClose={() => onClose(period)}
+		>
+			<ScrollView className="grow-0" contentContainerClassName="px-2 pb-4">
+				{isPickingDay ? (
+					<DayPicker
+						chosen={period.kind === 'since' ? period.day : null}
+						onPick={(day) => onClose({ kind: 'since', day })}
+					/>
+				) : (
+					<View role="radiogroup" aria-label={COPY_WORDS.period}>
+						{KINDS.map((kind) => (
+							<ActionRow
+								key={kind}
+								role="radio"
+								aria-checked={kind === period.kind}
+								title={COPY_WORDS.periods[kind]}
+								trailing={
+									kind === period.kind && (
+										<Glyph icon={Check} colour="foreground" />
+									)
+								}
+								onPress={() =>
+									kind === 'since' ? setIsPickingDay(true) : onClose({ kind })
+								}
+							/>
+						))}
+					</View>
+				)}
+			</ScrollView>
+		</ChoiceSheet>
+	);
+}

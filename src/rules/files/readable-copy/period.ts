@@ -1,0 +1,56 @@
+import type { CopyPeriod } from '@/types/copy';
+import type { Instant, Journal, LocalDate } from '@/types/journal';
+import type { Zone } from '@/types/region';
+import { localDateOf } from '@/utils/date-format';
+import { firstOfMonth, shiftDays, shiftMonths } from '@/utils/local-date';
+
+export interface Span {
+	/** Null where the period is all time. */
+	readonly firstDay: LocalDate | null;
+	readonly hasDay: (day: LocalDate) => boolean;
+	readonly hasInstant: (at: Instant) => boolean;
+}
+
+function firstDayOf(period: CopyPeriod, today: LocalDate): LocalDate | null {
+	switch (period.kind) {
+		case 'all':
+			return null;
+		case 'week':
+			return shiftDays(today, -6);
+		case 'month':
+			return shiftDays(shiftMonths(today, -1), 1);
+		case 'since':
+			return period.day;
+	}
+}
+
+/** The days that a period covers. It ends with today. */
+export function spanOf(period: CopyPeriod, today: LocalDate, zone: Zone): Span {
+	const firstDay = firstDayOf(period, today);
+	if (firstDay === null) return { firstDay, hasDay: () => true, hasInstant: () => true };
+
+	const hasDay = (day: LocalDate): boolean => day >= firstDay && day <= today;
+	// Finding a local date is slow, and no zone is a whole day from UTC.
+	const eve = shiftDays(firstDay, -1);
+	return {
+		firstDay,
+		hasDay,
+		hasInstant: (at) => at >= eve && hasDay(localDateOf(new Date(at), zone)),
+	};
+}
+
+/** This month, and each earlier one in which something was written. Newest first. */
+export function monthsWritten(
+	{ matters, drafts, entries }: Journal,
+	today: LocalDate,
+	zone: Zone,
+): LocalDate[] {
+	const days = [...matters, ...drafts]
+		.map(({ createdAt }) => localDateOf(new Date(createdAt), zone))
+		.concat(
+			entries.map(({ localDate }) => localDate),
+			today,
+		)
+		.filter((day) => day <= today);
+	return [...new Set(days.map(firstOfMonth))].sort().reverse();
+}
