@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { journalCopy } from '@/rules/files/readable-copy';
+import { toMarkdown } from '@/rules/files/readable-copy/to-markdown';
 import { createBackupFile } from '@/services/backup';
-import { createDateFormats } from '@/utils/date-format';
 
 import { editedFile, journal, KEY, messageFor, read, refused } from '../support/backup-files';
+import { copyOf } from '../support/copy';
 
 const PLAIN = editedFile();
 const INDENTED = JSON.stringify(JSON.parse(PLAIN), null, 2);
@@ -34,7 +34,7 @@ test("the app's other files say what they are", async () => {
 	expect(await messageFor(JSON.stringify({ format: 'setdown-stored-values', values }))).toMatch(
 		/not a Setdown backup\. It was made by "Save what is stored"/,
 	);
-	expect(await messageFor(journalCopy(journal, createDateFormats({ locale: 'en' })))).toMatch(
+	expect(await messageFor(toMarkdown(copyOf(journal)))).toMatch(
 		/not a Setdown backup\. It is a readable copy/,
 	);
 });

@@ -83,15 +83,20 @@ if (Platform.OS === 'android') {
 		phone.sees(FAILED, numbersNames ? 0 : 1);
 	});
 
-	test('a readable copy is saved, and the page says so until the next try', async () => {
-		await phone.press('Make a readable copy');
-		await phone.run(SAVE);
-		phone.sees(SAVED);
-		files.picksFolder = false;
-		await phone.run(SAVE);
-		phone.sees(SAVED, 0);
-		expect(saved()).toEqual([expect.stringContaining('## The tax return')]);
-	});
+	test.each(['Save as PDF', 'Save as Markdown'])(
+		'%s saves a copy, and the page says so until the next try',
+		async (save) => {
+			await phone.press('Make a readable copy');
+			await phone.flip(SAVE);
+			await phone.run(save);
+			phone.sees(SAVED);
+			files.picksFolder = false;
+			await phone.run(save);
+			expect(files.cache.size).toBe(0);
+			phone.sees(SAVED, 0);
+			expect(saved()).toEqual([expect.stringContaining('The tax return')]);
+		},
+	);
 
 	test("what is stored is saved where the journal won't open", async () => {
 		storage().write([ROOT_KEY, SPARE_KEY].map((key) => [key, '{"title":"Still legible']));

@@ -9,7 +9,7 @@ test.each(['launch', 'erase'])(
 		await phone.flip('Encrypt the file');
 		await phone.run('Save unencrypted backup');
 		await phone.press('Done', 'Make a readable copy');
-		await phone.run('Save copy');
+		await phone.run('Save as Markdown');
 		expect(files.shared).toHaveLength(2);
 		expect([...files.cache.values()].map(String)).toEqual(files.shared.map(({ text }) => text));
 

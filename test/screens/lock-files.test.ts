@@ -48,12 +48,12 @@ test.each([
 
 test('a readable copy finishes though the lock engages, and another can follow', async () => {
 	const close = phone.holdSystemScreen();
-	await phone.press('Make a readable copy', 'Save copy');
+	await phone.press('Make a readable copy', 'Save as Markdown');
 	await phone.leave();
 	device.respond = async () => ({ success: true });
 	await close().then(phone.comeBack);
 	phone.sees('Preparing the file', 0);
-	await phone.run('Save copy');
+	await phone.run('Save as Markdown');
 	expect(files.shared).toHaveLength(2);
 });
 

@@ -14,6 +14,8 @@ beforeEach(() => {
 		folder: new Map(),
 		/** What has left through the share sheet. */
 		shared: [],
+		/** The options of each PDF that was asked for. */
+		printed: [],
 		toPick: null,
 		picksFolder: true,
 		/** Android's own storage numbers a name that is taken. Another app's folder need not. */
@@ -100,6 +102,9 @@ jest.mock('expo-file-system', () => {
 			mockFailIf('write');
 			this.disk.set(this.uri, Buffer.from(text));
 		}
+		async base64() {
+			return Buffer.from(this.name).toString('base64');
+		}
 		async bytes() {
 			mockFailIf('read');
 			return new Uint8Array(this.disk.get(this.uri));
@@ -123,6 +128,16 @@ jest.mock('expo-sharing', () => ({
 			mockFiles.cache.set(`file:///cache/expo-sharing-tmp/${name}.markdown`, bytes);
 		mockFiles.shared.push({ name, mimeType, text: bytes.toString() });
 		await mockSystemScreen();
+	},
+}));
+
+// Android creates the file before it renders, and neither phone ever removes one.
+jest.mock('expo-print', () => ({
+	async printToFileAsync(options) {
+		const uri = `file:///cache/Print/${mockFiles.printed.push(options)}.pdf`;
+		mockFiles.cache.set(uri, Buffer.from(`%PDF${options.html}`));
+		mockFailIf('print');
+		return { uri };
 	},
 }));
 
