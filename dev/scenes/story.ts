@@ -11,7 +11,7 @@ const chooseFirst: Way = (app) =>
 export const STORY_SCENES: readonly Scene[] = [
 	['skipped', via(tab('Focus'), press('I skipped today')), 'You let it rest today'],
 	['last-note', (app) => app.text(/^He replied/).scrollIntoViewIfNeeded(), 'Your last note'],
-	['next-step', press('This step is done'), 'What comes next?'],
+	['next-step', press('This step is done'), "What's next?"],
 	['long-step', type('Next step', 'Move the wardrobe. '.repeat(12)), 'over the limit'],
 	['step-begun', answer('Close'), 'You began writing a step'],
 	[

@@ -40,7 +40,7 @@ test.each([
 		answer('skipped', 'Too  tired'),
 		"Note for 3 Apr changed. Space added after 'Too'",
 	],
-	['field_edited', 'firstStep', null, 'Call $& ask', "First step added: 'Call $& ask'"],
+	['field_edited', 'firstStep', null, 'Call $& ask', "Step added: 'Call $& ask'"],
 	['field_edited', 'note', 'Late\nagain', '', "Note removed. It read 'Late again'"],
 	[
 		'entry_recorded',
@@ -145,7 +145,7 @@ describe('a change of spacing', () => {
 		expect(shown(before, after)).toEqual(lines);
 		for (const [field, name] of [
 			['note', 'Note'],
-			['firstStep', 'First step'],
+			['firstStep', 'Step'],
 		]) {
 			const event = { kind: 'field_edited', field, before, after };
 			expect(needsMarks(event)).toBe(true);

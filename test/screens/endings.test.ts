@@ -77,3 +77,14 @@ describe('with another active matter', () => {
 		phone.sees('Choose a matter', 0);
 	});
 });
+
+test.each([
+	['First step', ['Add a step'], ['Close', 'Complete']],
+	[QUESTION, ['Complete'], ['Reopen']],
+])('words left in "%s" when its field goes are offered on Focus', async (label, before, after) => {
+	await launchWithFocus({ title: 'Rent' }, '/matter');
+	await phone.press(...before);
+	await phone.type(label, 'Half a thought');
+	await phone.press(...after, 'Back', 'Keep as draft');
+	await phone.stores({ drafts: [{ note: 'Half a thought' }] });
+});

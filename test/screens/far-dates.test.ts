@@ -81,8 +81,9 @@ test('a clock reset to 1970 gives ordinary dates, one page of the calendar from 
 	setRegion({ timeZone: 'America/Los_Angeles' });
 	storeWithDate('1970-01-01T00:00:00.000Z');
 	await phone.launch('/matters');
-	await phone.press(/^Rent/, 'See the whole log', 'Previous month');
+	await phone.press(/^Rent/);
 	phone.sees(/Created 31 Dec 1969/);
+	await phone.press('See the whole log', 'Previous month');
 	phone.sees('January 1970');
 	expect(button('Previous month')).toBeDisabled();
 });

@@ -38,11 +38,15 @@ export function AnswerPanel({ matterId, today }: AnswerPanelProps): JSX.Element 
 					<View className="flex-row flex-wrap gap-2">
 						<PillButton
 							variant="tertiary"
+							size="sm"
+							className="px-4"
 							label={FOCUS_WORDS.change}
 							onPress={day.toggleChanging}
 						/>
 						<PillButton
 							variant="tertiary"
+							size="sm"
+							className="px-4"
 							label={FOCUS_WORDS.undo}
 							onPress={day.undo}
 						/>

@@ -30,7 +30,7 @@ function EarlierNoteCard({ note }: EarlierNoteCardProps): JSX.Element {
 			<Surface className="gap-3 p-4">
 				<View>
 					<AppText className="font-medium text-sm">
-						{dates.day(note.day ?? '', 'full')}
+						{note.day ? dates.day(note.day, 'full') : dates.dayOf(note.updatedAt)}
 					</AppText>
 					{matter && !isInFocus && <AppText kind="secondary">{matter.title}</AppText>}
 				</View>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { TextEdit } from '@/components/history/text-edit';
 import { AppText } from '@/components/ui/app-text';
 import { HISTORY_WORDS } from '@/constants/words/history';
-import { FIELD_NAMES } from '@/constants/words/writing';
 import { describeEvent, needsMarks } from '@/rules/views/history';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
@@ -24,7 +23,7 @@ export const HistoryRow = memo(function HistoryRow({ event }: HistoryRowProps): 
 		<View className="gap-2 p-4">
 			<AppText className="text-sm">
 				{isMarked
-					? HISTORY_WORDS.edited(FIELD_NAMES[event.field ?? 'note'])
+					? HISTORY_WORDS.edited(HISTORY_WORDS.fields[event.field ?? 'note'])
 					: describeEvent(event, dates)}
 				<AppText kind="secondary">
 					{' '}

@@ -14,6 +14,7 @@ import { saveClosingWords } from '@/state/writes';
 
 export function ClosingWords({ matter: { id, closingWords } }: MatterProps): JSX.Element {
 	const [isChanging, setIsChanging] = useState(useUnsavedText(id, 'closingWords') !== undefined);
+	const [focusRequest, setFocusRequest] = useState<object | null>(null);
 	const field = useMatterField(id, 'closingWords', {
 		saved: closingWords,
 		write: (text) => saveClosingWords(id, text),
@@ -22,6 +23,11 @@ export function ClosingWords({ matter: { id, closingWords } }: MatterProps): JSX
 			announce(ENDING_WORDS.saved);
 		},
 	});
+
+	function handleChange(): void {
+		setIsChanging(true);
+		setFocusRequest({});
+	}
 
 	function handleCancel(): void {
 		field.discard();
@@ -39,7 +45,7 @@ export function ClosingWords({ matter: { id, closingWords } }: MatterProps): JSX
 					variant="tertiary"
 					size="sm"
 					label={ENDING_WORDS.change}
-					onPress={() => setIsChanging(true)}
+					onPress={handleChange}
 					className="mt-1 self-start px-4"
 				/>
 			</View>
@@ -51,6 +57,7 @@ export function ClosingWords({ matter: { id, closingWords } }: MatterProps): JSX
 				label={ENDING_WORDS.question}
 				placeholder={ENDING_WORDS.prompt}
 				limit={LIMITS.closingWords}
+				focusRequest={focusRequest}
 			/>
 			<View className="flex-row flex-wrap gap-1">
 				<PillButton

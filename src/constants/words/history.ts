@@ -5,6 +5,8 @@ export const HISTORY_WORDS = {
 	title: 'History',
 	all: 'See all History',
 	loading: 'Opening History',
+	/** An edit doesn't record whether its step was the first or a later one. */
+	fields: { title: 'Title', note: 'Note', firstStep: 'Step' },
 	plain: {
 		created: 'Created',
 		completed: 'Marked as completed',

@@ -2,7 +2,7 @@ export const STEP_WORDS = {
 	title: 'Steps',
 	finish: 'This step is done',
 	add: 'Add a step',
-	askNext: 'What comes next?',
+	askNext: "What's next?",
 	prompt: 'One small thing you could do',
 	optional: "Leave it blank if you don't know yet.",
 	save: 'Save step',

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import { HISTORY_WORDS as WORDS } from '@/constants/words/history';
-import { FIELD_NAMES } from '@/constants/words/writing';
 import type { ChangeEvent, DayAnswer, LocalDate } from '@/types/journal';
 import { answerTextSchema } from '@/types/schema';
 import { countExcess } from '@/utils/characters';
@@ -60,7 +59,7 @@ function describeNewAnswer(before: DayAnswer, after: DayAnswer, nameDay: NameDay
 	const sentence = WORDS.answerChanged[after.outcome](day);
 	return before.note === after.note
 		? sentence
-		: `${sentence}. ${describeEdit(FIELD_NAMES.note, before.note, after.note)}`;
+		: `${sentence}. ${describeEdit(WORDS.fields.note, before.note, after.note)}`;
 }
 
 /**
@@ -77,7 +76,7 @@ export function describeEvent(
 	};
 	switch (kind) {
 		case 'field_edited':
-			return describeEdit(FIELD_NAMES[field ?? 'note'], before, after);
+			return describeEdit(WORDS.fields[field ?? 'note'], before, after);
 		case 'step_finished':
 			return after
 				? WORDS.stepFollowed(quote(before ?? ''), quote(after))
