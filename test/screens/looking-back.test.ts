@@ -49,7 +49,7 @@ describe('in the sample journal', () => {
 
 	test('a short picker lists active matters only, with no search', async () => {
 		await phone.follow('/picker');
-		expect(button('Talk to the landlord about the damp In focus')).toBeOnTheScreen();
+		expect(button(/^Talk to the landlord.*In focus$/)).toBeOnTheScreen();
 		phone.sees(/tax return|piano|Passport/, 0);
 		expect(screen.queryByLabelText('Search matters')).toBeNull();
 	});
@@ -117,6 +117,6 @@ test('a long picker can be searched', async () => {
 	await phone.type('Search matters', 'zzz');
 	phone.sees('Nothing matches');
 	await phone.type('Search matters', wanted.title);
-	await phone.press(wanted.title);
+	await phone.press(new RegExp(`^${wanted.title}`));
 	await phone.stores({ focusMatterId: wanted.id });
 });
