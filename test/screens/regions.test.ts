@@ -17,6 +17,7 @@ test.each([
 	setRegion({ languageTag });
 	await recordAndOpenMatter();
 	phone.sees(`Created · ${when}`);
+	await phone.press('See the whole log');
 	phone.sees('April 2027');
 });
 
