@@ -14,7 +14,7 @@ import type { Instant, LocalDate, Matter, Outcome } from '@/types/journal';
 import type { Zone } from '@/types/region';
 import { localDateOf } from '@/utils/date-format';
 
-export interface MatchLine {
+interface MatchLine {
 	readonly kind: Outcome | 'finished' | 'note' | 'step' | 'closingWords';
 	readonly text: string;
 }

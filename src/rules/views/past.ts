@@ -20,7 +20,7 @@ export interface PastRows extends Pick<OpenJournal, 'matters' | 'entriesByYear'>
 }
 
 /** One thing that happened to a matter, with the words that go with it. */
-export interface Happening {
+interface Happening {
 	readonly matterId: string;
 	readonly kind: Outcome | 'began' | 'finished' | 'completed' | 'ended';
 	readonly at: Instant;
