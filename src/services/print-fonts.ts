@@ -3,10 +3,11 @@ import { GoogleSansFlex_400Regular } from '@expo-google-fonts/google-sans-flex/4
 import { LibreBaskerville_400Regular } from '@expo-google-fonts/libre-baskerville/400Regular';
 import { Asset } from 'expo-asset';
 
+/** Under the app's own names: in a frame, Firefox loads only the faces that the page has already. */
 const FACES = {
-	'Setdown Display': DMSerifDisplay_400Regular,
-	'Setdown Text': GoogleSansFlex_400Regular,
-	'Setdown Book': LibreBaskerville_400Regular,
+	DMSerifDisplay_400Regular,
+	GoogleSansFlex_400Regular,
+	LibreBaskerville_400Regular,
 };
 
 /** With `swap`, a page that is printed before a face has loaded still has its words. */
