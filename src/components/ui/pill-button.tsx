@@ -17,13 +17,19 @@ interface PillButtonProps {
 export function PillButton({
 	label,
 	onPress,
+	variant = 'primary',
 	leading,
 	className,
 	...props
 }: PillButtonProps): JSX.Element {
 	return (
 		<Button
-			className={classNames('h-auto min-h-12 max-w-full px-5 py-2', className)}
+			className={classNames(
+				'h-auto min-h-12 max-w-full px-5 py-2',
+				variant === 'primary' && 'dark:border dark:border-muted',
+				className,
+			)}
+			variant={variant}
 			onPress={singleTap(onPress)}
 			{...props}
 		>

@@ -7,6 +7,7 @@ import { Platform, type TextProps, View } from 'react-native';
 
 import { Glyph } from '@/components/ui/glyph';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { useColour } from '@/hooks/ui/use-colour';
 import { classNames } from '@/utils/class-names';
 
 const IS_BROWSER = Platform.OS === 'web';
@@ -96,6 +97,12 @@ interface SwitchRowProps extends Omit<ActionRowProps, 'onPress'> {
 
 /** HeroUI's switch is too small a target, so the row is the control and the switch shows its state. */
 export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): JSX.Element {
+	// The accent is dim in the dark, where a switch that is on must still look it.
+	const [off, on, paper] = [
+		useColour('default'),
+		useColour('foreground'),
+		useColour('background'),
+	];
 	const state = (
 		<View
 			aria-hidden
@@ -106,13 +113,19 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): JSX.Ele
 				isOn ? 'border-transparent' : 'border-muted/75',
 			)}
 		>
-			<Switch isSelected={isOn} role="none" tabIndex={-1}>
+			<Switch
+				isSelected={isOn}
+				role="none"
+				tabIndex={-1}
+				animation={{ backgroundColor: { value: [off, on] } }}
+			>
 				{/* HeroUI slides the thumb by `start`, which means nothing to a browser. */}
 				<Switch.Thumb
 					isAnimatedStyleActive={!IS_BROWSER}
+					animation={{ backgroundColor: { value: ['white', paper] } }}
 					className={
 						isOn
-							? 'web:end-0.5 web:bg-accent-foreground'
+							? 'web:end-0.5 web:bg-background'
 							: 'web:start-0.5 web:bg-white web:dark:bg-muted'
 					}
 				/>

@@ -1,6 +1,7 @@
 import { useCSSVariable } from 'uniwind';
 
-export type Colour = 'foreground' | 'muted' | 'danger' | 'accent-foreground' | 'background';
+export type Colour =
+	'foreground' | 'muted' | 'danger' | 'accent-foreground' | 'background' | 'default';
 
 /** A theme colour, for the props that can't take a class. */
 export function useColour(colour: Colour): string {
