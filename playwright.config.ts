@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { findChromium } from './dev/chromium';
 
@@ -6,6 +7,7 @@ export default defineConfig({
 	testDir: 'test/browser',
 	tsconfig: 'tsconfig.json',
 	fullyParallel: true,
+	workers: Math.max(2, availableParallelism() - 1),
 	forbidOnly: true,
 	timeout: 300_000,
 	expect: { timeout: 15_000 },
