@@ -126,9 +126,13 @@ export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): 
 		damageAfter: whenOpen(async (writer, journal) =>
 			damageOf((await planFor(writer, journal)).root),
 		),
-		isInDamage: whenOpen(async (writer, id) => {
-			await read(writer, readEventsOf(writer.root, id, Infinity));
-			return (await damageMentioning(writer.root, [id])).length > 0;
+		isInDamage: whenOpen(async (writer, ids) => {
+			const wanted = new Set(ids);
+			const volumes = writer.root.volumes.filter(({ rows }) =>
+				rows.historyOf.some((id) => wanted.has(id)),
+			);
+			await read(writer, readHistory(writer.root, volumes));
+			return (await damageMentioning(writer.root, ids)).length > 0;
 		}),
 
 		readBackupState: () =>

@@ -27,7 +27,7 @@ export interface JournalDb {
 	readonly knownDamage: () => Damage;
 	/** The damage that `rewrite` would leave. */
 	readonly damageAfter: (journal: Journal) => Promise<Damage>;
-	readonly isInDamage: (id: string) => Promise<boolean>;
+	readonly isInDamage: (ids: readonly string[]) => Promise<boolean>;
 
 	readonly readBackupState: () => Promise<BackupState>;
 	readonly saveBackupState: (changes: Partial<BackupState>) => Promise<void>;

@@ -1,9 +1,10 @@
 import type { Page } from '@/db/pages';
 import { listText, type Root, rootText } from '@/db/root';
 import { ROOT_SIZE } from '@/db/sizes';
-import { applyToTables, holdsRow, NO_ROWS, tablesWithout } from '@/db/tables';
-import { copyWithoutRow, createVolumes, mentions, swapVolume } from '@/db/volumes';
+import { applyToTables, NO_ROWS, tablesWithout } from '@/db/tables';
+import { copyWithoutRows, createVolumes, mentions, swapVolume, type Volume } from '@/db/volumes';
 import type { ChangeSet } from '@/types/change-set';
+import type { Rows } from '@/types/journal';
 import { removalOf, type Row } from '@/utils/rows';
 
 /** What one write stores: any new pages, then the text of the root that lists them. */
@@ -41,12 +42,20 @@ export async function planChange(root: Root, change: ChangeSet): Promise<Plan> {
 	const pages: Page[] = [];
 	let { volumes } = root;
 
-	for (const id of removal.rowIds) {
-		const isIt = (row: Row): boolean => row.id === id;
-		const home =
-			!holdsRow(root.recent, isIt) && volumes.findLast(({ rows }) => holdsRow(rows, isIt));
-		if (!home) continue;
-		const copy = await copyWithoutRow(home, id);
+	// From the newest back, since most changes are to rows that are still in the root.
+	const unfound = new Set(removal.rowIds);
+	const tables = Object.keys(change.removed ?? {}) as (keyof Rows)[];
+	const takeFrom = (rows: Partial<Rows>): string[] =>
+		tables
+			.flatMap<Row>((name) => rows[name] ?? [])
+			.filter(({ id }) => unfound.delete(id))
+			.map(({ id }) => id);
+	takeFrom(root.recent);
+	for (let index = volumes.length - 1; index >= 0 && unfound.size > 0; index--) {
+		const home = root.volumes[index] as Volume;
+		const ids = takeFrom(home.rows);
+		if (ids.length === 0) continue;
+		const copy = await copyWithoutRows(home, ids);
 		volumes = swapVolume(volumes, home, copy);
 		pages.push(...copy.pages);
 	}

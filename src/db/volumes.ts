@@ -76,9 +76,12 @@ export async function createVolumes(tables: Rows): Promise<NewVolumes> {
 	return joinVolumes(await Promise.all(splitTables(tables, VOLUME_SIZE).map(createVolume)));
 }
 
-/** A copy of the volume that lacks one row and shares its History page. */
-export function copyWithoutRow({ listing, rows }: Volume, id: string): Promise<NewVolumes> {
-	return withRows(listing, tablesWithout(rows, { rowIds: [id] }), rows.historyOf);
+/** A copy of the volume that lacks these rows and shares its History page. */
+export function copyWithoutRows(
+	{ listing, rows }: Volume,
+	rowIds: readonly string[],
+): Promise<NewVolumes> {
+	return withRows(listing, tablesWithout(rows, { rowIds }), rows.historyOf);
 }
 
 export function swapVolume(volumes: readonly Volume[], old: Volume, copy: NewVolumes): Volume[] {

@@ -15,6 +15,7 @@ import {
 import { recordEntry, removeEntry } from '@/rules/commands/entries';
 import type { CommandContext } from '@/rules/commands/events';
 import { setFocus } from '@/rules/commands/focus';
+import { addDrafts, deleteDrafts, promoteDrafts } from '@/rules/commands/many-drafts';
 import { deleteMatter, saveMatter } from '@/rules/commands/matters';
 import { setStatus } from '@/rules/commands/status';
 import { saveStep } from '@/rules/commands/steps';
@@ -108,6 +109,13 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 		splitDraft: (draft) => write((context) => splitDraft(journal(), draft, context)),
 		promoteDraft: (draft) =>
 			write((context) => promoteDraft(journal(), draft, context), retiring(db.commit)),
+		addDrafts: (drafts, replacedId) =>
+			write(
+				(context) => addDrafts(journal(), drafts, replacedId, context),
+				retiring(db.commit),
+			),
+		promoteDrafts: (ids) =>
+			write((context) => promoteDrafts(journal(), ids, context), retiring(db.commit)),
 		keepText: (owner, texts) => write((context) => keepText(journal(), owner, texts, context)),
 		moveTextToDraft: (id) => write((context) => moveTextToDraft(journal(), id, context)),
 		saveMatter: (matter) => write((context) => saveMatter(journal(), matter, context)),
@@ -129,6 +137,8 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 		discardText: (owner, fields) =>
 			write(() => discardText(journal(), owner, fields), db.commitDeletion),
 		deleteDraft: (id) => write(() => deleteDraft(journal(), id), retiring(db.commitDeletion)),
+		deleteDrafts: (ids) =>
+			write(() => deleteDrafts(journal(), ids), retiring(db.commitDeletion)),
 		deleteMatter: (id) => write(() => deleteMatter(journal(), id), db.commitDeletion),
 		giveUpDamage: () => enqueue(async () => apply({}, await db.giveUpDamage())),
 		eraseAll: () => write(() => ({ replacement: EMPTY_JOURNAL }), retiring(db.erase)),
@@ -148,7 +158,7 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 		readAll: () => enqueue(db.readAll),
 		readStored: () => enqueue(db.dump),
 		knownDamage: db.knownDamage,
-		isInDamage: (id) => enqueue(() => db.isInDamage(id)),
+		isInDamage: (ids) => enqueue(() => db.isInDamage(ids)),
 		readBackupState: () => enqueue(db.readBackupState),
 		saveBackupState: (changes) => enqueue(() => db.saveBackupState(changes)),
 	};

@@ -1,4 +1,5 @@
 import type { EntrySubmission, EntryTarget } from '@/rules/commands/entries';
+import type { NewDraft } from '@/rules/commands/many-drafts';
 import type { StepSubmission } from '@/rules/commands/steps';
 import type { MergeSummary } from '@/rules/files/merge/merge-journals';
 import type { BackupState } from '@/types/backup-state';
@@ -29,6 +30,11 @@ export interface JournalWrites {
 	readonly deleteDraft: (id: string) => Promise<Commit>;
 	/** Turns the draft into an active matter that holds the submitted text. */
 	readonly promoteDraft: (draft: Submission) => Promise<Commit>;
+	/** What doesn't fit one draft goes on in more. `replacedId` is the draft that they came from. */
+	readonly addDrafts: (drafts: readonly NewDraft[], replacedId?: string) => Promise<Commit>;
+	readonly deleteDrafts: (ids: readonly string[]) => Promise<Commit>;
+	/** Leaves the drafts that can't be matters yet. */
+	readonly promoteDrafts: (ids: readonly string[]) => Promise<Commit>;
 	readonly saveMatter: (matter: Submission) => Promise<Commit>;
 	readonly saveStep: (step: StepSubmission) => Promise<Commit>;
 	readonly saveClosingWords: (matterId: string, text: string) => Promise<Commit>;
@@ -75,8 +81,8 @@ export interface JournalStore extends JournalWrites {
 	readonly readStored: () => Promise<Record<string, string | null>>;
 	/** The same object until the damage changes. */
 	readonly knownDamage: () => Damage;
-	/** Whether deleting this draft or matter would give up a damaged value that may mention it. */
-	readonly isInDamage: (id: string) => Promise<boolean>;
+	/** Whether deleting these drafts or matters would give up a damaged value that may mention one. */
+	readonly isInDamage: (ids: readonly string[]) => Promise<boolean>;
 	readonly readBackupState: () => Promise<BackupState>;
 	readonly saveBackupState: (changes: Partial<BackupState>) => Promise<void>;
 }

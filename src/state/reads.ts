@@ -19,6 +19,6 @@ export function previewRestore(backup: Journal): AppThunk<RestorePreview> {
 	return callStore((store) => store.previewRestore(backup));
 }
 
-export function isInDamage(id: string): AppThunk<boolean> {
-	return callStore((store) => store.isInDamage(id));
+export function isInDamage(ids: readonly string[]): AppThunk<boolean> {
+	return callStore((store) => store.isInDamage(ids));
 }

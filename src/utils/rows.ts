@@ -33,10 +33,11 @@ export function without<Kind extends Row>(
 	rows: readonly Kind[],
 	{ rowIds = [], matterIds = [] }: Removal,
 ): readonly Kind[] {
-	let kept = rows;
-	for (const id of rowIds) kept = kept.filter((row) => row.id !== id);
-	for (const id of matterIds) kept = kept.filter((row) => ownerOf(row) !== id);
-	return kept;
+	if (rowIds.length + matterIds.length === 0) return rows;
+	const [alone, owners] = [new Set(rowIds), new Set(matterIds)];
+	return rows.filter(
+		(row) => !alone.has(row.id) && !(owners.size > 0 && owners.has(ownerOf(row))),
+	);
 }
 
 /** A matter has at most one entry a day. */

@@ -78,7 +78,7 @@ describe.each([
 
 	test('stays when a matter that it never mentioned is deleted', async () => {
 		const { id } = before.matters.at(-1);
-		expect(await store.isInDamage(id)).toBe(false);
+		expect(await store.isInDamage([id])).toBe(false);
 		await store.deleteMatter(id);
 		expect(storedValue(key)).toBe(damaged);
 	});
@@ -147,7 +147,7 @@ test.each([
 		await storeJournal(single);
 		harm(findPage(), cutShort);
 		const store = await openStore();
-		expect(await store.isInDamage(id)).toBe(true);
+		expect(await store.isInDamage([id])).toBe(true);
 		expect(await store.deleteMatter(id)).toMatchObject({ hasLeftovers: false });
 		expect(storedText()).not.toContain(id);
 		expect(store.knownDamage()).toEqual(NO_DAMAGE);

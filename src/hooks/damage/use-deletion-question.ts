@@ -4,14 +4,17 @@ import { selectHasDamage } from '@/state/damage-slice';
 import { isInDamage } from '@/state/reads';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 
-/** Asks before deleting a draft or matter, and says so if a damaged page would go with it. */
-export function useDeletionQuestion(id: string, question: Question): () => Promise<boolean> {
+/** Asks before deleting drafts or a matter, and says so if a damaged page would go too. */
+export function useDeletionQuestion(
+	ids: readonly string[],
+	question: Question,
+): () => Promise<boolean> {
 	const dispatch = useAppDispatch();
 	const hasDamage = useAppSelector(selectHasDamage);
 	const ask = useAsk();
 
 	return async () => {
-		const givesUp = await dispatch(isInDamage(id)).catch(() => hasDamage);
+		const givesUp = await dispatch(isInDamage(ids)).catch(() => hasDamage);
 		const body = `${question.body}\n\n${DAMAGE_WORDS.alsoGivesUp}`;
 		return (await ask(givesUp ? { ...question, body } : question)) !== null;
 	};

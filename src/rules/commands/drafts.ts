@@ -15,13 +15,13 @@ import {
 	toWriting,
 } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';
-import type { Draft, Matter, OpenJournal, Submission, Writing } from '@/types/journal';
+import type { ChangeEvent, Draft, Matter, OpenJournal, Submission, Writing } from '@/types/journal';
 
 export function findDraft(journal: OpenJournal, id: string): Draft | undefined {
 	return journal.drafts.find((draft) => draft.id === id);
 }
 
-function newDraft(writing: Writing, { at, newId }: CommandContext, id = newId()): Draft {
+export function newDraft(writing: Writing, { at, newId }: CommandContext, id = newId()): Draft {
 	return { id, ...toWriting(writing), createdAt: at, updatedAt: at };
 }
 
@@ -98,12 +98,10 @@ export function deleteDraft(journal: OpenJournal, id: string): ChangeSet {
 	return draft ? together({ removed: { drafts: [draft] } }, text) : {};
 }
 
-export function promoteDraft(
-	journal: OpenJournal,
+export function newMatter(
 	{ id, ...typed }: Submission,
 	context: CommandContext,
-): ChangeSet {
-	if (!findDraft(journal, id)) throw new RefusalError('gone');
+): [Matter, ChangeEvent] {
 	const matter: Matter = {
 		id: context.newId(),
 		...requireMatterText(spillTitle(typed)),
@@ -114,6 +112,15 @@ export function promoteDraft(
 		closedAt: null,
 		sourceDraftId: id,
 	};
-	const events = [newEvent(context, matter.id, 'created')];
-	return { ...deleteDraft(journal, id), added: { matters: [matter], events } };
+	return [matter, newEvent(context, matter.id, 'created')];
+}
+
+export function promoteDraft(
+	journal: OpenJournal,
+	draft: Submission,
+	context: CommandContext,
+): ChangeSet {
+	if (!findDraft(journal, draft.id)) throw new RefusalError('gone');
+	const [matter, event] = newMatter(draft, context);
+	return { ...deleteDraft(journal, draft.id), added: { matters: [matter], events: [event] } };
 }
