@@ -1,16 +1,13 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type JSX, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { ChoiceSheet } from '@/components/copy/choice-sheet';
 import { LongList } from '@/components/layout/long-list';
 import { AppText } from '@/components/ui/app-text';
-import { Glyph } from '@/components/ui/glyph';
+import { CheckRow } from '@/components/ui/check-row';
 import { NoMatch } from '@/components/ui/no-match';
 import { PillButton } from '@/components/ui/pill-button';
 import { SearchBox } from '@/components/ui/search-box';
-import { Touchable } from '@/components/ui/touchable';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { COPY_WORDS } from '@/constants/words/copy';
 import { MATTER_WORDS } from '@/constants/words/matters';
@@ -41,22 +38,10 @@ function Checklist({ ids, onChange }: ChecklistProps): JSX.Element {
 	}
 
 	const renderRow = ({ id, title, status }: Matter): JSX.Element => (
-		<Touchable
-			role="checkbox"
-			aria-checked={ids.has(id)}
-			onPress={() => toggle(id)}
-			className="mx-2 flex-row items-center gap-3 px-4 py-3"
-		>
-			<View className="flex-1">
-				<AppText kind="bookRow">{title}</AppText>
-				<AppText kind="caption">{MATTER_WORDS.statuses[status]}</AppText>
-			</View>
-			{ids.has(id) ? (
-				<Glyph icon={CircleCheck} size={24} colour="foreground" />
-			) : (
-				<Glyph icon={Circle} size={24} />
-			)}
-		</Touchable>
+		<CheckRow isChecked={ids.has(id)} onPress={() => toggle(id)} className="mx-2">
+			<AppText kind="bookRow">{title}</AppText>
+			<AppText kind="caption">{MATTER_WORDS.statuses[status]}</AppText>
+		</CheckRow>
 	);
 
 	const header = (
