@@ -31,3 +31,13 @@ export const YEARS = { first: 1600, last: 2999 } as const;
 
 /** In UTF-16 units. Laying out more than this freezes a field, so it takes no more. */
 export const LONGEST_TEXT = 50_000;
+
+export const LARGEST_LIST_MB = 200;
+
+/** A list's text, once unpacked. A zip's photos and recordings are never unpacked. */
+export const MOST_LIST_TEXT_MB = 20;
+
+export const MOST_LIST_ITEMS = 5000;
+
+/** Each line costs memory before the items can be counted, however little it holds. */
+export const MOST_LIST_LINES = 200_000;

@@ -15,6 +15,8 @@ export interface ColumnChoice {
 export interface FoundList {
 	readonly items: readonly ListItem[];
 	readonly leftOut: Readonly<Record<'trashed' | 'empty' | 'attachments', number>>;
+	/** How many files in a zip couldn't be read, where there are any. */
+	readonly unreadable?: number;
 }
 
 /** A table whose headers don't say which column holds the titles. */

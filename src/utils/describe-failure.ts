@@ -3,9 +3,11 @@ import { Platform } from 'react-native';
 
 import { BACKUP_FAULTS, UNMADE_FAULTS } from '@/constants/words/backup-faults';
 import { PLACE_WORDS, RECORD_WORDS } from '@/constants/words/backup-places';
+import { LIST_FAULTS } from '@/constants/words/list-faults';
 import { REFUSALS, TROUBLE_WORDS, UNREADABLE_CAUSES } from '@/constants/words/trouble';
 import { BackupError, UnmadeBackupError } from '@/errors/backup-error';
 import { CleanupError } from '@/errors/cleanup-error';
+import { ListError } from '@/errors/list-error';
 import { RefusalError } from '@/errors/refusal-error';
 import { UnreadableError } from '@/errors/unreadable-error';
 import type { Place, RecordName } from '@/types/backup-place';
@@ -37,6 +39,8 @@ export function describeFailure(
 		return sentences(BACKUP_FAULTS[error.fault], error.place && describePlace(error.place));
 	if (error instanceof UnmadeBackupError)
 		return sentences(UNMADE_FAULTS[error.fault], error.record && describeRecord(error.record));
+	if (error instanceof ListError)
+		return sentences(LIST_FAULTS[error.fault], error.line ? PLACE_WORDS.line(error.line) : '');
 	return otherwise;
 }
 

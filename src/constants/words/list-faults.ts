@@ -1,0 +1,43 @@
+import {
+	DEEPEST_NESTING,
+	LARGEST_LIST_MB,
+	MOST_LIST_ITEMS,
+	MOST_LIST_LINES,
+	MOST_LIST_TEXT_MB,
+} from '@/constants/limits';
+import type { ListFault } from '@/errors/list-error';
+
+/** What a file is when it can't be read as a list, and what to do. */
+export const LIST_FAULTS: Readonly<Record<ListFault, string>> = {
+	'too-large': `This file is over ${LARGEST_LIST_MB} MB, which is too large to read. Export only your notes or tasks, and choose that file.`,
+	'too-much-text': `This file holds over ${MOST_LIST_TEXT_MB} MB of text, which is too much to read at once. Bring it in as smaller parts.`,
+	'too-many-items': `This list has more than ${MOST_LIST_ITEMS.toLocaleString('en')} items, which is too many to read at once. Bring it in as smaller parts.`,
+	'too-many-lines': `This file has more than ${MOST_LIST_LINES.toLocaleString('en')} lines, which is too many to read at once. Bring it in as smaller parts.`,
+	'too-many-values':
+		'This file holds far more values than a list does. Export your list as text or CSV, and choose that file.',
+	'too-deep': `This file's brackets are nested more than ${DEEPEST_NESTING} deep, which is too deep for a list. Export your list as text or CSV, and choose that file.`,
+	empty: 'This file has no items in it. Export your list again, or choose another file.',
+	photo: "This file is a photo or a picture, and Setdown can't read words from it. Type or paste them into a new draft instead.",
+	recording:
+		"This file is a recording, and Setdown can't take words from it. Type them into a new draft instead.",
+	pdf: "This file is a PDF, which Setdown can't read. Copy its text, and paste that into a new draft.",
+	document:
+		"This file is a document or a spreadsheet in a form that Setdown can't read. Save it as plain text or CSV, and choose that file.",
+	'web-page':
+		"This file is a web page or XML, which Setdown can't read. If it came in a zip, choose the zip. Otherwise, paste its text into a new draft.",
+	backup: 'This file is a Setdown backup, not a list. To bring it in, restore from it in Settings.',
+	'not-utf8':
+		'This file isn\'t UTF-8 text. If it is a list, save it again as UTF-8, which a spreadsheet calls "CSV UTF-8".',
+	'other-json':
+		"This file is JSON, but it isn't from Google Keep, Google Tasks or Simplenote. Export your list as text or CSV, and choose that file.",
+	'broken-json':
+		'This JSON file is cut short, or something in its text is out of place. Export your list again, and choose the file without editing it.',
+	'broken-table':
+		'This CSV file has a quotation mark that is out of place or never closed. Correct it, or export your list again.',
+	'other-archive':
+		"This file is packed in a way that Setdown can't open. Export it as an ordinary zip, or unpack it and choose the list inside.",
+	'other-zip':
+		'This zip holds no list that Setdown can read. Unpack it, and choose a text, CSV or JSON file from inside.',
+	'locked-zip': 'This zip is locked with a password. Unpack it, and choose the list inside.',
+	'broken-zip': 'This zip is damaged or cut short. Download or export it again.',
+};
