@@ -3,24 +3,27 @@ import { type JSX, useState } from 'react';
 
 import { ListPage } from '@/components/layout/list-page';
 import { LicenceRow } from '@/components/settings/licence-row';
-import LICENCES from '@/constants/licences.json';
+import { TaskStatus } from '@/components/ui/task-status';
 import { SETTINGS_WORDS } from '@/constants/words/settings';
+import { useLicences } from '@/hooks/settings/use-licences';
 
 export default function LicencesRoute(): JSX.Element {
+	const { packages, paragraphs: texts, task } = useLicences();
 	// Each stays open, since closing one above would pull the next out of sight.
 	const [openIds, setOpenIds] = useState<readonly string[]>([]);
 	return (
 		<ListPage
 			title={SETTINGS_WORDS.licencesTitle}
 			line={SETTINGS_WORDS.licencesLine}
-			rows={LICENCES.packages}
+			rows={packages}
+			footer={<TaskStatus {...task} className="px-1" />}
 			renderRow={({ id, licence, paragraphs }) => (
 				<LicenceRow
 					name={id}
 					licence={licence}
 					text={
 						openIds.includes(id)
-							? paragraphs.map((index) => LICENCES.paragraphs[index]).join('\n\n')
+							? paragraphs.map((index) => texts[index]).join('\n\n')
 							: null
 					}
 					onPress={() => setOpenIds(xor(openIds, [id]))}

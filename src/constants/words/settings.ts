@@ -15,6 +15,10 @@ export const SETTINGS_WORDS = {
 	appName: 'Setdown',
 	version: (version: string): string => `Version ${version}`,
 	licences: 'Open-source licences',
+	openingLicences: {
+		working: 'Opening the licences',
+		failed: "Couldn't open the licences. Go back and try again.",
+	},
 	licencesTitle: 'Licences',
 	licencesLine: 'Setdown is made with these fonts and libraries.',
 } as const;
