@@ -85,9 +85,17 @@ export class WebApp {
 		}
 	}
 
-	async pickBackup(contents: string | Buffer, name = 'backup.json'): Promise<void> {
+	pickBackup(contents: string | Buffer, name = 'backup.json'): Promise<void> {
+		return this.pickFile('Restore from backup', contents, name);
+	}
+
+	pickList(contents: string | Buffer): Promise<void> {
+		return this.pickFile('Bring in a list', contents, 'list.txt');
+	}
+
+	private async pickFile(button: string, contents: string | Buffer, name: string): Promise<void> {
 		const chooser = this.page.waitForEvent('filechooser');
-		await this.press('Restore from backup');
+		await this.press(button);
 		await (
 			await chooser
 		).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(contents) });

@@ -9,6 +9,7 @@ import { ReadableCopyRow } from '@/components/backup/readable-copy-row';
 import { RecoveryKeyRow } from '@/components/backup/recovery-key-row';
 import { RestoreRow } from '@/components/backup/restore-row';
 import { Page, PageBody, PageTitle, TopBar } from '@/components/layout/page';
+import { ListImportRow } from '@/components/list/list-import-row';
 import { AppearanceGroup } from '@/components/settings/appearance-group';
 import { BrowserStorage } from '@/components/settings/browser-storage';
 import { EraseRow } from '@/components/settings/erase-row';
@@ -32,6 +33,7 @@ export default function SettingsRoute(): JSX.Element {
 						<BackupRow />
 						<RestoreRow />
 						{hasStoredKey && <RecoveryKeyRow />}
+						<ListImportRow />
 						<ReadableCopyRow />
 					</RowCard>
 				</Labelled>

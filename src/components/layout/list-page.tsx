@@ -1,4 +1,4 @@
-import type { JSX, PropsWithChildren } from 'react';
+import type { JSX, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LongList, type LongListProps } from '@/components/layout/long-list';
@@ -9,12 +9,15 @@ import { classNames } from '@/utils/class-names';
 interface ListPageProps<Row> extends Omit<LongListProps<Row>, 'header'>, PropsWithChildren {
 	readonly title: string;
 	readonly line: string;
+	/** Stays in view under the list. */
+	readonly bar?: ReactNode;
 }
 
 /** A page that is one long list, with its rows joined into a card. */
 export function ListPage<Row extends { readonly id: string }>({
 	title,
 	line,
+	bar,
 	renderRow,
 	children,
 	...list
@@ -45,6 +48,7 @@ export function ListPage<Row extends { readonly id: string }>({
 				)}
 				{...list}
 			/>
+			{bar && <View className="gap-2 border-t border-border px-4 py-3">{bar}</View>}
 		</Page>
 	);
 }

@@ -1,0 +1,22 @@
+import type { JSX } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { LIST_WORDS } from '@/constants/words/list-import';
+import type { FoundList } from '@/types/list';
+
+const KINDS = ['trashed', 'empty', 'attachments'] as const;
+
+interface LeftOutProps {
+	readonly counts: FoundList['leftOut'];
+	readonly className: string;
+}
+
+export function LeftOut({ counts, className }: LeftOutProps): JSX.Element | null {
+	const kinds = KINDS.filter((kind) => counts[kind] > 0);
+	if (kinds.length === 0) return null;
+	return (
+		<AppText kind="secondary" className={className}>
+			{kinds.map((kind) => LIST_WORDS.leftOut[kind](counts[kind])).join(' ')}
+		</AppText>
+	);
+}

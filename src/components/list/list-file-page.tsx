@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import type { JSX } from 'react';
+
+import { StepPage } from '@/components/backup/step-page';
+import { LeftOut } from '@/components/list/left-out';
+import { PillButton } from '@/components/ui/pill-button';
+import { QuietNotice } from '@/components/ui/quiet-notice';
+import { TaskStatus } from '@/components/ui/task-status';
+import { COMMON_WORDS } from '@/constants/words/common';
+import { LIST_WORDS } from '@/constants/words/list-import';
+import { RESTORE_WORDS } from '@/constants/words/restore';
+import type { Task } from '@/hooks/ui/use-task';
+import type { FoundList } from '@/types/list';
+
+interface ListFilePageProps {
+	readonly task: Task;
+	/** Given where a file was read and held no items. */
+	readonly leftOut?: FoundList['leftOut'];
+	readonly onChoose: () => void;
+}
+
+/** The page until it has a list: choosing a file, reading it, or saying why not. */
+export function ListFilePage({ task, leftOut, onChoose }: ListFilePageProps): JSX.Element {
+	return (
+		<StepPage>
+			{task.failure || leftOut ? (
+				<QuietNotice
+					isAnnounced
+					level={1}
+					icon={FileX}
+					title={task.failure ? LIST_WORDS.refused : LIST_WORDS.none}
+					line={task.failure ?? LIST_WORDS.noneLine}
+				>
+					{leftOut && <LeftOut counts={leftOut} className="pb-3 text-center" />}
+					<PillButton label={RESTORE_WORDS.chooseAnother} onPress={onChoose} />
+				</QuietNotice>
+			) : (
+				<QuietNotice
+					level={1}
+					icon={ListPlus}
+					title={LIST_WORDS.action}
+					line={task.progress ? LIST_WORDS.readingLine : LIST_WORDS.introduction}
+				>
+					<TaskStatus {...task} />
+					{task.progress ? (
+						<PillButton
+							variant="ghost"
+							label={COMMON_WORDS.cancel}
+							onPress={router.back}
+						/>
+					) : (
+						<PillButton label={RESTORE_WORDS.choose} onPress={onChoose} />
+					)}
+				</QuietNotice>
+			)}
+		</StepPage>
+	);
+}

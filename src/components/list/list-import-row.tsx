@@ -1,0 +1,18 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import type { JSX } from 'react';
+
+import { LinkRow } from '@/components/ui/rows';
+import { LIST_WORDS } from '@/constants/words/list-import';
+import { useStartListImport } from '@/hooks/list/use-start-list-import';
+
+export function ListImportRow(): JSX.Element {
+	const chooseFile = useStartListImport();
+	return (
+		<LinkRow
+			icon={ListPlus}
+			title={LIST_WORDS.action}
+			line={LIST_WORDS.actionLine}
+			onPress={chooseFile}
+		/>
+	);
+}

@@ -1,0 +1,91 @@
+import { type JSX, useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { ListPage } from '@/components/layout/list-page';
+import { ItemRow } from '@/components/list/item-row';
+import { LeftOut } from '@/components/list/left-out';
+import { Message } from '@/components/ui/message';
+import { PillButton } from '@/components/ui/pill-button';
+import { TaskStatus } from '@/components/ui/task-status';
+import { COPY_WORDS } from '@/constants/words/copy';
+import { COLUMN_WORDS, LIST_WORDS } from '@/constants/words/list-import';
+import { useListAdding } from '@/hooks/list/use-list-adding';
+import type { ListPreview, PreviewItem } from '@/rules/views/list-preview';
+
+function idsOf(items: readonly PreviewItem[]): ReadonlySet<string> {
+	return new Set(items.map(({ id }) => id));
+}
+
+interface ListPreviewPageProps extends ListPreview {
+	/** Given where the person chose the columns. */
+	readonly onChangeColumns?: () => void;
+}
+
+export function ListPreviewPage({
+	items,
+	leftOut,
+	onChangeColumns,
+}: ListPreviewPageProps): JSX.Element {
+	const { task, isDone, add } = useListAdding();
+	const [ids, setIds] = useState(() => idsOf(items.filter(({ reason }) => !reason)));
+
+	const toggle = useCallback((id: string) => {
+		setIds((before) => {
+			const next = new Set(before);
+			if (!next.delete(id)) next.add(id);
+			return next;
+		});
+	}, []);
+
+	const bar = (
+		<>
+			{task.progress || task.failure ? (
+				<TaskStatus {...task} className="px-1" />
+			) : (
+				<Message text={LIST_WORDS.ticked(ids.size)} className="text-center" />
+			)}
+			<PillButton
+				label={LIST_WORDS.add}
+				isDisabled={ids.size === 0 || isDone}
+				onPress={() => add(items.filter(({ id }) => ids.has(id)))}
+			/>
+		</>
+	);
+
+	return (
+		<ListPage
+			title={LIST_WORDS.action}
+			line={LIST_WORDS.found(items.length)}
+			isReadOnly={false}
+			rows={items}
+			renderRow={(item) => (
+				<ItemRow item={item} isChecked={ids.has(item.id)} onToggle={toggle} />
+			)}
+			bar={bar}
+		>
+			<LeftOut counts={leftOut} className="px-1" />
+			<View className="flex-row flex-wrap gap-2">
+				<PillButton
+					size="sm"
+					variant="tertiary"
+					label={COPY_WORDS.selectAll}
+					onPress={() => setIds(idsOf(items))}
+				/>
+				<PillButton
+					size="sm"
+					variant="tertiary"
+					label={COPY_WORDS.selectNone}
+					onPress={() => setIds(new Set())}
+				/>
+				{onChangeColumns && (
+					<PillButton
+						size="sm"
+						variant="tertiary"
+						label={COLUMN_WORDS.change}
+						onPress={onChangeColumns}
+					/>
+				)}
+			</View>
+		</ListPage>
+	);
+}
