@@ -1,5 +1,5 @@
 import { Input, type InputProps } from 'heroui-native/input';
-import { type ComponentRef, type JSX, useEffect, useRef, useState } from 'react';
+import { type ComponentRef, type JSX, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useUniwind } from 'uniwind';
 
@@ -16,6 +16,8 @@ export interface TextBoxProps extends Omit<InputProps, 'value' | 'defaultValue' 
 	readonly onRefusal: (isRefused: boolean) => void;
 	/** Each new object here brings the caret to this box. */
 	readonly focusRequest?: object | null;
+	/** Emptied, it stays the same input, so the keyboard stays up. */
+	readonly isClearedInPlace?: boolean;
 }
 
 /**
@@ -27,6 +29,7 @@ export function TextBox({
 	onEdit,
 	onRefusal,
 	focusRequest,
+	isClearedInPlace,
 	className,
 	...props
 }: TextBoxProps): JSX.Element {
@@ -34,12 +37,18 @@ export function TextBox({
 	// Android and browsers align each paragraph by itself.
 	const isReversed = Platform.OS === 'ios' && isRightToLeft(text);
 	const look = [useUniwind().theme, useWindowDimensions().fontScale, isReversed].join();
-	const [box, setBox] = useState({ key: 0, typed: text, given: text, look });
-	const startAfresh = (): void => setBox({ key: box.key + 1, typed: text, given: text, look });
-	if (text !== box.typed) startAfresh();
+	const [box, setBox] = useState({ key: 0, clears: 0, typed: text, given: text, look });
+	const startAfresh = (): void =>
+		setBox({ ...box, key: box.key + 1, typed: text, given: text, look });
+	if (isClearedInPlace && text === '' && box.typed !== '')
+		setBox({ ...box, clears: box.clears + 1, typed: text, given: text, look });
+	else if (text !== box.typed) startAfresh();
 	// A phone goes back to the text that it was given when the colour, size or alignment changes.
 	else if (look !== box.look) setBox({ ...box, given: text, look });
 
+	useLayoutEffect(() => {
+		if (box.clears > 0) input.current?.clear();
+	}, [box.clears]);
 	useEffect(() => {
 		if (focusRequest) input.current?.focus();
 	}, [focusRequest]);

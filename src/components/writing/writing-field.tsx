@@ -24,7 +24,9 @@ export interface WritingFormProps {
 }
 
 interface WritingFieldProps
-	extends WritingFormProps, Partial<Pick<FieldProps, 'label' | 'autoFocus'>> {
+	extends
+		WritingFormProps,
+		Partial<Pick<FieldProps, 'label' | 'autoFocus' | 'focusRequest' | 'isClearedInPlace'>> {
 	readonly field: MatterField;
 }
 

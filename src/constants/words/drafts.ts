@@ -1,4 +1,4 @@
-import { COMMON_WORDS } from '@/constants/words/common';
+import { COMMON_WORDS, counted } from '@/constants/words/common';
 
 export const DRAFT_WORDS = {
 	title: 'Drafts',
@@ -10,6 +10,10 @@ export const DRAFT_WORDS = {
 	edited: (when: string): string => `Edited ${when}`,
 	keep: 'Keep as draft',
 	kept: 'Draft kept',
+	keepAndAdd: 'Keep and add another',
+	keepMany: (count: number): string => `Keep as ${counted(count, 'draft')}`,
+	keptMany: (count: number): string => `${counted(count, 'draft')} kept`,
+	notKeptAsMany: "The lines weren't made into separate drafts.",
 	autosaves: 'Kept as you type',
 	promote: 'Save as matter',
 	delete: 'Delete draft',
@@ -31,4 +35,31 @@ export const DRAFT_WORDS = {
 		verb: COMMON_WORDS.discard,
 	},
 	splitting: { done: 'All of it is in Drafts' },
+} as const;
+
+export const SELECTION_WORDS = {
+	start: 'Select',
+	stop: 'Stop selecting',
+	all: 'Select all',
+	none: 'Select none',
+	count: (count: number): string => `${count.toLocaleString('en')} selected`,
+	promote: 'Save as matters',
+	notPromoted: 'Your drafts are as they were.',
+	delete: 'Delete selected drafts',
+	askDelete: (count: number): string => `Delete ${counted(count, 'draft')}?`,
+	deleted: (count: number): string => `${counted(count, 'draft')} deleted`,
+	notDeleted: 'Nothing was deleted.',
+	promoted: (count: number): string =>
+		count === 0
+			? 'Nothing became a matter yet'
+			: counted(count, 'draft is now a matter', 'drafts are now matters'),
+	stayed: {
+		untitled: (count: number): string =>
+			`${counted(count, 'draft')} stayed here, because a matter needs a title.`,
+		'too-long': (count: number): string =>
+			`${counted(count, 'draft')} stayed here, with more text than a matter holds.`,
+	},
+	whyItStayed: { untitled: 'It needs a title.', 'too-long': 'It is more than a matter holds.' },
+	moreStayed: (count: number): string => `The list marks ${count.toLocaleString('en')} more.`,
+	seeMatters: 'See your matters',
 } as const;

@@ -22,7 +22,7 @@ export interface DraftForm {
 	readonly discardAndLeave: () => Promise<void>;
 }
 
-function isPastLimit(typed: Writing): boolean {
+export function isPastLimit(typed: Writing): boolean {
 	return overlongField(spillTitle(typed)) !== undefined;
 }
 

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import debounce from 'lodash/debounce';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 
@@ -25,6 +26,11 @@ export interface TextForm<Field extends TextField> {
 	readonly edit: (field: Field, text: string) => void;
 	/** Resolves to whether all that is typed is in storage. */
 	readonly keepNow: () => Promise<boolean>;
+	/**
+	 * The same, but empties the fields first, so that the next key starts a new text. If the write
+	 * fails they get their words back, above any typed since.
+	 */
+	readonly keepAndEmpty: () => Promise<boolean>;
 	/** Runs a write that puts the text in its record. The fields then show what is stored. */
 	readonly save: <Result>(write: (texts: Texts<Field>) => AppThunk<Result>) => Promise<Result>;
 	/** Drops the unsaved text, here and in storage. */
@@ -67,9 +73,26 @@ export function useTextForm<Field extends TextField>(
 		task.forgetFailure();
 	}
 
+	async function keepAndEmpty(): Promise<boolean> {
+		schedule.cancel();
+		if (!edits.isPending) {
+			forget();
+			return true;
+		}
+		const typed = read();
+		const fields = Object.keys(edits.texts) as Field[];
+		// As edits, the blanks are pending, so the form can't be left until the write is done.
+		fields.forEach((field) => edits.set(field, ''));
+		if (await task.run({}, () => edits.keep(() => dispatch(keep(typed))))) return true;
+		for (const field of fields)
+			edits.set(field, compact([typed[field], edits.texts[field]]).join('\n'));
+		return false;
+	}
+
 	return {
 		edits,
 		read,
+		keepAndEmpty,
 		hasFailed: task.failure !== null,
 		keepNow: async () => !edits.isPending || task.run({}, write),
 		edit(field, text) {
