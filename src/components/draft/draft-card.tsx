@@ -4,9 +4,10 @@ import { type JSX, memo } from 'react';
 import { AppText } from '@/components/ui/app-text';
 import { SwipeCard } from '@/components/ui/swipe-card';
 import { NoteExcerpt } from '@/components/writing/note-excerpt';
-import { DRAFT_WORDS } from '@/constants/words/drafts';
+import { DRAFT_WORDS, SELECTION_WORDS } from '@/constants/words/drafts';
 import { SEARCH_WORDS } from '@/constants/words/search';
 import { useDraftDeletion } from '@/hooks/draft/use-draft-deletion';
+import type { StayReason } from '@/hooks/draft/use-draft-selection';
 import { draftHeadline } from '@/rules/writing';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
@@ -15,9 +16,18 @@ import type { Draft } from '@/types/journal';
 interface DraftCardProps {
 	readonly draft: Draft;
 	readonly query: string;
+	readonly isTicked?: boolean;
+	readonly stayReason?: StayReason;
+	readonly onSelect: (id: string) => void;
 }
 
-export const DraftCard = memo(function DraftCard({ draft, query }: DraftCardProps): JSX.Element {
+export const DraftCard = memo(function DraftCard({
+	draft,
+	query,
+	isTicked,
+	stayReason,
+	onSelect,
+}: DraftCardProps): JSX.Element {
 	const dates = useAppSelector(selectDateFormats);
 	const confirmAndDelete = useDraftDeletion(draft.id);
 	const headline = draftHeadline(draft);
@@ -25,6 +35,9 @@ export const DraftCard = memo(function DraftCard({ draft, query }: DraftCardProp
 	return (
 		<SwipeCard
 			deleteLabel={DRAFT_WORDS.delete}
+			selectLabel={SELECTION_WORDS.start}
+			isTicked={isTicked}
+			onSelect={() => onSelect(draft.id)}
 			onDelete={confirmAndDelete}
 			onPress={() => router.navigate(`/draft?id=${draft.id}`)}
 		>
@@ -43,6 +56,11 @@ export const DraftCard = memo(function DraftCard({ draft, query }: DraftCardProp
 				title={headline}
 				caption={SEARCH_WORDS.inFirstStep}
 			/>
+			{stayReason && (
+				<AppText className="font-medium text-sm">
+					{SELECTION_WORDS.whyItStayed[stayReason]}
+				</AppText>
+			)}
 			<AppText kind="caption">
 				{DRAFT_WORDS.edited(dates.dayAndTime(draft.updatedAt))}
 			</AppText>

@@ -4,12 +4,17 @@ import { type JSX, type PropsWithChildren, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { CheckRow } from '@/components/ui/check-row';
 import { Glyph } from '@/components/ui/glyph';
 import { Touchable } from '@/components/ui/touchable';
 
 interface SwipeCardProps extends PropsWithChildren {
 	readonly deleteLabel: string;
+	readonly selectLabel: string;
+	/** Undefined until its list is being selected from. The card is then a checkbox. */
+	readonly isTicked?: boolean;
 	readonly onPress: () => void;
+	readonly onSelect: () => void;
 	readonly onDelete: () => Promise<unknown>;
 }
 
@@ -24,10 +29,13 @@ function renderBin(): JSX.Element {
 	);
 }
 
-/** A card that a swipe to the left deletes. Screen readers get that as an action. */
+/** A card that a swipe to the left deletes, and a long press selects. Screen readers get both as actions. */
 export function SwipeCard({
 	deleteLabel,
+	selectLabel,
+	isTicked,
 	onPress,
+	onSelect,
 	onDelete,
 	children,
 }: SwipeCardProps): JSX.Element {
@@ -35,25 +43,44 @@ export function SwipeCard({
 	// In a browser, the end of a drag is also a click.
 	const isSwiped = useRef(false);
 
+	const button = (
+		<Touchable
+			accessibilityActions={[
+				{ name: 'delete', label: deleteLabel },
+				{ name: 'select', label: selectLabel },
+			]}
+			onAccessibilityAction={({ nativeEvent }) =>
+				nativeEvent.actionName === 'select' ? onSelect() : void onDelete()
+			}
+			onPress={() => isSwiped.current || onPress()}
+			onLongPress={() => isSwiped.current || onSelect()}
+			className="gap-1 p-4 web:select-none"
+		>
+			{children}
+		</Touchable>
+	);
+	const checkbox = isTicked !== undefined && (
+		<CheckRow
+			isRepeatable
+			isChecked={isTicked}
+			onPress={onSelect}
+			className="py-4 web:select-none"
+		>
+			<View className="gap-1">{children}</View>
+		</CheckRow>
+	);
+
 	return (
 		<Swipeable
 			ref={swipeable}
+			enabled={!checkbox}
 			overshootRight={false}
 			renderRightActions={renderBin}
 			onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
 			onSwipeableClose={() => (isSwiped.current = false)}
 			onSwipeableWillOpen={() => onDelete().then(() => swipeable.current?.close())}
 		>
-			<Surface className="mx-4 mb-3 p-0">
-				<Touchable
-					accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
-					onAccessibilityAction={() => void onDelete()}
-					onPress={() => isSwiped.current || onPress()}
-					className="gap-1 p-4"
-				>
-					{children}
-				</Touchable>
-			</Surface>
+			<Surface className="mx-4 mb-3 p-0">{checkbox || button}</Surface>
 		</Swipeable>
 	);
 }
