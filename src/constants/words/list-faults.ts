@@ -28,10 +28,18 @@ export const LIST_FAULTS: Readonly<Record<ListFault, string>> = {
 	backup: 'This file is a Setdown backup, not a list. To bring it in, restore from it in Settings.',
 	'not-utf8':
 		'This file isn\'t UTF-8 text. If it is a list, save it again as UTF-8, which a spreadsheet calls "CSV UTF-8".',
+	'not-text':
+		'This file holds null characters, which plain text never has. If it is a list, save it again as UTF-8 text.',
 	'other-json':
 		"This file is JSON, but it isn't from Google Keep, Google Tasks or Simplenote. Export your list as text or CSV, and choose that file.",
-	'broken-json':
-		'This JSON file is cut short, or something in its text is out of place. Export your list again, and choose the file without editing it.',
+	'cut-short': 'This JSON file is cut short. Download or export it again.',
+	comment: 'This JSON file has a comment in it. Take the comment out, or export your list again.',
+	'trailing-comma':
+		'This JSON file has an extra comma before a closing bracket. Take the comma out, or export your list again.',
+	'extra-text':
+		'This JSON file has other text before or after it. Take that text out, or export your list again.',
+	'not-json':
+		'Something in this JSON file is out of place. Export your list again, and choose the file without editing it.',
 	'broken-table':
 		'This CSV file has a quotation mark that is out of place or never closed. Correct it, or export your list again.',
 	'other-archive':

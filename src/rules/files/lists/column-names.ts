@@ -4,7 +4,7 @@ export const COLUMN_NAMES = {
 	note: /^(?:task)?(?:notes?|description|details?|comments?|body|content|text)$/,
 	status: /^(?:status|state)$/,
 	tick: /^(?:is)?(?:done|completed?|checked)(?:at|on|date)?$/,
-	other: /^(?:id|date|due|duedate|deadline|created|priority|tags|labels|category|project|list)$/,
+	other: /^(?:id|type|indent|date|due|duedate|deadline|created|priority|tags|labels|category|project|list)$/,
 } as const;
 
 export function toColumnName(cell: string): string {

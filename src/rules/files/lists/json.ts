@@ -4,6 +4,7 @@ import { readKeepNote } from '@/rules/files/lists/google-keep';
 import { readGoogleTasks } from '@/rules/files/lists/google-tasks';
 import { readSimplenote } from '@/rules/files/lists/simplenote';
 import type { FoundList } from '@/types/list';
+import { findJsonMistake } from '@/utils/json-mistake';
 import { exceededJsonLimit } from '@/utils/json-size';
 
 /** A text list may open with "[ ]" or "[[a link]]". */
@@ -25,7 +26,9 @@ function parse(text: string): unknown {
 	try {
 		return JSON.parse(text.trim());
 	} catch {
-		throw new ListError('broken-json');
+		const { fault, at } = findJsonMistake(text);
+		if (fault === 'cut-short') throw new ListError(fault);
+		throw new ListError(fault, text.slice(0, at).split('\n').length);
 	}
 }
 

@@ -22,20 +22,27 @@ function decode(bytes: Uint8Array): string {
 	}
 }
 
+/** A file copied from a chat or a web page may still be inside its code fence. */
+function unfenced(text: string): string {
+	const [opening] = /^```\w*(?=[\r\n])/.exec(text) ?? [];
+	const whole = text.trimEnd();
+	return opening && whole.endsWith('\n```') ? whole.slice(opening.length, -3) : text;
+}
+
 /** Reads a file that isn't a zip, with the reader that its content calls for. */
 export function readOneFile(bytes: Uint8Array, columns?: ColumnChoice): FoundList | UnclearColumns {
 	const kind = fileKind(bytes);
 	if (kind) throw new ListError(kind === 'zip' ? 'other-zip' : kind);
 	checkTextSize(bytes.length);
 
-	const written = decode(bytes);
-	if (written.includes('\0')) throw new ListError('not-utf8');
-	if (isMeantAsJson(written)) return readJsonList(written);
+	const text = unfenced(decode(bytes));
+	if (text.includes('\0')) throw new ListError('not-text');
+	if (isMeantAsJson(text)) return readJsonList(text);
 
-	const text = withPlainBreaks(written);
-	if (text.split('\n', MOST_LIST_LINES + 1).length > MOST_LIST_LINES)
+	const lines = withPlainBreaks(text);
+	if (lines.split('\n', MOST_LIST_LINES + 1).length > MOST_LIST_LINES)
 		throw new ListError('too-many-lines');
-	const table = findTable(text);
-	if (!table) return readTextList(text);
+	const table = findTable(lines);
+	if (!table) return readTextList(lines);
 	return readTodoist(table) ?? readTickTick(table) ?? readAnyTable(table, columns);
 }

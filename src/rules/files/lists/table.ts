@@ -16,9 +16,17 @@ export interface Table {
 const DELIMITERS = [',', ';', '\t'];
 const GLANCE = { characters: 64_000, rows: 200 };
 const MOST_ROWS_ABOVE = 20;
+const STATUS_WORD = /^(?:done|completed?|checked|to ?do)$/i;
 
 /** Papa Parse looks for the line's end again after each quoted cell. */
 const MOST_QUOTED_CELLS = 1000;
+
+/** Papa Parse takes a cell as quoted only where no space comes before its quotation mark. */
+function withTightQuotes(text: string, delimiter: string): string {
+	const edge = `[\\n${delimiter}]`;
+	const quotedCell = `(^|${edge}) *("[^"]*(?:""[^"]*){0,1000}")(?= *(?:${edge}|$))`;
+	return text.replace(new RegExp(quotedCell, 'g'), '$1$2');
+}
 
 function filledRows(rows: readonly Row[]): Row[] {
 	return rows.filter((row) => row.some((cell) => cell.trim() !== ''));
@@ -49,10 +57,14 @@ function namedHeader(rows: readonly Row[], delimiter: string): Row | undefined {
 		const above = rows.slice(0, at);
 		const below = rows.slice(at + 1);
 		const isAsWide = (other: Row): boolean => other.length === row.length;
-		if (known > 1) return isCells(row, delimiter) || most(below, (other) => other.length > 1);
+		if (known > 3 && (isCells(row, delimiter) || most(below, isAsWide))) return true;
+		// A sentence can hold such names too, as in "Fill in the name, date, title".
+		if (!isCells(row, delimiter))
+			return known > 1 && isKnownColumn(row[0] ?? '') && most(below, isAsWide);
+		if (known > 1) return at === 0 || most(below, (other) => other.length > 1);
 		// One name is weak evidence: it may be an item's own word, or a label above the header.
 		return (
-			isCells(row, delimiter) &&
+			!row.some((cell) => STATUS_WORD.test(cell)) &&
 			most(below, isAsWide) &&
 			!above.some((other) => isAsWide(other) && other.every(Boolean)) &&
 			!below.slice(0, MOST_ROWS_ABOVE).some((other) => knownNames(other) > 1)
@@ -81,7 +93,11 @@ function findLayout(text: string): { delimiter: string; headerAt: number } | und
 	const start = text.slice(0, GLANCE.characters);
 	const layouts = DELIMITERS.flatMap((delimiter) => {
 		const rows = filledRows(
-			Papa.parse<Row>(start, { delimiter, newline: '\n', preview: GLANCE.rows }).data,
+			Papa.parse<Row>(withTightQuotes(start, delimiter), {
+				delimiter,
+				newline: '\n',
+				preview: GLANCE.rows,
+			}).data,
 		);
 		const header = namedHeader(rows, delimiter);
 		if (header)
@@ -110,13 +126,14 @@ export function findTable(text: string): Table | null {
 	)
 		throw new ListError('too-many-values');
 
-	const { data, errors } = Papa.parse<Row>(text, {
+	const csv = withTightQuotes(text, delimiter);
+	const { data, errors } = Papa.parse<Row>(csv, {
 		delimiter,
 		newline: '\n',
 		transform: (cell) => cell.trim(),
 	});
 	if (errors[0])
-		throw new ListError('broken-table', text.slice(0, errors[0].index).split('\n').length);
+		throw new ListError('broken-table', csv.slice(0, errors[0].index).split('\n').length);
 	const rows = filledRows(data);
 	const header = rows[headerAt] ?? null;
 	// Files joined end to end repeat their header.

@@ -6,6 +6,7 @@ const NUMBER = /^(\d{1,4})[.)](?:\s+|$)/;
 const BOX = /^(?:\[([ xX/-]?)\](?:\s+|$)|([☐☑☒])\uFE0F?\s*)/;
 const HEADING = /^#{1,6}(?:\s|$)/;
 const RULE = /^[-*_=][-*_= ]+[-*_=]$/;
+const FENCE = /^```\w*$/;
 const FIELD = /^[\w-]+:(?:\s|$)/;
 
 const TICKS: Readonly<Record<string, ListItem['closedAs']>> = {
@@ -57,7 +58,7 @@ function toBlocks(lines: readonly string[]): Block[] {
 			HEADING.test(head) || (!lines[at - 1]?.trim() && isUnderlined(head, lines[at + 1]));
 		if (open && (head === '' || indent >= open.indent + LEAST_INDENT))
 			open.below.push(line.trimEnd());
-		else if (head === '' || isHeading || RULE.test(head)) open = null;
+		else if (head === '' || isHeading || RULE.test(head) || FENCE.test(head)) open = null;
 		else {
 			open = { head, indent, below: [] };
 			blocks.push(open);
