@@ -8,6 +8,16 @@ import { phone } from '../support/phone';
 const titled = (...titles) => titles.map((title) => ({ title }));
 const tick = (name) => phone.tap(screen.getByRole('checkbox', { name }));
 
+/** Keeps the next write under way, until the function that this returns is called. */
+function holdNextWrite() {
+	let finish;
+	const held = new Promise((resolve) => (finish = resolve));
+	jest.spyOn(storage(), 'write').mockImplementationOnce((pairs) =>
+		held.then(() => storage().write(pairs)),
+	);
+	return finish;
+}
+
 describe('"Keep and add another"', () => {
 	beforeEach(() => phone.launch('/capture'));
 
@@ -35,6 +45,21 @@ describe('"Keep and add another"', () => {
 		storage().relaunch();
 		await phone.press('Try again');
 		await phone.stores({ drafts: titled('Rent') });
+	});
+
+	test.each([
+		['succeeds', () => {}, titled('Rent', 'Tax')],
+		['fails', () => storage().injectFault('fail-on'), titled('Rent\nTax')],
+	])('loses no key typed during a write that %s', async (_outcome, prepare, drafts) => {
+		await phone.type('Title', 'Rent');
+		const finishWrite = holdNextWrite();
+		await phone.press('Keep and add another');
+		await phone.type('Title', 'Tax');
+		prepare();
+		await phone.do(finishWrite);
+		storage().relaunch();
+		await phone.press('Keep as draft');
+		await phone.stores({ drafts });
 	});
 
 	test('asks about text past a limit', async () => {
@@ -114,7 +139,7 @@ describe('selecting drafts', () => {
 
 	test('starts with a long press, and ends with the back button', async () => {
 		const listen = jest.spyOn(BackHandler, 'addEventListener');
-		await fireEvent(screen.getByRole('button', { name: /^Rent/ }), 'longPress');
+		await fireEvent(screen.getByRole('button', { name: /^Rent/ }), 'longPress', {});
 		expect(screen.getByRole('checkbox', { name: /^Rent/ })).toBeChecked();
 		await phone.do(listen.mock.lastCall[1]);
 		expect(screen.queryAllByRole('checkbox')).toEqual([]);

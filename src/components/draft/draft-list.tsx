@@ -55,7 +55,7 @@ export function DraftList({ selection }: DraftListProps): JSX.Element {
 		drafts.length > 0 ? (
 			<NoMatch />
 		) : (
-			<View className={outcome ? undefined : 'pt-30'}>
+			<View className={outcome ? undefined : 'min-[360px]:pt-30'}>
 				<QuietNotice icon={PenLine} title={DRAFT_WORDS.none} line={DRAFT_WORDS.noneLine}>
 					<PillButton
 						variant="tertiary"

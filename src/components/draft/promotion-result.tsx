@@ -22,7 +22,7 @@ interface StayedProps extends Pick<PromotionOutcome, 'stayed'> {
 function Stayed({ stayed, reason }: StayedProps): JSX.Element {
 	const drafts = [...stayed.keys()].filter((draft) => stayed.get(draft) === reason);
 	return (
-		<View className="gap-1 px-1 pb-2">
+		<View className="gap-1 px-1 pt-2">
 			<Message text={SELECTION_WORDS.stayed[reason](drafts.length)} />
 			{drafts.slice(0, MOST_NAMED).map((draft) => (
 				<AppText key={draft.id} kind="bookRow" numberOfLines={2}>
@@ -55,15 +55,15 @@ export function PromotionResult({ outcome, onClose }: PromotionResultProps): JSX
 
 	return (
 		<ListPanel heading={heading} closeLabel={COMMON_WORDS.close} onClose={onClose}>
-			{[...new Set(stayed.values())].map((reason) => (
-				<Stayed key={reason} stayed={stayed} reason={reason} />
-			))}
 			{promoted > 0 && (
 				<PillButton
 					label={hasFocus ? SELECTION_WORDS.seeMatters : FOCUS_WORDS.choose}
 					onPress={() => router.navigate(hasFocus ? '/matters' : '/picker')}
 				/>
 			)}
+			{[...new Set(stayed.values())].map((reason) => (
+				<Stayed key={reason} stayed={stayed} reason={reason} />
+			))}
 		</ListPanel>
 	);
 }

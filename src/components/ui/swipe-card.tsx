@@ -1,7 +1,7 @@
 import { Surface } from 'heroui-native/surface';
 import Trash from 'lucide-react-native/icons/trash';
 import { type JSX, type PropsWithChildren, useRef } from 'react';
-import { View } from 'react-native';
+import { type GestureResponderEvent, Platform, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { CheckRow } from '@/components/ui/check-row';
@@ -43,6 +43,14 @@ export function SwipeCard({
 	// In a browser, the end of a drag is also a click.
 	const isSwiped = useRef(false);
 
+	function handleLongPress({ target }: GestureResponderEvent): void {
+		if (isSwiped.current) return;
+		// In a browser, lifting the finger would click the checkbox that is under it by then.
+		if (Platform.OS === 'web' && target instanceof HTMLElement)
+			target.addEventListener('touchend', (lift: Event) => lift.preventDefault());
+		onSelect();
+	}
+
 	const button = (
 		<Touchable
 			accessibilityActions={[
@@ -53,7 +61,7 @@ export function SwipeCard({
 				nativeEvent.actionName === 'select' ? onSelect() : void onDelete()
 			}
 			onPress={() => isSwiped.current || onPress()}
-			onLongPress={() => isSwiped.current || onSelect()}
+			onLongPress={handleLongPress}
 			className="gap-1 p-4 web:select-none"
 		>
 			{children}

@@ -1,7 +1,10 @@
+import { useEffect } from 'react';
+
 import { DRAFT_WORDS, SELECTION_WORDS } from '@/constants/words/drafts';
 import { useDeletionQuestion } from '@/hooks/damage/use-deletion-question';
 import type { DraftSelection, StayReason } from '@/hooks/draft/use-draft-selection';
 import { useTask } from '@/hooks/ui/use-task';
+import { useShowToast } from '@/providers/toast';
 import { whyNotAMatter } from '@/rules/commands/many-drafts';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 import { deleteDrafts, promoteDrafts } from '@/state/writes';
@@ -19,6 +22,7 @@ export function useSelectedDrafts(
 	{ ticked, showOutcome, close }: DraftSelection,
 ): SelectedDrafts {
 	const dispatch = useAppDispatch();
+	const showToast = useShowToast();
 	const task = useTask();
 	const unsaved = useAppSelector((state) => state.journal.unsaved);
 	const drafts = shown.filter(({ id }) => ticked?.has(id));
@@ -28,6 +32,9 @@ export function useSelectedDrafts(
 		...DRAFT_WORDS.askDelete,
 		title: SELECTION_WORDS.askDelete(count),
 	});
+
+	// "5 drafts kept" would mislead beside "6 selected".
+	useEffect(() => showToast(null), [showToast]);
 
 	function promote(): Promise<unknown> {
 		return task.run({ notDone: SELECTION_WORDS.notPromoted }, async () => {
