@@ -2,12 +2,12 @@ import type { JSX } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { LIST_WORDS } from '@/constants/words/list-import';
-import type { FoundList } from '@/types/list';
+import type { ListPreview } from '@/rules/views/list-preview';
 
-const KINDS = ['trashed', 'empty', 'attachments'] as const;
+const KINDS = ['unreadable', 'trashed', 'empty', 'attachments'] as const;
 
 interface LeftOutProps {
-	readonly counts: FoundList['leftOut'];
+	readonly counts: ListPreview['leftOut'];
 	readonly className: string;
 }
 

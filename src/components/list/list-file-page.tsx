@@ -12,12 +12,12 @@ import { COMMON_WORDS } from '@/constants/words/common';
 import { LIST_WORDS } from '@/constants/words/list-import';
 import { RESTORE_WORDS } from '@/constants/words/restore';
 import type { Task } from '@/hooks/ui/use-task';
-import type { FoundList } from '@/types/list';
+import type { ListPreview } from '@/rules/views/list-preview';
 
 interface ListFilePageProps {
 	readonly task: Task;
 	/** Given where a file was read and held no items. */
-	readonly leftOut?: FoundList['leftOut'];
+	readonly leftOut?: ListPreview['leftOut'];
 	readonly onChoose: () => void;
 }
 

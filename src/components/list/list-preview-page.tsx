@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ListPage } from '@/components/layout/list-page';
 import { ItemRow } from '@/components/list/item-row';
 import { LeftOut } from '@/components/list/left-out';
+import { AppText } from '@/components/ui/app-text';
 import { Message } from '@/components/ui/message';
 import { PillButton } from '@/components/ui/pill-button';
 import { TaskStatus } from '@/components/ui/task-status';
@@ -28,6 +29,8 @@ export function ListPreviewPage({
 }: ListPreviewPageProps): JSX.Element {
 	const { task, isDone, add } = useListAdding();
 	const [ids, setIds] = useState(() => idsOf(items.filter(({ reason }) => !reason)));
+	// A failure gives way to the count once the ticks differ from those that were tried.
+	const [triedIds, setTriedIds] = useState(ids);
 
 	const toggle = useCallback((id: string) => {
 		setIds((before) => {
@@ -37,9 +40,14 @@ export function ListPreviewPage({
 		});
 	}, []);
 
+	function handleAdd(): void {
+		setTriedIds(ids);
+		add(items.filter(({ id }) => ids.has(id)));
+	}
+
 	const bar = (
 		<>
-			{task.progress || task.failure ? (
+			{task.progress || (task.failure && ids === triedIds) ? (
 				<TaskStatus {...task} className="px-1" />
 			) : (
 				<Message text={LIST_WORDS.ticked(ids.size)} className="text-center" />
@@ -47,7 +55,7 @@ export function ListPreviewPage({
 			<PillButton
 				label={LIST_WORDS.add}
 				isDisabled={ids.size === 0 || isDone}
-				onPress={() => add(items.filter(({ id }) => ids.has(id)))}
+				onPress={handleAdd}
 			/>
 		</>
 	);
@@ -64,6 +72,11 @@ export function ListPreviewPage({
 			bar={bar}
 		>
 			<LeftOut counts={leftOut} className="px-1" />
+			{onChangeColumns && (
+				<AppText kind="secondary" className="px-1">
+					{COLUMN_WORDS.firstRow}
+				</AppText>
+			)}
 			<View className="flex-row flex-wrap gap-2">
 				<PillButton
 					size="sm"

@@ -8,11 +8,12 @@ export const LIST_WORDS = {
 	reading: { working: 'Reading the list', failed: "Couldn't read that file." },
 	readingLine: 'You see what it holds before anything is added.',
 	refused: 'Nothing was brought in',
-	found: (count: number): string =>
-		`This file holds ${counted(count, 'item')}. What is ticked goes to Drafts.`,
+	found: (count: number): string => `This file holds ${counted(count, 'item')}.`,
 	none: 'Nothing to bring in',
 	noneLine: 'This file holds no items that could be drafts.',
 	leftOut: {
+		unreadable: (count: number): string =>
+			`${counted(count, 'file')} in the zip couldn't be read.`,
 		trashed: (count: number): string =>
 			`${counted(count, 'trashed item was', 'trashed items were')} left out.`,
 		empty: (count: number): string =>
@@ -44,5 +45,6 @@ export const COLUMN_WORDS = {
 	notes: 'Column for notes',
 	noNotes: 'No notes',
 	unnamed: (position: number): string => `Column ${position}`,
+	firstRow: 'If the first item is only the name of its column, untick it.',
 	change: 'Change columns',
 } as const;

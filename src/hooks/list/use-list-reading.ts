@@ -41,8 +41,6 @@ export function useListReading(): ListReading {
 
 	function readFile(file: PickedFile | null): void {
 		if (!file) return;
-		setPreview(null);
-		setTable(null);
 		void task.run(LIST_WORDS.reading, async (signal) => {
 			const bytes = await readListBytes(file).finally(file.release);
 			signal.throwIfAborted();
@@ -63,7 +61,10 @@ export function useListReading(): ListReading {
 		preview,
 		table,
 		task,
-		chooseFile: useFilePicker(readFile),
+		chooseFile: useFilePicker((file) => {
+			setPreview(null);
+			readFile(file);
+		}),
 		readTable,
 		closePreview: () => setPreview(null),
 	};

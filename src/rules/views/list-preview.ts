@@ -10,8 +10,9 @@ export interface PreviewItem extends Pick<ListItem, 'title' | 'note'> {
 	readonly reason: ListItem['closedAs'] | 'draft' | 'matter';
 }
 
-export interface ListPreview extends Pick<FoundList, 'leftOut'> {
+export interface ListPreview {
 	readonly items: readonly PreviewItem[];
+	readonly leftOut: FoundList['leftOut'] & { readonly unreadable: number };
 }
 
 type Wording = Pick<ListItem, 'title' | 'note'>;
@@ -32,7 +33,7 @@ function keysOf({ title, note }: Wording): string[] {
 
 /** An item is already here only if every draft that it would make is. */
 export function previewList(
-	{ items, leftOut }: FoundList,
+	{ items, leftOut, unreadable = 0 }: FoundList,
 	journal: Pick<OpenJournal, 'drafts' | 'matters'>,
 ): ListPreview {
 	const drafts = new Set(journal.drafts.flatMap(keysOf));
@@ -45,7 +46,7 @@ export function previewList(
 	}
 
 	return {
-		leftOut,
+		leftOut: { ...leftOut, unreadable },
 		items: items.map((item, index) => ({
 			...item,
 			id: String(index),
