@@ -59,3 +59,19 @@ test('with the server gone, every route opens with its query and its fonts', asy
 	await app.page.goto('/nowhere');
 	await app.sees(TROUBLE_WORDS.notFound);
 });
+
+test('what loads only when it is needed also loads with the server gone', async ({
+	site,
+	device,
+}) => {
+	await device.firstVisit();
+	site.stop();
+
+	const app = await device.start();
+	await app.page.goto('/settings/licences');
+	await expect(app.button(/dm-serif/)).toBeVisible();
+	await app.page.goto('/settings');
+	await app.pickList('Title,Note\nRent,Due on Friday\n');
+	await app.press('Add to Drafts');
+	await app.stores({ drafts: [{ title: 'Rent', note: 'Due on Friday' }] });
+});

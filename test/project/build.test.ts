@@ -10,6 +10,11 @@ function bundle(platform) {
 	return Buffer.concat(readdirSync(folder).map((name) => readFileSync(`${folder}/${name}`)));
 }
 
+function launchScript() {
+	const scripts = readFileSync('dist/web/index.html', 'utf8').match(/(?<=<script src=")[^"]+/g);
+	return Buffer.concat(scripts.map((address) => readFileSync(`dist/web${address}`)));
+}
+
 const hasBytecode = readdirSync('dist/phones/_expo/static/js/android').some((name) =>
 	name.endsWith('.hbc'),
 );
@@ -18,8 +23,19 @@ const hasBytecode = readdirSync('dist/phones/_expo/static/js/android').some((nam
 	expect(bundle('android').length).toBeLessThanOrEqual(7_500_000);
 });
 
-test('the gzipped web script is at most 850 KB', () => {
-	expect(gzipSync(bundle('web')).length).toBeLessThanOrEqual(850_000);
+test('the script that the page loads at launch is at most 850 KB gzipped', () => {
+	expect(launchScript().includes('Nothing set down yet')).toBe(true);
+	expect(gzipSync(launchScript()).length).toBeLessThanOrEqual(850_000);
+});
+
+test.each([
+	['the list readers', 'trashedNotes'],
+	['fflate', 'invalid zip data'],
+	['papaparse', 'UndetectableDelimiter'],
+	['the licences', 'Permission is hereby granted'],
+])('the web build holds %s, but not in what loads at launch', (_part, sign) => {
+	expect(bundle('web').includes(sign)).toBe(true);
+	expect(launchScript().includes(sign)).toBe(false);
 });
 
 test.each(['web', 'android', 'ios'])(
