@@ -3,7 +3,7 @@ import compact from 'lodash/compact';
 import { LIMITS } from '@/constants/limits';
 import { MATTER_FIELDS, NO_WRITING } from '@/rules/writing';
 import type { Writing } from '@/types/journal';
-import { cutToFit } from '@/utils/cut-to-fit';
+import { cutIntoPieces, cutToFit } from '@/utils/cut-to-fit';
 import { filledLines, isBlank } from '@/utils/text';
 
 /** Fewer characters than this could be in a note by chance. */
@@ -25,7 +25,9 @@ export function splitIntoDrafts(typed: Writing): [Writing, ...Writing[]] {
 	const [note, moreNote] = cutToFit(rest.note, LIMITS.note);
 	const [firstStep, moreStep] = cutToFit(rest.firstStep, LIMITS.firstStep);
 	const more = compact([moreNote, moreStep]).join('\n');
-	const others = isBlank(more) ? [] : splitIntoDrafts({ ...NO_WRITING, note: more });
+	const others = cutIntoPieces(more, LIMITS.note)
+		.filter((piece) => !isBlank(piece))
+		.map((piece) => ({ ...NO_WRITING, note: piece }));
 	return [{ title, note, firstStep }, ...others];
 }
 

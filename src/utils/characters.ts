@@ -6,7 +6,7 @@ import { LONGEST_TEXT, MOST_EXCESS_COUNTED } from '@/constants/limits';
  * Just past the longest emoji, in UTF-16 units. A longer pile of combining marks counts as several
  * characters, so that a limit on characters also bounds the size of what is stored.
  */
-const LONGEST_CHARACTER = 16;
+export const LONGEST_CHARACTER = 16;
 
 interface Prefix {
 	readonly characters: number;

@@ -1,4 +1,4 @@
-import { takeCharacters } from '@/utils/characters';
+import { LONGEST_CHARACTER, takeCharacters } from '@/utils/characters';
 
 /** How many characters short of its limit a text may be cut, to end at a sentence or a word. */
 const LEEWAY = 80;
@@ -22,4 +22,16 @@ export function cutToFit(text: string, limit: number): [fitting: string, rest: s
 	// A pile of accents can be past the limit all by itself.
 	const cut = (end ?? most) || limit;
 	return [text.slice(0, cut), text.slice(cut).trimStart()];
+}
+
+/** The whole text as pieces that fit. It looks at a little at a time, since the text may be huge. */
+export function cutIntoPieces(text: string, limit: number): string[] {
+	const pieces = [];
+	for (let start = 0; start < text.length;) {
+		const ahead = text.slice(start, start + (limit + 1) * LONGEST_CHARACTER);
+		const [piece, rest] = cutToFit(ahead, limit);
+		pieces.push(piece);
+		start += ahead.length - rest.length;
+	}
+	return pieces;
 }
