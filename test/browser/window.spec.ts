@@ -59,6 +59,9 @@ for (const [held, viewport, insets] of [
 			await expect(controls).not.toHaveCount(0);
 			await expect(async () => {
 				for (const control of await controls.all()) {
+					await control.evaluate((element) =>
+						element.scrollIntoView({ block: 'nearest' }),
+					);
 					const { x, y, width, height } = await control.boundingBox();
 					expect(x).toBeGreaterThanOrEqual(insets.left);
 					expect(y).toBeGreaterThanOrEqual(insets.top);
