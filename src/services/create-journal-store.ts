@@ -20,7 +20,7 @@ import { deleteMatter, saveMatter } from '@/rules/commands/matters';
 import { setStatus } from '@/rules/commands/status';
 import { saveStep } from '@/rules/commands/steps';
 import { discardText, keepText } from '@/rules/commands/unsaved';
-import { mergeJournals } from '@/rules/files/merge/merge-journals';
+import type { Merge } from '@/rules/files/merge/merge-journals';
 import { applyChange, toOpenJournal } from '@/rules/open-journal';
 import { listMatters } from '@/rules/views/lists';
 import { isBlankWriting } from '@/rules/writing';
@@ -58,7 +58,8 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 	}
 
 	/** A journal that failed to open may be whole, so a restore never starts without it. */
-	async function mergeWith(backup: Journal): Promise<ReturnType<typeof mergeJournals>> {
+	async function mergeWith(backup: Journal): Promise<Merge> {
+		const { mergeJournals } = await import('@/rules/files/merge/merge-journals');
 		const ours = opened ?? (await open(true).catch(ignoreIfCorrupt));
 		return mergeJournals(ours ? await db.readAll() : EMPTY_JOURNAL, backup, ours?.unsaved);
 	}

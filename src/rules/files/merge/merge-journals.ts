@@ -20,7 +20,7 @@ export interface MergeSummary extends ChangeCounts {
 	readonly twoWordings: readonly Draft[];
 }
 
-interface Merge {
+export interface Merge {
 	readonly journal: Journal;
 	readonly summary: MergeSummary;
 }
