@@ -8,7 +8,7 @@ import { PHONE, serveWebBuild, WebApp } from './web-app';
 
 const IN_THE_README = {
 	light: ['focus', 'capture', 'matters', 'matter'],
-	dark: ['recorded', 'calendar', 'history', 'settings'],
+	dark: ['recorded', 'look-back', 'ending', 'history'],
 };
 
 /** With `--all <folder>`, writes every scene there instead, for looking over a change. */
