@@ -57,7 +57,7 @@ test('an encrypted backup brings an erased journal back', async ({ app }) => {
 	await app.press('Erase');
 	await app.sees('Nothing set down yet');
 
-	await app.press('Settings', 'Restore from backup');
+	await app.press('Restore from backup');
 	await app.type('Recovery key', key);
 	await app.press('Continue', 'Restore');
 	await app.sees('Your backup is restored');
