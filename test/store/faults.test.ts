@@ -23,7 +23,7 @@ jest.mock('@/db/sizes', () => ({ ROOT_SIZE: 1500, VOLUME_SIZE: 2000, RESERVE_SIZ
 
 jest.setTimeout(600_000);
 
-const SEEDS = { ios: 10, android: 12, web: 2 };
+const SEEDS = { ios: 11, android: 12, web: 2 };
 const FEWEST_POINTS = { ios: 7500, android: 5800, web: 1000 };
 const NOW = new Date('2026-12-31T22:00:00Z');
 const NEW_DRAFT = draftOf({ title: 'New', note: 'long '.repeat(300) });
