@@ -7,7 +7,7 @@ import sirv from 'sirv';
 import { PAGE_PREFIX, ROOT_KEY } from '@/db/keys';
 import type { Listing } from '@/db/listing';
 import { plainBackupText } from '@/rules/files/backup-file';
-import type { Journal } from '@/types/journal';
+import type { WholeJournal } from '@/types/journal';
 
 export const PHONE = {
 	viewport: { width: 390, height: 844 },
@@ -24,7 +24,7 @@ export async function serveWebBuild(): Promise<string> {
 	return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
-export function backupText(journal: Journal): string {
+export function backupText(journal: WholeJournal): string {
 	return plainBackupText({
 		exportedAt: journal.events.at(-1)?.at ?? new Date().toISOString(),
 		journal,
@@ -138,7 +138,7 @@ export class WebApp {
 	}
 
 	/** Restores a journal, then launches afresh. */
-	async load(journal: Journal): Promise<void> {
+	async load(journal: WholeJournal): Promise<void> {
 		await this.page.goto('/settings');
 		await this.pickBackup(backupText(journal));
 		await this.press('Restore');

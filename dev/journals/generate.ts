@@ -5,7 +5,7 @@ import { saveMatter } from '@/rules/commands/matters';
 import { setStatus } from '@/rules/commands/status';
 import { saveStep } from '@/rules/commands/steps';
 import { MATTER_FIELDS, toWriting } from '@/rules/writing';
-import type { LocalDate, Journal } from '@/types/journal';
+import type { LocalDate, WholeJournal } from '@/types/journal';
 import { daysFrom, shiftDays } from '@/utils/local-date';
 
 import { type Language, writeProse } from './prose';
@@ -29,7 +29,7 @@ export interface JournalRecipe {
 }
 
 /** A journal with an entry for each day, 60% of them with a note, and three drafts. */
-export function generateJournal(recipe: JournalRecipe): Journal {
+export function generateJournal(recipe: JournalRecipe): WholeJournal {
 	const { seed, days, language = 'english', habit = 'usual', lastDay = '2026-12-31' } = recipe;
 	const rates = HABITS[habit];
 	const recorder = new Recorder(seed);

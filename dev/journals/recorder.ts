@@ -3,7 +3,7 @@ import seedrandom from 'seedrandom';
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
 import { promoteDraft, saveDraft } from '@/rules/commands/drafts';
 import type { CommandContext } from '@/rules/commands/events';
-import { applyChange, toOpenJournal, toJournal } from '@/rules/open-journal';
+import { applyChange, toOpenJournal, toWholeJournal } from '@/rules/open-journal';
 import { NO_WRITING } from '@/rules/writing';
 import type { ChangeSet } from '@/types/change-set';
 import type {
@@ -11,7 +11,7 @@ import type {
 	OpenJournal,
 	LocalDate,
 	Submission,
-	Journal,
+	WholeJournal,
 	Writing,
 } from '@/types/journal';
 
@@ -28,8 +28,8 @@ export class Recorder {
 		this.random = seedrandom.alea(String(seed));
 	}
 
-	get journal(): Journal {
-		return { ...toJournal(this.state), events: [...this.events] };
+	get journal(): WholeJournal {
+		return { ...toWholeJournal(this.state), events: [...this.events] };
 	}
 
 	startDay(date: LocalDate): void {

@@ -4,7 +4,7 @@ import { setFocus } from '@/rules/commands/focus';
 import { saveMatter } from '@/rules/commands/matters';
 import { setStatus } from '@/rules/commands/status';
 import { saveStep } from '@/rules/commands/steps';
-import type { Outcome, Journal } from '@/types/journal';
+import type { Outcome, WholeJournal } from '@/types/journal';
 
 import { Recorder } from './recorder';
 
@@ -33,7 +33,7 @@ const NEXT_STEPS: Readonly<Record<string, string>> = {
 };
 
 /** A few weeks in the life of someone made up. */
-export function sampleJournal(): Journal {
+export function sampleJournal(): WholeJournal {
 	const recorder = new Recorder('sample');
 
 	recorder.startDay('2027-01-19');

@@ -1,7 +1,7 @@
 import { promoteDraft, saveDraft } from '@/rules/commands/drafts';
 import { recordEntry, removeEntry } from '@/rules/commands/entries';
 import { setFocus } from '@/rules/commands/focus';
-import type { Journal } from '@/types/journal';
+import type { WholeJournal } from '@/types/journal';
 
 import { Recorder } from './recorder';
 
@@ -11,7 +11,7 @@ const TITLES = ['The noise the boiler makes', 'Whether to tell Jo', 'The letter 
  * One journal, as each of two devices has it after working apart. Both reworded the same drafts. The
  * other device also undid a day, and saved a draft as a matter.
  */
-export function divergedJournal(device: 'this' | 'other', rewordedDrafts: number): Journal {
+export function divergedJournal(device: 'this' | 'other', rewordedDrafts: number): WholeJournal {
 	const recorder = new Recorder('two devices');
 	recorder.startDay('2027-01-04');
 	const drafts = Array.from({ length: rewordedDrafts }, (_, index) =>

@@ -1,8 +1,8 @@
 import type { BackupState } from '@/types/backup-state';
 import type { Damage } from '@/types/damage';
-import type { Journal } from '@/types/journal';
+import type { WholeJournal } from '@/types/journal';
 
-export const EMPTY_JOURNAL: Journal = {
+export const EMPTY_JOURNAL: WholeJournal = {
 	drafts: [],
 	matters: [],
 	entries: [],

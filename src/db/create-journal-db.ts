@@ -24,7 +24,7 @@ import { askToKeepStorage } from '@/db/room';
 import { emptyRoot, type Root } from '@/db/root';
 import type { Writer } from '@/db/writer';
 import { UnreadableError } from '@/errors/unreadable-error';
-import type { Journal } from '@/types/journal';
+import type { WholeJournal } from '@/types/journal';
 import { createQueue, succeeds } from '@/utils/async';
 import { hasDamage, splitWaiting } from '@/utils/waiting';
 
@@ -73,7 +73,7 @@ export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): 
 		if (!isEqual(current, damage)) damage = current;
 	}
 
-	async function planFor(writer: Writer, journal: Journal): Promise<Plan> {
+	async function planFor(writer: Writer, journal: WholeJournal): Promise<Plan> {
 		const history = await read(writer, readHistory(writer.root, writer.root.volumes));
 		return planRewrite(writer.root, history, journal);
 	}

@@ -9,7 +9,7 @@ import { journalOf } from '@/db/reads';
 import type { Root } from '@/db/root';
 import { type AnyRow, buildTables, joinTables, rowsOf } from '@/db/tables';
 import { createVolumes, joinVolumes, type NewVolumes, type Volume } from '@/db/volumes';
-import type { ChangeEvent, Journal, Rows } from '@/types/journal';
+import type { ChangeEvent, WholeJournal, Rows } from '@/types/journal';
 import { without } from '@/utils/rows';
 
 /** Deals rows out to places. A new row joins the row that follows it, or else the last place. */
@@ -40,7 +40,7 @@ function withFigures({ listing: [rowsPage, historyPage], rows }: Volume, { event
 export async function planRewrite(
 	root: Root,
 	history: readonly ChangeEvent[][],
-	{ focusMatterId, ...records }: Journal,
+	{ focusMatterId, ...records }: WholeJournal,
 ): Promise<Plan> {
 	const journal = { ...records, unsaved: journalOf(root).unsaved };
 	const stored = root.volumes

@@ -7,7 +7,7 @@ import type { Root } from '@/db/root';
 import { joinTables, tablesWithout } from '@/db/tables';
 import { readKeys, readValues } from '@/db/values';
 import type { Volume } from '@/db/volumes';
-import type { ChangeEvent, Journal, Rows } from '@/types/journal';
+import type { ChangeEvent, WholeJournal, Rows } from '@/types/journal';
 import { without } from '@/utils/rows';
 
 /** What was read, and the root with any damage that reading came upon. */
@@ -25,7 +25,7 @@ export async function readHistory(
 }
 
 /** The root's rows and its volumes', with as much of their History as is given. */
-export function journalOf(root: Root, history: readonly ChangeEvent[][] = []): Journal & Rows {
+export function journalOf(root: Root, history: readonly ChangeEvent[][] = []): WholeJournal & Rows {
 	const parts = root.volumes.map(({ rows }, index) => ({ ...rows, events: history[index] }));
 	return {
 		...tablesWithout(joinTables([...parts, root.recent]), { matterIds: root.deletedMatterIds }),
@@ -33,7 +33,7 @@ export function journalOf(root: Root, history: readonly ChangeEvent[][] = []): J
 	};
 }
 
-export async function readAll(root: Root): Promise<Reading<Journal>> {
+export async function readAll(root: Root): Promise<Reading<WholeJournal>> {
 	const [history, checked] = await readHistory(root, root.volumes);
 	const { unsaved: _unsaved, ...journal } = journalOf(root, history);
 	return [journal, checked];

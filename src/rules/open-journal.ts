@@ -2,7 +2,14 @@ import groupBy from 'lodash/groupBy';
 
 import { RefusalError } from '@/errors/refusal-error';
 import type { ChangeSet } from '@/types/change-set';
-import type { DailyEntry, OpenJournal, Journal, LocalDate, Matter, Rows } from '@/types/journal';
+import type {
+	DailyEntry,
+	OpenJournal,
+	WholeJournal,
+	LocalDate,
+	Matter,
+	Rows,
+} from '@/types/journal';
 import { yearOf } from '@/utils/local-date';
 import { removalOf, type Row, without } from '@/utils/rows';
 
@@ -10,12 +17,17 @@ function byYear(entries: readonly DailyEntry[] = []): OpenJournal['entriesByYear
 	return groupBy(entries, (entry) => yearOf(entry.localDate));
 }
 
-export function toOpenJournal(journal: Journal & Partial<Rows>): OpenJournal {
+export function toOpenJournal(journal: WholeJournal & Partial<Rows>): OpenJournal {
 	const { drafts, matters, entries, unsaved = [], focusMatterId } = journal;
 	return { drafts, matters, unsaved, focusMatterId, entriesByYear: byYear(entries) };
 }
 
-export function toJournal({ drafts, matters, entriesByYear, focusMatterId }: OpenJournal): Journal {
+export function toWholeJournal({
+	drafts,
+	matters,
+	entriesByYear,
+	focusMatterId,
+}: OpenJournal): WholeJournal {
 	return {
 		drafts,
 		matters,

@@ -13,7 +13,7 @@ import { openBackup } from '@/services/backup-opening';
 import { readClock } from '@/services/clock';
 import { isSoundKey } from '@/services/recovery-key';
 import type { OutgoingFile, PickedFile } from '@/types/files';
-import type { Journal } from '@/types/journal';
+import type { WholeJournal } from '@/types/journal';
 
 async function fileText(plainText: string, recoveryKey: string | null): Promise<string> {
 	const bytes = new TextEncoder().encode(plainText);
@@ -29,7 +29,7 @@ async function fileText(plainText: string, recoveryKey: string | null): Promise<
  * rather than make a file that couldn't be restored.
  */
 export async function createBackupFile(
-	journal: Journal,
+	journal: WholeJournal,
 	recoveryKey: string | null,
 ): Promise<OutgoingFile> {
 	if (recoveryKey !== null && !isSoundKey(recoveryKey))

@@ -27,7 +27,7 @@ import { isBlankWriting } from '@/rules/writing';
 import { readClock } from '@/services/clock';
 import type { JournalStore } from '@/services/journal-store';
 import type { ChangeSet, Commit } from '@/types/change-set';
-import type { OpenJournal, Journal } from '@/types/journal';
+import type { OpenJournal, WholeJournal } from '@/types/journal';
 import { createQueue, succeeds } from '@/utils/async';
 import { hasDamage, splitWaiting } from '@/utils/waiting';
 
@@ -58,7 +58,7 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 	}
 
 	/** A journal that failed to open may be whole, so a restore never starts without it. */
-	async function mergeWith(backup: Journal): Promise<Merge> {
+	async function mergeWith(backup: WholeJournal): Promise<Merge> {
 		const { mergeJournals } = await import('@/rules/files/merge/merge-journals');
 		const ours = opened ?? (await open(true).catch(ignoreIfCorrupt));
 		return mergeJournals(ours ? await db.readAll() : EMPTY_JOURNAL, backup, ours?.unsaved);

@@ -12,7 +12,7 @@ import type {
 	Segment,
 	StatusAction,
 	Submission,
-	Journal,
+	WholeJournal,
 } from '@/types/journal';
 import type { TextField, TextOwner, Texts } from '@/types/unsaved-text';
 
@@ -49,7 +49,7 @@ export interface JournalWrites {
 	readonly discardText: (owner: TextOwner, fields: readonly TextField[]) => Promise<Commit>;
 	readonly moveTextToDraft: (unsavedId: string) => Promise<Commit>;
 	/** Joins a backup to all that can be read, and drops the damaged values that it makes up for. */
-	readonly restore: (backup: Journal) => Promise<Commit>;
+	readonly restore: (backup: WholeJournal) => Promise<Commit>;
 	/** Removes the damaged values, and the rows that wait for them. */
 	readonly giveUpDamage: () => Promise<Commit>;
 	/** Also forgets the `BackupState`, and works where the journal can't be opened. */
@@ -75,8 +75,8 @@ export interface JournalStore extends JournalWrites {
 	/** The `step_finished` events of one matter or of all, in order of writing. */
 	readonly listFinishedSteps: (matterId?: string) => Promise<readonly ChangeEvent[]>;
 	/** Includes the entries and History that wait for a matter that can't be read. */
-	readonly readAll: () => Promise<Journal>;
-	readonly previewRestore: (backup: Journal) => Promise<RestorePreview>;
+	readonly readAll: () => Promise<WholeJournal>;
+	readonly previewRestore: (backup: WholeJournal) => Promise<RestorePreview>;
 	/** The stored values as they are, whether or not they make sense. */
 	readonly readStored: () => Promise<Record<string, string | null>>;
 	/** The same object until the damage changes. */

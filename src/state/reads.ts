@@ -1,7 +1,7 @@
 import type { RestorePreview } from '@/services/journal-store';
 import { callStore } from '@/state/damage-slice';
 import type { AppThunk } from '@/state/store';
-import type { ChangeEvent, Journal } from '@/types/journal';
+import type { ChangeEvent, WholeJournal } from '@/types/journal';
 
 export function listEvents(matterId: string, latest?: number): AppThunk<readonly ChangeEvent[]> {
 	return callStore((store) => store.listEvents(matterId, latest));
@@ -11,11 +11,11 @@ export function listFinishedSteps(matterId?: string): AppThunk<readonly ChangeEv
 	return callStore((store) => store.listFinishedSteps(matterId));
 }
 
-export function readAll(): AppThunk<Journal> {
+export function readAll(): AppThunk<WholeJournal> {
 	return callStore((store) => store.readAll());
 }
 
-export function previewRestore(backup: Journal): AppThunk<RestorePreview> {
+export function previewRestore(backup: WholeJournal): AppThunk<RestorePreview> {
 	return callStore((store) => store.previewRestore(backup));
 }
 

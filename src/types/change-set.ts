@@ -1,4 +1,4 @@
-import type { Journal, Rows } from '@/types/journal';
+import type { WholeJournal, Rows } from '@/types/journal';
 
 /** All that one command changes. Storage commits it whole, then Redux applies it. */
 export interface ChangeSet {
@@ -9,7 +9,7 @@ export interface ChangeSet {
 	readonly deletedMatterId?: string;
 	readonly focus?: { readonly focusMatterId: string | null };
 	/** Stands in for the whole journal, and comes alone. */
-	readonly replacement?: Journal & Partial<Rows>;
+	readonly replacement?: WholeJournal & Partial<Rows>;
 }
 
 export interface Commit {

@@ -10,18 +10,20 @@ export type Instant = string;
 export type LocalDate = string;
 
 /** Every row and the focus. Its events are in order of writing. */
-export type Journal = Readonly<InferOutput<typeof journalSchema>>;
+export type WholeJournal = Readonly<InferOutput<typeof journalSchema>>;
 
 /** The tables that a device stores. */
-export type Rows = Omit<Journal, 'focusMatterId'> & { readonly unsaved: readonly UnsavedText[] };
+export type Rows = Omit<WholeJournal, 'focusMatterId'> & {
+	readonly unsaved: readonly UnsavedText[];
+};
 
-export type Draft = Journal['drafts'][number];
+export type Draft = WholeJournal['drafts'][number];
 
-export type Matter = Journal['matters'][number];
+export type Matter = WholeJournal['matters'][number];
 
-export type DailyEntry = Journal['entries'][number];
+export type DailyEntry = WholeJournal['entries'][number];
 
-export type ChangeEvent = Journal['events'][number];
+export type ChangeEvent = WholeJournal['events'][number];
 
 /** One day's answer. The `entry_*` events hold its JSON text in `before` and `after`. */
 export type DayAnswer = Readonly<InferOutput<typeof answerTextSchema>>;
@@ -48,7 +50,7 @@ export interface Submission extends Writing {
 }
 
 /** The journal as the rules and Redux hold it, which is without its History. */
-export interface OpenJournal extends Omit<Journal & Rows, 'entries' | 'events'> {
+export interface OpenJournal extends Omit<WholeJournal & Rows, 'entries' | 'events'> {
 	/** So that recording a day touches one year, however many exist. */
 	readonly entriesByYear: Readonly<Record<string, readonly DailyEntry[]>>;
 }

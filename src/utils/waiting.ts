@@ -1,16 +1,16 @@
 import partition from 'lodash/partition';
 
 import type { Damage } from '@/types/damage';
-import type { Journal } from '@/types/journal';
+import type { WholeJournal } from '@/types/journal';
 
 interface SplitJournal {
 	/** What a person sees. */
-	readonly journal: Journal;
+	readonly journal: WholeJournal;
 	/** The entries and History of matters that can't be read. They wait for a restore. */
-	readonly waiting: Pick<Journal, 'entries' | 'events'>;
+	readonly waiting: Pick<WholeJournal, 'entries' | 'events'>;
 }
 
-export function splitWaiting(all: Journal): SplitJournal {
+export function splitWaiting(all: WholeJournal): SplitJournal {
 	const matterIds = new Set<string | null>(all.matters.map((matter) => matter.id));
 	const hasMatter = (row: { readonly matterId: string }): boolean => matterIds.has(row.matterId);
 	const [entries, waitingEntries] = partition(all.entries, hasMatter);

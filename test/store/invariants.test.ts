@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { toOpenJournal, toJournal } from '@/rules/open-journal';
+import { toOpenJournal, toWholeJournal } from '@/rules/open-journal';
 import { launch } from '@/state/launch';
 import { createAppStore } from '@/state/store';
 
@@ -57,8 +57,8 @@ test('overlapping commands, some failing, keep the rules, and Redux, the store a
 					const { events } = journal;
 					journal = await store.readAll();
 					expectInvariants(journal, events);
-					expect(toJournal(app.getState().journal)).toEqual(
-						toJournal(toOpenJournal(journal)),
+					expect(toWholeJournal(app.getState().journal)).toEqual(
+						toWholeJournal(toOpenJournal(journal)),
 					);
 					journal.events.forEach((event) => kindsSeen.add(event.kind));
 				}

@@ -1,5 +1,5 @@
 import { EMPTY_JOURNAL, NO_BACKUPS, NO_DAMAGE } from '@/constants/empty-journal';
-import { applyChange, toOpenJournal, toJournal } from '@/rules/open-journal';
+import { applyChange, toOpenJournal, toWholeJournal } from '@/rules/open-journal';
 import { removalOf, without } from '@/utils/rows';
 
 const { createJournalStore } = jest.requireActual('@/services/create-journal-store');
@@ -26,12 +26,12 @@ export function createMemoryStore(journal = EMPTY_JOURNAL) {
 		return true;
 	};
 
-	const readAll = async () => ({ ...toJournal(state), events });
+	const readAll = async () => ({ ...toWholeJournal(state), events });
 
 	const store = createJournalStore({
 		open: async () => {
 			failIfTold('open');
-			return { ...toJournal(state), unsaved: state.unsaved };
+			return { ...toWholeJournal(state), unsaved: state.unsaved };
 		},
 		commit,
 		commitDeletion: commit,

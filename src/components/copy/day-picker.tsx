@@ -5,7 +5,7 @@ import { Calendar } from '@/components/log/calendar';
 import { CalendarDay } from '@/components/log/calendar-day';
 import { useCalendar } from '@/hooks/log/use-calendar';
 import { monthsWritten } from '@/rules/files/readable-copy/period';
-import { toJournal } from '@/rules/open-journal';
+import { toWholeJournal } from '@/rules/open-journal';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { LocalDate } from '@/types/journal';
@@ -22,7 +22,7 @@ export function DayPicker({ chosen, onPick }: DayPickerProps): JSX.Element {
 	const journal = useAppSelector((state) => state.journal);
 	const clock = useAppSelector((state) => state.clock);
 	const months = useMemo(
-		() => monthsWritten(toJournal(journal), clock.today, clock),
+		() => monthsWritten(toWholeJournal(journal), clock.today, clock),
 		[journal, clock],
 	);
 	const paging = useCalendar(months, firstOfMonth(chosen ?? clock.today));

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { COPY_WORDS } from '@/constants/words/copy';
 import { composeCopy } from '@/rules/files/readable-copy/document';
-import { toJournal } from '@/rules/open-journal';
+import { toWholeJournal } from '@/rules/open-journal';
 import { listEvents, listFinishedSteps, readAll } from '@/state/reads';
 import { type AppThunk, useAppDispatch, useAppSelector } from '@/state/store';
 import type { CopyBlock, CopyChoices } from '@/types/copy';
@@ -54,7 +54,7 @@ export function useCopyDocument(choices: CopyChoices): CopyDocument {
 	const blocks = useMemo(
 		() =>
 			events
-				? composeCopy({ ...toJournal(journal), events }, choices, clock, clock.today)
+				? composeCopy({ ...toWholeJournal(journal), events }, choices, clock, clock.today)
 				: [],
 		[journal, events, choices, clock],
 	);

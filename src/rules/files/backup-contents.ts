@@ -2,14 +2,14 @@ import * as v from 'valibot';
 
 import { type BrokenRule, brokenRule, type WaitingRows } from '@/rules/files/invariants';
 import type { FilePart, Place, RowField, RowList, RowPlace } from '@/types/backup-place';
-import type { Instant, Journal } from '@/types/journal';
+import type { Instant, WholeJournal } from '@/types/journal';
 import { instant, journalSchema } from '@/types/schema';
 import { isFarDate } from '@/utils/local-date';
 import { createQuickLists } from '@/utils/quick-lists';
 
 export interface BackupContents {
 	readonly exportedAt: Instant;
-	readonly journal: Journal;
+	readonly journal: WholeJournal;
 	readonly waiting: WaitingRows;
 }
 

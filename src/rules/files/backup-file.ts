@@ -4,7 +4,7 @@ import { LARGEST_BACKUP_MB } from '@/constants/limits';
 import { BackupError } from '@/errors/backup-error';
 import { type BackupContents, placeOf } from '@/rules/files/backup-contents';
 import { readBackupJson } from '@/rules/files/backup-json';
-import type { Instant, Journal } from '@/types/journal';
+import type { Instant, WholeJournal } from '@/types/journal';
 import { FORMAT_VERSION } from '@/types/schema';
 import { splitWaiting } from '@/utils/waiting';
 
@@ -14,7 +14,7 @@ const SEALED_FORMAT = 'setdown-backup-encrypted';
 export interface Backup {
 	readonly exportedAt: Instant;
 	/** With any entries and History that wait for their matter. */
-	readonly journal: Journal;
+	readonly journal: WholeJournal;
 }
 
 export interface SealedBackup {

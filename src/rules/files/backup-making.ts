@@ -7,7 +7,7 @@ import type { Backup } from '@/rules/files/backup-file';
 import { findMatter } from '@/rules/open-journal';
 import { draftHeadline } from '@/rules/writing';
 import type { RecordName, RowPlace } from '@/types/backup-place';
-import type { Draft, Matter, Journal } from '@/types/journal';
+import type { Draft, Matter, WholeJournal } from '@/types/journal';
 import { takeCharacters } from '@/utils/characters';
 import { isFarDate } from '@/utils/local-date';
 import { splitWaiting } from '@/utils/waiting';
@@ -17,7 +17,7 @@ function distinct<Row>(rows: readonly Row[]): Row[] {
 }
 
 /** Mends the faults that cost no word to mend: a row held twice, and a focus on a closed matter. */
-function mended({ drafts, matters, entries, events, focusMatterId }: Journal): Journal {
+function mended({ drafts, matters, entries, events, focusMatterId }: WholeJournal): WholeJournal {
 	return {
 		drafts: distinct(drafts),
 		matters: distinct(matters),
@@ -38,7 +38,7 @@ function titleOf(row: Partial<Draft | Matter> = {}): string {
 	return takeCharacters(headline, LIMITS.title);
 }
 
-function nameRecord(journal: Journal, { section, list, index }: RowPlace): RecordName {
+function nameRecord(journal: WholeJournal, { section, list, index }: RowPlace): RecordName {
 	if (section === 'waiting') return { list: section, title: '', day: '' };
 	if (list === 'drafts' || list === 'matters')
 		return { list, title: titleOf(journal[list][index]), day: '' };

@@ -7,10 +7,10 @@ import {
 	type RowFault,
 } from '@/rules/files/row-faults';
 import type { Place, RowList, RowPlace } from '@/types/backup-place';
-import type { DailyEntry, Journal } from '@/types/journal';
+import type { DailyEntry, WholeJournal } from '@/types/journal';
 import { dayKey, type Row } from '@/utils/rows';
 
-export type WaitingRows = Pick<Journal, 'entries' | 'events'>;
+export type WaitingRows = Pick<WholeJournal, 'entries' | 'events'>;
 
 export interface BrokenRule {
 	readonly fault: JournalFault;
@@ -25,7 +25,7 @@ function watchForRepeats(): (key: string) => boolean {
 
 /** The first rule that a journal breaks. Rows in `waiting` keep all but that of having a matter. */
 export function brokenRule(
-	{ drafts, matters, entries, events, focusMatterId }: Journal,
+	{ drafts, matters, entries, events, focusMatterId }: WholeJournal,
 	waiting: WaitingRows = { entries: [], events: [] },
 ): BrokenRule | null {
 	const statuses = new Map(matters.map((matter) => [matter.id, matter.status]));

@@ -3,7 +3,7 @@ import type {
 	DailyEntry,
 	Draft,
 	Instant,
-	Journal,
+	WholeJournal,
 	Matter,
 	MatterStatus,
 	Segment,
@@ -74,7 +74,7 @@ const REORDER: Readonly<Record<MatterOrder, (newest: Matter[]) => Matter[]>> = {
 
 /** What the Matters screen shows, and what `JournalStore.listMatters` resolves to. */
 export function listMatters(
-	{ matters, focusMatterId }: Pick<Journal, 'matters' | 'focusMatterId'>,
+	{ matters, focusMatterId }: Pick<WholeJournal, 'matters' | 'focusMatterId'>,
 	segment: Segment,
 	query: string,
 	order: MatterOrder = 'newest',

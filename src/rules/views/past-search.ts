@@ -6,7 +6,7 @@ import { orderEntries } from '@/rules/views/lists';
 import type { PastRows } from '@/rules/views/past';
 import {
 	type Search,
-	searchEntries,
+	searchDailyNotes,
 	searchFinishedSteps,
 	searchWholeMatters,
 } from '@/rules/views/search';
@@ -74,7 +74,7 @@ export function createPastSearch(rows: PastRows, zone: Zone): PastSearch {
 
 		for (const { id, matterId, at, before } of searchFinishedSteps(steps, query, most))
 			add(id, matterId, dayOf(at), [{ kind: 'finished', text: before ?? '' }]);
-		for (const { id, matterId, localDate, outcome, note } of searchEntries(
+		for (const { id, matterId, localDate, outcome, note } of searchDailyNotes(
 			entries,
 			query,
 			most,
@@ -89,7 +89,7 @@ export function createPastSearch(rows: PastRows, zone: Zone): PastSearch {
 		const { matters, entries, steps } = prepare();
 		return [
 			...inSlices(searchWholeMatters, matters),
-			...inSlices(searchEntries, entries),
+			...inSlices(searchDailyNotes, entries),
 			...inSlices(searchFinishedSteps, steps),
 		];
 	}

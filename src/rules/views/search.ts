@@ -63,6 +63,6 @@ export const searchWholeMatters = createSearch<Matter>((matter) => [
 	matter.closingWords ?? '',
 ]);
 
-export const searchEntries = createSearch<DailyEntry>(({ note }) => [note]);
+export const searchDailyNotes = createSearch<DailyEntry>(({ note }) => [note]);
 
 export const searchFinishedSteps = createSearch<ChangeEvent>(({ before }) => [before ?? '']);

@@ -7,7 +7,7 @@ import { setFocus } from '@/rules/commands/focus';
 import { saveMatter } from '@/rules/commands/matters';
 import { setStatus } from '@/rules/commands/status';
 import { mergeJournals } from '@/rules/files/merge/merge-journals';
-import { applyChange, toOpenJournal, toJournal } from '@/rules/open-journal';
+import { applyChange, toOpenJournal, toWholeJournal } from '@/rules/open-journal';
 import { NO_WRITING, toWriting } from '@/rules/writing';
 import { splitWaiting } from '@/utils/waiting';
 
@@ -44,7 +44,10 @@ export class Device {
 		const events = this.journal.events
 			.filter((event) => event.matterId !== change.deletedMatterId)
 			.concat(change.added?.events ?? []);
-		this.journal = { ...toJournal(applyChange(toOpenJournal(this.journal), change)), events };
+		this.journal = {
+			...toWholeJournal(applyChange(toOpenJournal(this.journal), change)),
+			events,
+		};
 		return change;
 	}
 

@@ -3,12 +3,12 @@ import uniqBy from 'lodash/uniqBy';
 import { deriveId } from '@/rules/files/merge/derived-ids';
 import { groupBackup, type GroupedJournal } from '@/rules/files/merge/matter-rows';
 import { isSameRow } from '@/rules/files/merge/same-rows';
-import type { ChangeEvent, DailyEntry, Draft, Matter, Journal } from '@/types/journal';
+import type { ChangeEvent, DailyEntry, Draft, Matter, WholeJournal } from '@/types/journal';
 import { dayKey } from '@/utils/rows';
 
 type AnyRow = Draft | Matter | DailyEntry | ChangeEvent;
 
-function allRows({ drafts, matters, entries, events }: Journal): AnyRow[] {
+function allRows({ drafts, matters, entries, events }: WholeJournal): AnyRow[] {
 	return ([] as AnyRow[]).concat(drafts, matters, entries, events);
 }
 

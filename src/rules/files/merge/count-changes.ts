@@ -2,7 +2,7 @@ import difference from 'lodash/difference';
 import differenceBy from 'lodash/differenceBy';
 
 import { areSameRows } from '@/rules/files/merge/same-rows';
-import type { Draft, Journal } from '@/types/journal';
+import type { Draft, WholeJournal } from '@/types/journal';
 import { dayKey } from '@/utils/rows';
 import { splitWaiting } from '@/utils/waiting';
 
@@ -37,8 +37,8 @@ function compare<Row>(
 }
 
 export function countChanges(
-	ours: Journal,
-	merged: Journal,
+	ours: WholeJournal,
+	merged: WholeJournal,
 	promoted: ReadonlySet<Draft>,
 ): ChangeCounts {
 	const [before, after] = [splitWaiting(ours).journal, splitWaiting(merged).journal];

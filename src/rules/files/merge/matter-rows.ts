@@ -1,5 +1,5 @@
 import { areSameRows, isSameRow } from '@/rules/files/merge/same-rows';
-import type { ChangeEvent, DailyEntry, Matter, Journal } from '@/types/journal';
+import type { ChangeEvent, DailyEntry, Matter, WholeJournal } from '@/types/journal';
 
 /** A matter with all that belongs to it. Without the matter, the rest waits for it. */
 export interface MatterRows {
@@ -10,7 +10,7 @@ export interface MatterRows {
 
 export type RowsByMatter = ReadonlyMap<string, MatterRows>;
 
-export interface GroupedJournal extends Journal {
+export interface GroupedJournal extends WholeJournal {
 	readonly byMatter: RowsByMatter;
 }
 
@@ -28,7 +28,7 @@ export function rowsOf(byMatter: RowsByMatter, id: string): MatterRows {
 	return byMatter.get(id) ?? emptyGroup();
 }
 
-export function groupByMatter(journal: Journal): GroupedJournal {
+export function groupByMatter(journal: WholeJournal): GroupedJournal {
 	const byMatter = new Map<string, Group>();
 	const groupOf = (id: string): Group => {
 		let group = byMatter.get(id);
@@ -50,7 +50,7 @@ function isAlreadyHere(ours: MatterRows, theirs: MatterRows): boolean {
 }
 
 /** Most of a backup is usually here already. Such a matter gets our group, so `===` tells. */
-export function groupBackup(ours: GroupedJournal, backup: Journal): GroupedJournal {
+export function groupBackup(ours: GroupedJournal, backup: WholeJournal): GroupedJournal {
 	const byMatter = new Map(groupByMatter(backup).byMatter);
 	for (const [id, theirRows] of byMatter) {
 		const ourRows = ours.byMatter.get(id);

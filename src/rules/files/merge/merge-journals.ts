@@ -12,7 +12,7 @@ import { mergeFocus } from '@/rules/files/merge/merge-focus';
 import { mergeMatter } from '@/rules/files/merge/merge-matter';
 import { findPromotedDrafts } from '@/rules/files/merge/promoted-drafts';
 import { inOurPlaces } from '@/rules/files/merge/same-rows';
-import type { Draft, Journal, Rows } from '@/types/journal';
+import type { Draft, WholeJournal, Rows } from '@/types/journal';
 import { dayKey } from '@/utils/rows';
 
 export interface MergeSummary extends ChangeCounts {
@@ -21,7 +21,7 @@ export interface MergeSummary extends ChangeCounts {
 }
 
 export interface Merge {
-	readonly journal: Journal;
+	readonly journal: WholeJournal;
 	readonly summary: MergeSummary;
 }
 
@@ -58,7 +58,7 @@ function mergeGrouped(
 	return { journal, summary: { ...countChanges(ours, journal, promoted), twoWordings } };
 }
 
-function isEmpty({ drafts, matters, entries, events, focusMatterId }: Journal): boolean {
+function isEmpty({ drafts, matters, entries, events, focusMatterId }: WholeJournal): boolean {
 	return !focusMatterId && [drafts, matters, entries, events].every((rows) => rows.length === 0);
 }
 
@@ -67,8 +67,8 @@ function isEmpty({ drafts, matters, entries, events, focusMatterId }: Journal): 
  * unchanged ones their identity, so that storage can tell which pages to rewrite.
  */
 export function mergeJournals(
-	ours: Journal,
-	theirs: Journal,
+	ours: WholeJournal,
+	theirs: WholeJournal,
 	unsaved: Rows['unsaved'] = [],
 ): Merge {
 	if (isEmpty(ours)) {

@@ -7,7 +7,7 @@ import { matterBlocks } from '@/rules/files/readable-copy/matter-blocks';
 import { spanOf } from '@/rules/files/readable-copy/period';
 import { mattersIn, orderDrafts, SEGMENTS } from '@/rules/views/lists';
 import type { CopyBlock, CopyChoices } from '@/types/copy';
-import type { Draft, Journal, LocalDate, Matter } from '@/types/journal';
+import type { Draft, WholeJournal, LocalDate, Matter } from '@/types/journal';
 import type { Region } from '@/types/region';
 import { createDateFormats, type DateFormats } from '@/utils/date-format';
 import { toOneLine } from '@/utils/text';
@@ -27,7 +27,7 @@ function draftBlocks(draft: Draft, dates: DateFormats): CopyBlock[] {
 
 /** What the preview, the PDF and the Markdown all show. Empty if the choices take nothing in. */
 export function composeCopy(
-	journal: Journal,
+	journal: WholeJournal,
 	{ matterIds, period, hasDrafts, hasHistory }: CopyChoices,
 	region: Region,
 	today: LocalDate,

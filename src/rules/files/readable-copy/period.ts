@@ -1,5 +1,5 @@
 import type { CopyPeriod } from '@/types/copy';
-import type { Instant, Journal, LocalDate } from '@/types/journal';
+import type { Instant, WholeJournal, LocalDate } from '@/types/journal';
 import type { Zone } from '@/types/region';
 import { localDateOf } from '@/utils/date-format';
 import { firstOfMonth, shiftDays, shiftMonths } from '@/utils/local-date';
@@ -41,7 +41,7 @@ export function spanOf(period: CopyPeriod, today: LocalDate, zone: Zone): Span {
 
 /** This month, and each earlier one in which something was written. Newest first. */
 export function monthsWritten(
-	{ matters, drafts, entries }: Journal,
+	{ matters, drafts, entries }: WholeJournal,
 	today: LocalDate,
 	zone: Zone,
 ): LocalDate[] {
