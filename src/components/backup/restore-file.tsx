@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import type { JSX } from 'react';
 
+import { ChooseFileNotice } from '@/components/backup/choose-file-notice';
 import { StepPage } from '@/components/backup/step-page';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
-import { TaskStatus } from '@/components/ui/task-status';
-import { COMMON_WORDS } from '@/constants/words/common';
 import { RESTORE_WORDS } from '@/constants/words/restore';
 import type { Task } from '@/hooks/ui/use-task';
 import { selectUnreadableReason } from '@/state/launch-error';
@@ -41,23 +39,13 @@ export function RestoreFile({ task, onChoose }: RestoreFileProps): JSX.Element {
 					/>
 				</QuietNotice>
 			) : (
-				<QuietNotice
-					level={1}
+				<ChooseFileNotice
 					icon={FolderInput}
 					title={RESTORE_WORDS.action}
 					line={RESTORE_WORDS.introduction}
-				>
-					<TaskStatus {...task} />
-					{task.progress ? (
-						<PillButton
-							variant="ghost"
-							label={COMMON_WORDS.cancel}
-							onPress={router.back}
-						/>
-					) : (
-						<PillButton label={RESTORE_WORDS.choose} onPress={onChoose} />
-					)}
-				</QuietNotice>
+					task={task}
+					onChoose={onChoose}
+				/>
 			)}
 		</StepPage>
 	);

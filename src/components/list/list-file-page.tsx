@@ -1,14 +1,12 @@
-import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { JSX } from 'react';
 
+import { ChooseFileNotice } from '@/components/backup/choose-file-notice';
 import { StepPage } from '@/components/backup/step-page';
 import { LeftOut } from '@/components/list/left-out';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
-import { TaskStatus } from '@/components/ui/task-status';
-import { COMMON_WORDS } from '@/constants/words/common';
 import { LIST_WORDS } from '@/constants/words/list-import';
 import { RESTORE_WORDS } from '@/constants/words/restore';
 import type { Task } from '@/hooks/ui/use-task';
@@ -37,23 +35,13 @@ export function ListFilePage({ task, leftOut, onChoose }: ListFilePageProps): JS
 					<PillButton label={RESTORE_WORDS.chooseAnother} onPress={onChoose} />
 				</QuietNotice>
 			) : (
-				<QuietNotice
-					level={1}
+				<ChooseFileNotice
 					icon={ListPlus}
 					title={LIST_WORDS.action}
 					line={task.progress ? LIST_WORDS.readingLine : LIST_WORDS.introduction}
-				>
-					<TaskStatus {...task} />
-					{task.progress ? (
-						<PillButton
-							variant="ghost"
-							label={COMMON_WORDS.cancel}
-							onPress={router.back}
-						/>
-					) : (
-						<PillButton label={RESTORE_WORDS.choose} onPress={onChoose} />
-					)}
-				</QuietNotice>
+					task={task}
+					onChoose={onChoose}
+				/>
 			)}
 		</StepPage>
 	);
