@@ -31,7 +31,10 @@ const phone = (platform) => {
 		testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
 		testPathIgnorePatterns: ['<rootDir>/test/project/', ...leftOut],
 		resolver: 'react-native-reanimated/jest/resolver',
-		transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+		transform: {
+			'\\.po$': '<rootDir>/test/support/catalogue-transform.js',
+			'\\.mjs$': preset.transform['\\.[jt]sx?$'],
+		},
 		transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
 		moduleNameMapper: {
 			'\\.css$': '<rootDir>/test/support/empty-module.ts',

@@ -8,7 +8,15 @@ Promise.withResolvers ??= function withResolvers() {
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+config.transformer.babelTransformerPath = require.resolve('./scripts/metro-transformer');
+config.resolver.sourceExts.push('po');
+// In a browser, a module runs when it is first used, and not at launch.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+	transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
+module.exports = withUniwindConfig(config, {
 	cssEntryFile: './src/global.css',
 	dtsFile: './src/uniwind-types.d.ts',
 });

@@ -2,7 +2,8 @@ import compact from 'lodash/compact';
 import { Platform } from 'react-native';
 
 import { BACKUP_FAULTS, UNMADE_FAULTS } from '@/constants/words/backup-faults';
-import { PLACE_WORDS, RECORD_WORDS } from '@/constants/words/backup-places';
+import { FILE_PARTS, PLACE_WORDS, RECORD_WORDS, ROW_FIELDS } from '@/constants/words/backup-places';
+import { COMMON_WORDS } from '@/constants/words/common';
 import { LIST_FAULTS } from '@/constants/words/list-faults';
 import { REFUSALS, TROUBLE_WORDS, UNREADABLE_CAUSES } from '@/constants/words/trouble';
 import { BackupError, UnmadeBackupError } from '@/errors/backup-error';
@@ -12,19 +13,23 @@ import { RefusalError } from '@/errors/refusal-error';
 import { UnreadableError } from '@/errors/unreadable-error';
 import type { Place, RecordName } from '@/types/backup-place';
 import { isolate } from '@/utils/direction';
+import { verbatim } from '@/utils/localised';
 import { isDatabaseCorrupt, isStorageFull } from '@/utils/storage-errors';
 
 function describePlace(place: Place): string {
 	if ('line' in place) return PLACE_WORDS.line(place.line);
-	return 'part' in place ? PLACE_WORDS.parts[place.part] : PLACE_WORDS.row(place);
+	if ('part' in place) return FILE_PARTS[place.part];
+	const { section, list, index, field } = place;
+	const inList = { ...PLACE_WORDS.journal, ...PLACE_WORDS[section] }[list];
+	return inList(PLACE_WORDS.ordinal(index + 1), field && ROW_FIELDS[field]);
 }
 
 function describeRecord({ list, title, day }: RecordName): string {
-	return RECORD_WORDS[list](isolate(title || RECORD_WORDS.untitled), day);
+	return RECORD_WORDS[list](verbatim(isolate(title || RECORD_WORDS.untitled)), day);
 }
 
 function sentences(first: string, second?: string): string {
-	return second ? `${first} ${second}` : first;
+	return second ? COMMON_WORDS.sentences(first, second) : first;
 }
 
 /** What to tell the person. An error that isn't ours gets `otherwise`, never its own message. */

@@ -1,3 +1,5 @@
+import { isMirrored } from '@/utils/language';
+
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const LETTER = /\p{L}/u;
 
@@ -21,7 +23,13 @@ export function splitByDirection(text: string): string[] {
 	return blocks.map((paragraphs) => paragraphs.join('\n'));
 }
 
-/** Fences off words that could otherwise reorder the sentence around them. */
+/** Text with no letters runs as the interface does. */
+export function runsAgainstInterface(text: string): boolean {
+	return isMirrored() ? LETTER.test(text) && !isRightToLeft(text) : isRightToLeft(text);
+}
+
+/** Fences off words that could otherwise reorder the sentence around them, or be reordered by it. */
 export function isolate(text: string): string {
-	return RIGHT_TO_LEFT.test(text) || /[\u202b\u202e]/.test(text) ? `\u2068${text}\u2069` : text;
+	const isAtRisk = isMirrored() || RIGHT_TO_LEFT.test(text) || /[\u202b\u202e]/.test(text);
+	return isAtRisk ? `\u2068${text}\u2069` : text;
 }

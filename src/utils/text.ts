@@ -23,3 +23,8 @@ export function toOneLine(text: string): string {
 export function unbroken(text: string): string {
 	return text.replaceAll(' ', '\u00a0');
 }
+
+/** For a sentence that ends in a date, which may have a full stop of its own: "3 апр." */
+export function oneStop(sentence: string): string {
+	return sentence.replaceAll('..', '.');
+}

@@ -1,5 +1,5 @@
 import { EMPTY_JOURNAL } from '@/constants/empty-journal';
-import { PLACE_WORDS } from '@/constants/words/backup-places';
+import { BackupError } from '@/errors/backup-error';
 import { createBackupFile } from '@/services/backup';
 import { describeFailure } from '@/utils/describe-failure';
 
@@ -116,7 +116,9 @@ test.each([
 	[1001, '1,001st'],
 ])('row %i is the %s', (position, ordinal) => {
 	const place = { section: 'journal', list: 'drafts', index: position - 1 };
-	expect(PLACE_WORDS.row(place)).toBe(`The trouble is in the ${ordinal} draft.`);
+	expect(describeFailure(new BackupError('malformed', place))).toContain(
+		`. The trouble is in the ${ordinal} draft.`,
+	);
 });
 
 describe('dates', () => {

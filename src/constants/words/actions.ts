@@ -1,44 +1,57 @@
-import { COMMON_WORDS } from '@/constants/words/common';
+import { msg } from '@lingui/core/macro';
 
-const SAME_FOCUS = "Your focus wasn't changed.";
+import { localised } from '@/utils/localised';
 
-export const ACTION_WORDS = {
-	title: 'Actions',
-	focus: { name: 'Set as Focus', done: 'This is now your focus', notDone: SAME_FOCUS },
+const SAME_FOCUS = msg`Your focus wasn't changed.`;
+
+export const ACTION_WORDS = localised({
+	title: msg`Actions`,
+	focus: { name: msg`Set as Focus`, done: msg`This is now your focus`, notDone: SAME_FOCUS },
 	unfocus: {
-		name: 'Remove from Focus',
-		done: 'This is no longer your focus',
+		name: msg`Remove from Focus`,
+		done: msg`This is no longer your focus`,
 		notDone: SAME_FOCUS,
 	},
 	complete: {
-		name: 'Complete',
-		line: "It's resolved",
-		notDone: "The matter wasn't completed.",
+		name: msg({
+			message: 'Complete',
+			comment: 'A verb, on a narrow tile: the worry is resolved.',
+		}),
+		line: msg`It's resolved`,
+		notDone: msg`The matter wasn't completed.`,
 	},
 	end: {
-		name: 'End',
-		line: "I'm letting it go",
-		notDone: "The matter wasn't ended.",
+		name: msg({
+			message: 'End',
+			comment:
+				'A verb, on a narrow tile: the person lets the worry go, unresolved. It is no failure.',
+		}),
+		line: msg`I'm letting it go`,
+		notDone: msg`The matter wasn't ended.`,
 	},
-	reopen: { name: 'Reopen', done: 'Moved to Active', notDone: "The matter wasn't reopened." },
+	reopen: {
+		name: msg`Reopen`,
+		done: msg`Moved to Active`,
+		notDone: msg`The matter wasn't reopened.`,
+	},
 	archive: {
-		name: 'Archive',
-		done: 'Moved to the archive',
-		notDone: "The matter wasn't archived.",
+		name: msg({ message: 'Archive', comment: 'A verb, on a narrow tile.' }),
+		done: msg`Moved to the archive`,
+		notDone: msg`The matter wasn't archived.`,
 	},
 	restore: {
-		name: 'Restore',
-		done: 'Moved out of the archive',
-		notDone: "The matter wasn't restored.",
+		name: msg({ message: 'Restore', context: 'from the archive' }),
+		done: msg`Moved out of the archive`,
+		notDone: msg`The matter wasn't restored.`,
 	},
 	delete: {
-		name: COMMON_WORDS.delete,
-		done: 'Matter deleted',
-		notDone: "The matter wasn't deleted.",
+		name: msg`Delete`,
+		done: msg`Matter deleted`,
+		notDone: msg`The matter wasn't deleted.`,
 	},
 	askDelete: {
-		title: 'Delete this matter?',
-		body: "Its steps, daily log and History go with it. This can't be undone.",
-		verb: COMMON_WORDS.delete,
+		title: msg`Delete this matter?`,
+		body: msg`Its steps, daily log and History go with it. This can't be undone.`,
+		verb: msg`Delete`,
 	},
-} as const;
+});

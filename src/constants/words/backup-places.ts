@@ -1,85 +1,112 @@
-import type { FilePart, RowField, RowList, RowPlace } from '@/types/backup-place';
+import { i18n } from '@lingui/core';
+import { msg, selectOrdinal, t } from '@lingui/core/macro';
 
-const FIRST_ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(
-	' ',
-);
+import type { FilePart, RowField } from '@/types/backup-place';
+import { localised } from '@/utils/localised';
 
-/** "first" or "22nd". Hermes has no `Intl.PluralRules` to choose the ending. */
-function ordinal(position: number): string {
-	const isTeen = Math.floor(position / 10) % 10 === 1;
-	const ending = (isTeen ? undefined : ['th', 'st', 'nd', 'rd'][position % 10]) ?? 'th';
-	return FIRST_ORDINALS[position - 1] ?? `${position.toLocaleString('en')}${ending}`;
-}
+export const ROW_FIELDS: Readonly<Record<RowField, string>> = localised({
+	id: msg({ message: 'id', context: 'field of a record' }),
+	title: msg({ message: 'title', context: 'field of a record' }),
+	note: msg({ message: 'note', context: 'field of a record' }),
+	firstStep: msg({ message: 'first step', context: 'field of a record' }),
+	status: msg({ message: 'status', context: 'field of a record' }),
+	statusBeforeArchive: msg({ message: 'status before archiving', context: 'field of a record' }),
+	createdAt: msg({ message: 'date of creation', context: 'field of a record' }),
+	updatedAt: msg({ message: 'date of last change', context: 'field of a record' }),
+	closedAt: msg({ message: 'date of closing', context: 'field of a record' }),
+	sourceDraftId: msg({ message: 'link to its draft', context: 'field of a record' }),
+	hasFinishedStep: msg({ message: 'mark of a finished step', context: 'field of a record' }),
+	closingWords: msg({ message: 'closing words', context: 'field of a record' }),
+	matterId: msg({ message: 'link to its matter', context: 'field of a record' }),
+	localDate: msg({ message: 'day', context: 'field of a record' }),
+	outcome: msg({ message: 'answer', context: 'field of a record' }),
+	recordedAt: msg({ message: 'time of recording', context: 'field of a record' }),
+	at: msg({ message: 'time', context: 'field of a record' }),
+	kind: msg({ message: 'kind', context: 'field of a record' }),
+	field: msg({ message: 'name for what was edited', context: 'field of a record' }),
+	before: msg({ message: 'earlier wording', context: 'field of a record' }),
+	after: msg({ message: 'later wording', context: 'field of a record' }),
+});
 
-const ROWS: Readonly<Record<RowList, string>> = {
-	drafts: 'draft',
-	matters: 'matter',
-	entries: 'daily entry',
-	events: 'History line',
-};
-
-const FIELDS: Readonly<Record<RowField, string>> = {
-	id: 'id',
-	title: 'title',
-	note: 'note',
-	firstStep: 'first step',
-	status: 'status',
-	statusBeforeArchive: 'status before archiving',
-	createdAt: 'date of creation',
-	updatedAt: 'date of last change',
-	closedAt: 'date of closing',
-	sourceDraftId: 'link to its draft',
-	hasFinishedStep: 'mark of a finished step',
-	closingWords: 'closing words',
-	matterId: 'link to its matter',
-	localDate: 'day',
-	outcome: 'answer',
-	recordedAt: 'time of recording',
-	at: 'time',
-	kind: 'kind',
-	field: 'name for what was edited',
-	before: 'earlier wording',
-	after: 'later wording',
-};
-
-const PARTS: Readonly<Record<FilePart, string>> = {
-	version: 'The trouble is in its version number.',
-	exportedAt: 'The trouble is in the date that it was made.',
-	journal: 'The trouble is in the part that holds the journal.',
-	waiting: 'The trouble is in the entries and History that wait for their matter.',
-	drafts: 'The trouble is in its list of drafts.',
-	matters: 'The trouble is in its list of matters.',
-	entries: 'The trouble is in its list of daily entries.',
-	events: 'The trouble is in its History.',
-	focusMatterId: 'The trouble is in the part that names the matter in Focus.',
-	keyId: 'The trouble is in the part that names its recovery key.',
-	data: 'The trouble is in its encrypted part.',
-};
+export const FILE_PARTS: Readonly<Record<FilePart, string>> = localised({
+	version: msg`The trouble is in its version number.`,
+	exportedAt: msg`The trouble is in the date that it was made.`,
+	journal: msg`The trouble is in the part that holds the journal.`,
+	waiting: msg`The trouble is in the entries and History that wait for their matter.`,
+	drafts: msg`The trouble is in its list of drafts.`,
+	matters: msg`The trouble is in its list of matters.`,
+	entries: msg`The trouble is in its list of daily entries.`,
+	events: msg`The trouble is in its History.`,
+	focusMatterId: msg`The trouble is in the part that names the matter in Focus.`,
+	keyId: msg`The trouble is in the part that names its recovery key.`,
+	data: msg`The trouble is in its encrypted part.`,
+});
 
 /** Where in a file a fault is. */
-export const PLACE_WORDS = {
-	parts: PARTS,
-	line: (line: number): string => `The trouble is on line ${line.toLocaleString('en')}.`,
-	row: ({ section, list, index, field }: RowPlace): string => {
-		const row = `${ordinal(index + 1)} ${section === 'waiting' ? 'waiting ' : ''}${ROWS[list]}`;
-		return field
-			? `The trouble is in the ${row}'s ${FIELDS[field]}.`
-			: `The trouble is in the ${row}.`;
+export const PLACE_WORDS = localised({
+	line: (line: number): string => t`The trouble is on line ${{ line: i18n.number(line) }}.`,
+	ordinal: (position: number): string =>
+		t({
+			message: selectOrdinal(position, {
+				1: 'first',
+				2: 'second',
+				3: 'third',
+				4: 'fourth',
+				5: 'fifth',
+				6: 'sixth',
+				7: 'seventh',
+				8: 'eighth',
+				9: 'ninth',
+				10: 'tenth',
+				one: '#st',
+				two: '#nd',
+				few: '#rd',
+				other: '#th',
+			}),
+			comment:
+				'Fills {nth} below. Where an ordinal would have to agree, write {position, number} here and "draft no. {nth}" there.',
+		}),
+	journal: {
+		drafts: (nth: string, field?: string): string =>
+			field
+				? t`The trouble is in the ${nth} draft's ${field}.`
+				: t`The trouble is in the ${nth} draft.`,
+		matters: (nth: string, field?: string): string =>
+			field
+				? t`The trouble is in the ${nth} matter's ${field}.`
+				: t`The trouble is in the ${nth} matter.`,
+		entries: (nth: string, field?: string): string =>
+			field
+				? t`The trouble is in the ${nth} daily entry's ${field}.`
+				: t`The trouble is in the ${nth} daily entry.`,
+		events: (nth: string, field?: string): string =>
+			field
+				? t`The trouble is in the ${nth} History line's ${field}.`
+				: t`The trouble is in the ${nth} History line.`,
 	},
-} as const;
-
-const WAY_OUT = 'A readable copy can keep its words, and deleting that matter clears the way.';
+	waiting: {
+		entries: (nth: string, field?: string): string =>
+			field
+				? t`The trouble is in the ${nth} waiting daily entry's ${field}.`
+				: t`The trouble is in the ${nth} waiting daily entry.`,
+		events: (nth: string, field?: string): string =>
+			field
+				? t`The trouble is in the ${nth} waiting History line's ${field}.`
+				: t`The trouble is in the ${nth} waiting History line.`,
+	},
+});
 
 /** Which record in the app keeps a backup from being made, and what can be done about it. */
-export const RECORD_WORDS = {
-	untitled: 'Untitled',
+export const RECORD_WORDS = localised({
+	untitled: msg`Untitled`,
 	drafts: (title: string): string =>
-		`The trouble is in the draft '${title}'. Copying its words to a new draft and deleting this one clears the way.`,
-	matters: (title: string): string => `The trouble is in the matter '${title}'. ${WAY_OUT}`,
+		t`The trouble is in the draft ''${title}''. Copying its words to a new draft and deleting this one clears the way.`,
+	matters: (title: string): string =>
+		t`The trouble is in the matter ''${title}''. A readable copy can keep its words, and deleting that matter clears the way.`,
 	entries: (title: string, day: string): string =>
-		`The trouble is in the entry for ${day} of the matter '${title}'. ${WAY_OUT}`,
+		t`The trouble is in the entry for ${day} of the matter ''${title}''. A readable copy can keep its words, and deleting that matter clears the way.`,
 	events: (title: string): string =>
-		`The trouble is in the History of the matter '${title}'. ${WAY_OUT}`,
+		t`The trouble is in the History of the matter ''${title}''. A readable copy can keep its words, and deleting that matter clears the way.`,
 	waiting: (): string =>
-		"The trouble is in the entries or History of a matter that can't be read. Giving up what is damaged clears the way.",
-} as const;
+		t`The trouble is in the entries or History of a matter that can't be read. Giving up what is damaged clears the way.`,
+});

@@ -1,17 +1,25 @@
-export const COMMON_WORDS = {
-	back: 'Back',
-	cancel: 'Cancel',
-	capture: 'Set something down',
-	close: 'Close',
-	continue: 'Continue',
-	delete: 'Delete',
-	discard: 'Discard',
-	done: 'Done',
-	retry: 'Try again',
-	sections: 'Sections',
-} as const;
+import { msg, t } from '@lingui/core/macro';
 
-/** "1 matter" or "3 matters". */
-export function counted(count: number, one: string, many = `${one}s`): string {
-	return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
-}
+import { localised, verbatim } from '@/utils/localised';
+
+export const COMMON_WORDS = localised({
+	back: msg`Back`,
+	cancel: msg`Cancel`,
+	capture: msg({
+		message: 'Set something down',
+		comment: 'The + button. To write a worry down, and to put a weight down.',
+	}),
+	close: msg`Close`,
+	continue: msg`Continue`,
+	delete: msg`Delete`,
+	discard: msg`Discard`,
+	done: msg({ message: 'Done', context: 'button' }),
+	retry: msg`Try again`,
+	sections: msg({ message: 'Sections', comment: 'What a screen reader calls the tab bar.' }),
+	sentences: (first: string, second: string): string =>
+		t({
+			message: `${{ first: verbatim(first) }} ${{ second: verbatim(second) }}`,
+			comment: 'Two whole sentences, each with its own full stop.',
+		}),
+	dayAndTime: (day: string, time: string): string => t`${day}, ${time}`,
+});

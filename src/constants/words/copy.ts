@@ -1,48 +1,50 @@
-import { counted } from '@/constants/words/common';
+import { msg, plural, t } from '@lingui/core/macro';
 
-export const COPY_WORDS = {
-	action: 'Make a readable copy',
-	actionLine: 'To keep, or to show someone.',
-	title: 'A readable copy',
-	line: "Anyone who has it can read it. It isn't a backup.",
-	matters: 'Which matters',
-	allMatters: 'All matters',
-	noMatters: 'None',
-	someMatters: (count: number): string => counted(count, 'matter'),
-	selectAll: 'Select all',
-	selectNone: 'Select none',
-	period: 'Which period',
+import { localised } from '@/utils/localised';
+
+export const COPY_WORDS = localised({
+	action: msg`Make a readable copy`,
+	actionLine: msg`To keep, or to show someone.`,
+	title: msg`A readable copy`,
+	line: msg`Anyone who has it can read it. It isn't a backup.`,
+	matters: msg`Which matters`,
+	allMatters: msg`All matters`,
+	noMatters: msg({ message: 'None', context: 'no matters' }),
+	someMatters: (count: number): string => plural(count, { one: '# matter', other: '# matters' }),
+	selectAll: msg`Select all`,
+	selectNone: msg`Select none`,
+	period: msg`Which period`,
 	periods: {
-		all: 'All time',
-		week: 'The last week',
-		month: 'The last month',
-		since: 'Since a day',
+		all: msg`All time`,
+		week: msg({ message: 'The last week', comment: 'The past seven days.' }),
+		month: msg({ message: 'The last month', comment: 'The past thirty days or so.' }),
+		since: msg`Since a day`,
 	},
-	since: (day: string): string => `Since ${day}`,
-	drafts: 'Include drafts',
-	history: 'Include History',
-	historyLine: 'It can hold earlier wording.',
-	toFolderLine: 'In a folder that you choose.',
-	preview: 'Preview',
-	previewLine: 'This is all that will go.',
-	periodLine:
-		'This is all that will go. An older matter shows only its title, its status and what happened in this period.',
-	loading: 'Preparing the preview',
-	unread: "Couldn't prepare the preview. Your journal is unchanged.",
-	empty: 'Nothing would go in this copy. You can choose other matters, a longer period or drafts.',
-	savePdf: 'Save as PDF',
-	saveMarkdown: 'Save as Markdown',
-} as const;
+	since: (day: string): string => t`Since ${day}`,
+	drafts: msg`Include drafts`,
+	history: msg`Include History`,
+	historyLine: msg`It can hold earlier wording.`,
+	toFolderLine: msg`In a folder that you choose.`,
+	preview: msg`Preview`,
+	previewLine: msg`This is all that will go.`,
+	periodLine: msg`This is all that will go. An older matter shows only its title, its status and what happened in this period.`,
+	loading: msg`Preparing the preview`,
+	unread: msg`Couldn't prepare the preview. Your journal is unchanged.`,
+	empty: msg`Nothing would go in this copy. You can choose other matters, a longer period or drafts.`,
+	savePdf: msg`Save as PDF`,
+	saveMarkdown: msg`Save as Markdown`,
+});
 
 /** What the copy itself says. */
-export const DOCUMENT_WORDS = {
-	title: 'Setdown journal',
-	asOf: (day: string): string => `As of ${day}`,
-	span: (first: string, last: string): string => (first === last ? last : `${first} to ${last}`),
-	began: (day: string): string => `Set down ${day}`,
-	closed: (day: string): string => `Closed ${day}`,
-	finishedSteps: 'Finished steps',
-	closingWords: 'How it turned out',
-	draft: 'Draft',
-	untitled: 'Untitled',
-} as const;
+export const DOCUMENT_WORDS = localised({
+	title: msg`Setdown journal`,
+	asOf: (day: string): string => t`As of ${day}`,
+	span: (first: string, last: string): string =>
+		first === last ? last : t({ message: `${first} to ${last}`, comment: 'Two dates.' }),
+	began: (day: string): string => t`Set down ${day}`,
+	closed: (day: string): string => t`Closed ${day}`,
+	finishedSteps: msg`Finished steps`,
+	closingWords: msg`How it turned out`,
+	draft: msg`Draft`,
+	untitled: msg`Untitled`,
+});

@@ -1,50 +1,68 @@
-import { counted } from '@/constants/words/common';
+import { msg, plural, t } from '@lingui/core/macro';
 
-export const LIST_WORDS = {
-	action: 'Bring in a list',
-	actionLine: 'From a text file or another app.',
-	introduction:
-		'Choose a text, Markdown or CSV file, or an export from Todoist, TickTick, Google Keep, Google Tasks or Simplenote.',
-	reading: { working: 'Reading the list', failed: "Couldn't read that file." },
-	readingLine: 'You see what it holds before anything is added.',
-	refused: 'Nothing was brought in',
-	found: (count: number): string => `This file holds ${counted(count, 'item')}.`,
-	none: 'Nothing to bring in',
-	noneLine: 'This file holds no items that could be drafts.',
+import { digits } from '@/utils/digits';
+import { localised } from '@/utils/localised';
+
+export const LIST_WORDS = localised({
+	action: msg`Bring in a list`,
+	actionLine: msg`From a text file or another app.`,
+	introduction: msg`Choose a text, Markdown or CSV file, or an export from Todoist, TickTick, Google Keep, Google Tasks or Simplenote.`,
+	reading: { working: msg`Reading the list`, failed: msg`Couldn't read that file.` },
+	readingLine: msg`You see what it holds before anything is added.`,
+	refused: msg`Nothing was brought in`,
+	found: (count: number): string =>
+		plural(count, { one: 'This file holds # item.', other: 'This file holds # items.' }),
+	none: msg`Nothing to bring in`,
+	noneLine: msg`This file holds no items that could be drafts.`,
 	leftOut: {
 		unreadable: (count: number): string =>
-			`${counted(count, 'file')} in the zip couldn't be read.`,
+			plural(count, {
+				one: "# file in the zip couldn't be read.",
+				other: "# files in the zip couldn't be read.",
+			}),
 		trashed: (count: number): string =>
-			`${counted(count, 'trashed item was', 'trashed items were')} left out.`,
+			plural(count, {
+				one: '# trashed item was left out.',
+				other: '# trashed items were left out.',
+			}),
 		empty: (count: number): string =>
-			`${counted(count, 'empty item was', 'empty items were')} left out.`,
+			plural(count, {
+				one: '# empty item was left out.',
+				other: '# empty items were left out.',
+			}),
 		attachments: (count: number): string =>
-			`${counted(count, 'attachment was', 'attachments were')} left out.`,
+			plural(count, {
+				one: '# attachment was left out.',
+				other: '# attachments were left out.',
+			}),
 	},
 	reasons: {
-		done: 'Marked as done',
-		cancelled: 'Marked as cancelled',
-		archived: 'Marked as archived',
-		draft: 'Already in Drafts',
-		matter: 'Already a matter',
+		done: msg`Marked as done`,
+		cancelled: msg`Marked as cancelled`,
+		archived: msg`Marked as archived`,
+		draft: msg`Already in Drafts`,
+		matter: msg`Already a matter`,
 	},
 	ticked: (count: number): string =>
-		count === 0 ? 'Nothing is ticked.' : `${counted(count, 'item is', 'items are')} ticked.`,
-	add: 'Add to Drafts',
+		count === 0
+			? t`Nothing is ticked.`
+			: plural(count, { one: '# item is ticked.', other: '# items are ticked.' }),
+	add: msg`Add to Drafts`,
 	adding: {
-		working: 'Adding your drafts',
-		failed: 'Nothing was added. This device may be short of room, so try fewer items.',
+		working: msg`Adding your drafts`,
+		failed: msg`Nothing was added. This device may be short of room, so try fewer items.`,
 	},
-	added: (count: number): string => `${counted(count, 'draft')} added`,
-} as const;
+	added: (count: number): string =>
+		plural(count, { one: '# draft added', other: '# drafts added' }),
+});
 
-export const COLUMN_WORDS = {
-	title: 'Which columns?',
-	line: "Each row of this table can be a draft. Columns that you don't choose are left out.",
-	titles: 'Column for titles',
-	notes: 'Column for notes',
-	noNotes: 'No notes',
-	unnamed: (position: number): string => `Column ${position}`,
-	firstRow: 'If the first item is only the name of its column, untick it.',
-	change: 'Change columns',
-} as const;
+export const COLUMN_WORDS = localised({
+	title: msg`Which columns?`,
+	line: msg`Each row of this table can be a draft. Columns that you don't choose are left out.`,
+	titles: msg`Column for titles`,
+	notes: msg`Column for notes`,
+	noNotes: msg`No notes`,
+	unnamed: (position: number): string => t`Column ${{ position: digits(position) }}`,
+	firstRow: msg`If the first item is only the name of its column, untick it.`,
+	change: msg`Change columns`,
+});

@@ -1,7 +1,9 @@
-import { COMMON_WORDS } from '@/constants/words/common';
+import { msg } from '@lingui/core/macro';
 
-export const ASK_DISCARD_TEXT = {
-	title: 'Discard what you typed?',
-	body: "Anything that was saved earlier stays. This can't be undone.",
-	verb: COMMON_WORDS.discard,
-} as const;
+import { localised } from '@/utils/localised';
+
+export const ASK_DISCARD_TEXT = localised({
+	title: msg`Discard what you typed?`,
+	body: msg`Anything that was saved earlier stays. This can't be undone.`,
+	verb: msg`Discard`,
+});

@@ -1,54 +1,62 @@
-export const SETTINGS_WORDS = {
-	title: 'Settings',
-	appearance: 'Appearance',
-	appearances: { system: 'System', light: 'Light', dark: 'Dark' },
-	changing: { notDone: "The setting wasn't changed." },
-	privacy: 'Privacy',
-	statement: 'All your data is stored only on this device. It is never synced or collected.',
+import { msg, t } from '@lingui/core/macro';
+
+import { localised } from '@/utils/localised';
+
+export const SETTINGS_WORDS = localised({
+	title: msg({ message: 'Settings', comment: 'Also a large title.' }),
+	appearance: msg`Appearance`,
+	appearances: {
+		system: msg({ message: 'System', context: 'appearance' }),
+		light: msg({ message: 'Light', context: 'appearance' }),
+		dark: msg({ message: 'Dark', context: 'appearance' }),
+	},
+	changing: { notDone: msg`The setting wasn't changed.` },
+	privacy: msg`Privacy`,
+	statement: msg`All your data is stored only on this device. It is never synced or collected.`,
 	removal: {
-		phone: "It's left out of iCloud and Google backups, and removing the app removes it. A backup of your own is the only other copy.",
-		browser:
-			"It lives in this browser, and clearing the site's data removes it, as removing the app does on a phone. A backup of your own is the only other copy.",
+		phone: msg`It's left out of iCloud and Google backups, and removing the app removes it. A backup of your own is the only other copy.`,
+		browser: msg`It lives in this browser, and clearing the site's data removes it, as removing the app does on a phone. A backup of your own is the only other copy.`,
 	},
-	journal: 'Your journal',
-	about: 'About',
+	journal: msg`Your journal`,
+	about: msg`About`,
 	appName: 'Setdown',
-	version: (version: string): string => `Version ${version}`,
-	licences: 'Open-source licences',
+	version: (version: string): string => t`Version ${version}`,
+	licences: msg`Open-source licences`,
 	openingLicences: {
-		working: 'Opening the licences',
-		failed: "Couldn't open the licences. Go back and try again.",
+		working: msg`Opening the licences`,
+		failed: msg`Couldn't open the licences. Go back and try again.`,
 	},
-	licencesTitle: 'Licences',
-	licencesLine: 'Setdown is made with these fonts and libraries.',
-} as const;
+	licencesTitle: msg`Licences`,
+	licencesLine: msg`Setdown is made with these fonts and libraries.`,
+});
 
-export const BROWSER_WORDS = {
-	install:
-		"A browser may clear a tab's journal. Before you write, choose Install or Add to Home Screen in its menu.",
-	inTab: "A browser may clear a tab's journal, so choose Install or Add to Home Screen in its menu. From Safari, bring your journal along in a backup.",
+export const BROWSER_WORDS = localised({
+	install: msg`A browser may clear a tab's journal. Before you write, choose Install or Add to Home Screen in its menu.`,
+	inTab: msg`A browser may clear a tab's journal, so choose Install or Add to Home Screen in its menu. From Safari, bring your journal along in a backup.`,
 	nearlyFull: {
-		title: "This browser's storage is over three quarters full",
-		line: 'When it is full, nothing more can be saved. To make room, back up and then delete matters that you no longer need.',
+		title: msg`This browser's storage is over three quarters full`,
+		line: msg`When it is full, nothing more can be saved. To make room, back up and then delete matters that you no longer need.`,
 	},
-} as const;
+});
 
-export const ERASE_WORDS = {
-	action: 'Erase all data',
+export const ERASE_WORDS = localised({
+	action: msg`Erase all data`,
 	askFirst: {
-		title: 'Erase all data?',
-		body: 'Every draft, matter, daily log and History is removed from this device. Backups that you have saved elsewhere stay.',
-		verb: 'Continue',
+		title: msg`Erase all data?`,
+		body: msg`Every draft, matter, daily log and History is removed from this device. Backups that you have saved elsewhere stay.`,
+		verb: msg`Continue`,
 	},
-	keyWarning:
-		"Your recovery key is forgotten too. Your encrypted backups can't be opened without it, so keep a copy first.",
+	keyWarning: msg`Your recovery key is forgotten too. Your encrypted backups can't be opened without it, so keep a copy first.`,
 	askLast: {
-		title: "This can't be undone",
-		body: 'To confirm, write the word below in capitals.',
-		verb: 'Erase',
+		title: msg`This can't be undone`,
+		body: msg`To confirm, write the word below in capitals.`,
+		verb: msg`Erase`,
 	},
-	field: 'Type ERASE',
+	field: msg({
+		message: 'Type ERASE',
+		comment: 'ERASE stays in English: it is the word to type in every language.',
+	}),
 	word: 'ERASE',
-	done: 'Everything is erased',
-	notDone: 'Nothing was erased.',
-} as const;
+	done: msg`Everything is erased`,
+	notDone: msg`Nothing was erased.`,
+});

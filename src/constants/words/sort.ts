@@ -1,4 +1,13 @@
-export const SORT_WORDS = {
-	action: 'Sort',
-	orders: { newest: 'Newest', oldest: 'Oldest', changed: 'Last changed', title: 'Title' },
-} as const;
+import { msg } from '@lingui/core/macro';
+
+import { localised } from '@/utils/localised';
+
+export const SORT_WORDS = localised({
+	action: msg`Sort`,
+	orders: {
+		newest: msg({ message: 'Newest', context: 'sort order' }),
+		oldest: msg({ message: 'Oldest', context: 'sort order' }),
+		changed: msg({ message: 'Last changed', context: 'sort order' }),
+		title: msg({ message: 'Title', context: 'sort order' }),
+	},
+});

@@ -1,15 +1,20 @@
-export const STEP_WORDS = {
-	title: 'Steps',
-	finish: 'This step is done',
-	add: 'Add a step',
-	askNext: "What's next?",
-	prompt: 'One small thing you could do',
-	optional: "Leave it blank if you don't know yet.",
-	save: 'Save step',
-	saved: 'Step saved',
-	begun: "You began writing a step. It isn't saved yet.",
-	finishedOn: (day: string): string => `Done ${day}`,
-	earlier: 'See earlier steps',
-	finished: 'Finished steps',
-	loading: 'Opening the steps',
-} as const;
+import { msg, t } from '@lingui/core/macro';
+
+import { localised } from '@/utils/localised';
+
+export const STEP_WORDS = localised({
+	title: msg`Steps`,
+	finish: msg`This step is done`,
+	add: msg`Add a step`,
+	askNext: msg`What's next?`,
+	prompt: msg`One small thing you could do`,
+	optional: msg`Leave it blank if you don't know yet.`,
+	save: msg`Save step`,
+	saved: msg`Step saved`,
+	begun: msg`You began writing a step. It isn't saved yet.`,
+	finishedOn: (day: string): string =>
+		t({ message: `Done ${day}`, comment: 'Under a finished step.' }),
+	earlier: msg`See earlier steps`,
+	finished: msg`Finished steps`,
+	loading: msg`Opening the steps`,
+});

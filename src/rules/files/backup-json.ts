@@ -1,4 +1,3 @@
-import { DOCUMENT_WORDS } from '@/constants/words/copy';
 import { BackupError, type BackupFault } from '@/errors/backup-error';
 import { findJsonMistake, type JsonMistake } from '@/utils/json-mistake';
 import { exceededJsonLimit } from '@/utils/json-size';
@@ -9,6 +8,8 @@ const OPENING = '{"format":"setdown-backup';
 const BACKUP_MARK = /format["'”]?\s*:\s*["'“”]?setdown-backup/;
 const STORED_VALUES_MARK = /"format"\s*:\s*"setdown-stored-values"/;
 
+/** In any language, its title holds the app's name. */
+const READABLE_COPY_TITLE = /^# .{0,30}Setdown/;
 /** A zip or a PDF can hold a backup's text without being one. */
 const OTHER_KIND = /^%PDF|[\0-\x08]/;
 
@@ -33,7 +34,7 @@ function wrongFileFault(bytes: Uint8Array): BackupFault {
 function wrongTextFault(text: string): BackupFault | null {
 	if (text.trim() === '') return 'empty';
 	if (text.length < GLANCE && OPENING.startsWith(text.replace(/\s/g, ''))) return 'cut-short';
-	if (text.startsWith(`# ${DOCUMENT_WORDS.title}`)) return 'readable-copy';
+	if (READABLE_COPY_TITLE.test(text)) return 'readable-copy';
 	return STORED_VALUES_MARK.test(text) ? 'stored-values' : null;
 }
 

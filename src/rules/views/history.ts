@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 
 import { HISTORY_WORDS as WORDS } from '@/constants/words/history';
+import { datedNoteWords, EDIT_WORDS, type EditWords } from '@/constants/words/history-edits';
 import type { ChangeEvent, DayAnswer, LocalDate } from '@/types/journal';
 import { answerTextSchema } from '@/types/schema';
 import { countExcess } from '@/utils/characters';
 import type { DateFormats } from '@/utils/date-format';
 import { isolate, splitByDirection } from '@/utils/direction';
+import { verbatim } from '@/utils/localised';
 import { toOneLine } from '@/utils/text';
 import { type DiffPart, diffWording } from '@/utils/word-diff';
 
@@ -13,7 +15,7 @@ const LONGEST_QUOTED_NOTE = 80;
 
 function quote(text: string): string {
 	return splitByDirection(text)
-		.map((block) => isolate(toOneLine(block)))
+		.map((block) => verbatim(isolate(toOneLine(block))))
 		.join(' ');
 }
 
@@ -21,7 +23,7 @@ function quote(text: string): string {
 export function describeChanges(parts: readonly DiffPart[]): string[] {
 	return parts.flatMap(({ kind, text, spacing }) => {
 		if (spacing) return WORDS.spacing[spacing.change](quote(spacing.word));
-		return kind === 'kept' ? [] : WORDS.spoken[kind](text.trim());
+		return kind === 'kept' ? [] : WORDS.spoken[kind](verbatim(text.trim()));
 	});
 }
 
@@ -32,12 +34,12 @@ function describeSpacing(before: string, after: string): string[] {
 	return changes.every(({ spacing }) => spacing) ? describeChanges(changes) : [];
 }
 
-function describeEdit(name: string, before: string | null, after: string | null): string {
-	if (!before) return WORDS.added(name, quote(after ?? ''));
-	if (!after) return WORDS.removed(name, quote(before));
+function describeEdit(words: EditWords, before: string | null, after: string | null): string {
+	if (!before) return words.added(quote(after ?? ''));
+	if (!after) return words.removed(quote(before));
 	const spacing = describeSpacing(before, after);
-	if (spacing.length > 0) return [WORDS.edited(name), ...spacing].join('. ');
-	return WORDS.changed(name, quote(before), quote(after));
+	if (spacing.length > 0) return spacing.reduce(WORDS.both, words.edited());
+	return words.changed(quote(before), quote(after));
 }
 
 type NameDay = (date: LocalDate) => string | null;
@@ -48,18 +50,21 @@ function describeAnswer(
 	nameDay: NameDay,
 ): string {
 	const { localDate, outcome, note } = v.parse(answerTextSchema, text);
-	const sentence = words[outcome](nameDay(localDate));
-	return note ? WORDS.withNote(sentence, quote(note)) : sentence;
+	return words[outcome](nameDay(localDate), note && quote(note));
 }
 
 function describeNewAnswer(before: DayAnswer, after: DayAnswer, nameDay: NameDay): string {
 	const day = nameDay(after.localDate);
 	if (before.outcome === after.outcome)
-		return describeEdit(WORDS.noteFor(day), before.note, after.note);
+		return describeEdit(
+			day ? datedNoteWords(day) : EDIT_WORDS.dayNote,
+			before.note,
+			after.note,
+		);
 	const sentence = WORDS.answerChanged[after.outcome](day);
 	return before.note === after.note
 		? sentence
-		: `${sentence}. ${describeEdit(WORDS.fields.note, before.note, after.note)}`;
+		: WORDS.both(sentence, describeEdit(EDIT_WORDS.note, before.note, after.note));
 }
 
 /**
@@ -76,13 +81,13 @@ export function describeEvent(
 	};
 	switch (kind) {
 		case 'field_edited':
-			return describeEdit(WORDS.fields[field ?? 'note'], before, after);
+			return describeEdit(EDIT_WORDS[field ?? 'note'], before, after);
 		case 'step_finished':
 			return after
 				? WORDS.stepFollowed(quote(before ?? ''), quote(after))
 				: WORDS.stepFinished(quote(before ?? ''));
 		case 'closing_words_changed':
-			return describeEdit(WORDS.closingWords, before, after);
+			return describeEdit(EDIT_WORDS.closingWords, before, after);
 		case 'entry_recorded':
 			return describeAnswer(after, WORDS.recorded, nameDay);
 		case 'entry_removed':

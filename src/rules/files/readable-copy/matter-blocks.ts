@@ -2,9 +2,10 @@ import * as v from 'valibot';
 
 import { DOCUMENT_WORDS } from '@/constants/words/copy';
 import { HISTORY_WORDS } from '@/constants/words/history';
+import { EDIT_WORDS } from '@/constants/words/history-edits';
 import { LOG_WORDS } from '@/constants/words/log';
 import { MATTER_WORDS } from '@/constants/words/matters';
-import { FIELD_NAMES, stepName } from '@/constants/words/writing';
+import { stepName } from '@/constants/words/writing';
 import { caption, section, writing } from '@/rules/files/readable-copy/blocks';
 import type { Span } from '@/rules/files/readable-copy/period';
 import { describeEvent } from '@/rules/views/history';
@@ -29,10 +30,8 @@ function isInSpan({ kind, at, before, after }: ChangeEvent, span: Span): boolean
 
 /** An edit quotes whole wordings, which on an older matter may date from before the period. */
 function describeWithoutWording(event: ChangeEvent, dates: DateFormats): string {
-	if (event.kind === 'field_edited')
-		return HISTORY_WORDS.edited(FIELD_NAMES[event.field ?? 'note']);
-	if (event.kind === 'closing_words_changed')
-		return HISTORY_WORDS.edited(HISTORY_WORDS.closingWords);
+	if (event.kind === 'field_edited') return EDIT_WORDS[event.field ?? 'note'].edited();
+	if (event.kind === 'closing_words_changed') return EDIT_WORDS.closingWords.edited();
 	return describeEvent(event, dates);
 }
 

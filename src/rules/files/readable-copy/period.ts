@@ -1,8 +1,8 @@
 import type { CopyPeriod } from '@/types/copy';
 import type { Instant, WholeJournal, LocalDate } from '@/types/journal';
 import type { Zone } from '@/types/region';
-import { localDateOf } from '@/utils/date-format';
 import { firstOfMonth, shiftDays, shiftMonths } from '@/utils/local-date';
+import { localDateOf } from '@/utils/time-zone';
 
 export interface Span {
 	/** Null where the period is all time. */

@@ -2,6 +2,7 @@ import escape from 'lodash/escape';
 
 import { PRINT_STYLE } from '@/constants/print-style';
 import type { CopyBlock } from '@/types/copy';
+import { currentLanguage, isMirrored } from '@/utils/language';
 
 const TAGS: Readonly<Record<CopyBlock['kind'], string>> = {
 	title: 'h1',
@@ -24,7 +25,7 @@ function blockToHtml({ kind, text, date, outcome }: CopyBlock): string {
 /** `title` is stored in the PDF and may name it, so it must hold nothing that a person wrote. */
 export function toHtml(blocks: readonly CopyBlock[], title: string, deviceStyle: string): string {
 	return (
-		`<!doctype html><html lang="en" translate="no"><head><meta charset="utf-8">` +
+		`<!doctype html><html lang="${currentLanguage()}" dir="${isMirrored() ? 'rtl' : 'ltr'}" translate="no"><head><meta charset="utf-8">` +
 		`<title>${escape(title)}</title><style>${deviceStyle}${PRINT_STYLE}</style></head>` +
 		`<body>${blocks.map(blockToHtml).join('\n')}</body></html>`
 	);
