@@ -1,6 +1,6 @@
 import { readZone } from '@/services/region';
 import type { Moment } from '@/types/journal';
-import { localDateOf } from '@/utils/date-format';
+import { localDateOf } from '@/utils/time-zone';
 
 export function readClock(): Moment {
 	const now = new Date();

@@ -3,13 +3,17 @@ import attempt from 'lodash/attempt';
 import isError from 'lodash/isError';
 import memoize from 'lodash/memoize';
 
+import type { Language } from '@/constants/languages';
 import { readWeekStart } from '@/services/week-start';
 import type { Region, Zone } from '@/types/region';
+import { currentLanguage } from '@/utils/language';
 
 const FIXED_OFFSET = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/;
 
 /** The regions that put the month before the day. */
 const MONTH_FIRST = /-(US|CA|PH|CN|TW|JP|KR|MN|HU|LT)\b/;
+
+const REGION = /-([A-Z]{2}|\d{3})\b/;
 
 function isKnownToIntl(locale: string, timeZone?: string): boolean {
 	return !isError(attempt(() => new Intl.DateTimeFormat(locale, { timeZone })));
@@ -22,14 +26,27 @@ const toZone = memoize((name: string | null): Zone => {
 	return { timeZone: 'UTC', offset: Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) };
 });
 
-/** Dates are in the interface's language, in the order of the device's region. */
 const habitsOf = memoize((reported: string) => {
 	// A browser may report a locale that isn't one, such as C.
 	const deviceLocale = isKnownToIntl(reported) ? reported.replace(/-u-.*/, '') : 'en';
-	const english = MONTH_FIRST.test(deviceLocale) ? 'en-US' : 'en-GB';
 	const { hour12 } = new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric' }).resolvedOptions();
-	return { deviceLocale, locale: /^en\b/.test(deviceLocale) ? deviceLocale : english, hour12 };
+	return { deviceLocale, hour12 };
 });
+
+function inRegionOf(deviceLocale: string, language: Language): string {
+	if (language.startsWith('en')) {
+		if (/^en\b/.test(deviceLocale)) return deviceLocale;
+		return MONTH_FIRST.test(deviceLocale) ? 'en-US' : 'en-GB';
+	}
+	const locale = language.replace(REGION, '') + (REGION.exec(deviceLocale)?.[0] ?? '');
+	// Android would give Saudi dates by the Hijri calendar. Kuwait's are the same in all else.
+	return locale === 'ar-SA' ? 'ar-KW' : locale;
+}
+
+/** Dates and numbers are in the interface's language, as the device's region writes it. */
+export function localeFor(language: Language): string {
+	return inRegionOf(habitsOf(getLocales()[0].languageTag).deviceLocale, language);
+}
 
 /** Asks the system each time: Hermes caches its zone, so `Date` goes stale after travel. */
 export function readZone(): Zone {
@@ -38,10 +55,10 @@ export function readZone(): Zone {
 
 export function readRegion(): Region {
 	const { uses24hourClock, timeZone } = getCalendars()[0];
-	const { deviceLocale, locale, hour12 } = habitsOf(getLocales()[0].languageTag);
+	const { deviceLocale, hour12 } = habitsOf(getLocales()[0].languageTag);
 	return {
 		...toZone(timeZone),
-		locale,
+		locale: inRegionOf(deviceLocale, currentLanguage()),
 		hourCycle: (uses24hourClock ?? !hour12) ? 'h23' : 'h12',
 		weekStart: readWeekStart(deviceLocale),
 	};

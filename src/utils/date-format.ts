@@ -1,42 +1,11 @@
-import memoize from 'lodash/memoize';
-
+import { COMMON_WORDS } from '@/constants/words/common';
 import type { Instant, LocalDate } from '@/types/journal';
 import type { Region, Zone } from '@/types/region';
-import { firstOfMonth, isFarDate, toUtcDate, utcDayOf, yearOf } from '@/utils/local-date';
+import { isFarDate, toUtcDate, yearOf } from '@/utils/local-date';
+import { formatPersianDay } from '@/utils/persian-dates';
+import { formatter, localDateOf, MINUTE_MS } from '@/utils/time-zone';
 
 type Options = Intl.DateTimeFormatOptions;
-
-/** Making a formatter costs far more than using one. */
-const formatter = memoize(
-	(locale: string, options: Options) =>
-		// Hermes ignores the `calendar` option. iOS, whose English can have another one, heeds this.
-		new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, options),
-	(...key) => JSON.stringify(key),
-);
-
-const MINUTE_MS = 60_000;
-
-export function localDateOf(instant: Date, { timeZone, offset = 0 }: Zone): LocalDate {
-	const utcDay = utcDayOf(instant);
-	if (isFarDate(utcDay)) return utcDay;
-
-	const [month, day, year] = formatter('en-US', {
-		timeZone,
-		year: 'numeric',
-		month: '2-digit',
-		day: '2-digit',
-	})
-		.format(instant.getTime() + offset * MINUTE_MS)
-		.split('/');
-	return `${year}-${month}-${day}`;
-}
-
-/** The first of the instant's month. Only a month's edge depends on the zone, which is slow to ask. */
-export function localMonthOf(at: Instant, zone: Zone): LocalDate {
-	const utcDay = at.slice(0, at.indexOf('T'));
-	const isAtEdge = /-(01|02-2[89]|3[01])$/.test(utcDay);
-	return firstOfMonth(isAtEdge ? localDateOf(new Date(at), zone) : utcDay);
-}
 
 const DAY_STYLES = {
 	short: { day: 'numeric', month: 'short' },
@@ -70,7 +39,9 @@ export function createDateFormats(
 	today: LocalDate = '',
 ): DateFormats {
 	const format = (date: LocalDate, options: Options): string =>
-		formatter(locale, { ...options, timeZone: 'UTC' }).format(toUtcDate(date));
+		/^fa\b/.test(locale)
+			? formatPersianDay(toUtcDate(date), options)
+			: formatter(locale, { ...options, timeZone: 'UTC' }).format(toUtcDate(date));
 	const day: DateFormats['day'] = (date, style) =>
 		isFarDate(date)
 			? date
@@ -95,6 +66,6 @@ export function createDateFormats(
 			part === 'month' && isFarDate(date)
 				? date.slice(0, -'-01'.length)
 				: format(date, DAY_PARTS[part]),
-		dayAndTime: (at) => `${dayOf(at)}, ${timeOf(at)}`,
+		dayAndTime: (at) => COMMON_WORDS.dayAndTime(dayOf(at), timeOf(at)),
 	};
 }

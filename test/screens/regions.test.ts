@@ -7,11 +7,10 @@ async function recordAndOpenMatter() {
 }
 
 test.each([
-	['fa-IR', '3 Apr, 09:12'],
-	['ar-SA', '3 Apr, 09:12'],
+	['ps-AF', '3 Apr, 09:12'],
 	['th-TH', '3 Apr, 09:12'],
 	['en-GB-u-ca-buddhist', '3 Apr, 09:12'],
-	['ja-JP', 'Apr 3, 09:12'],
+	['hu-HU', 'Apr 3, 09:12'],
 	['C', 'Apr 3, 09:12'],
 ])('under the locale %s, dates are Gregorian and read %s', async (languageTag, when) => {
 	setRegion({ languageTag });

@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 import { searchMatters } from '@/rules/views/search';
 import type {
 	DailyEntry,
@@ -8,6 +10,7 @@ import type {
 	MatterStatus,
 	Segment,
 } from '@/types/journal';
+import { currentLanguage } from '@/utils/language';
 
 export const SEGMENTS: readonly Segment[] = ['active', 'done', 'archived'];
 
@@ -63,13 +66,16 @@ export function listedAt(matter: Matter, order: MatterOrder): Instant {
 	return order === 'changed' ? matter.updatedAt : ORDERED_BY[SEGMENT_OF[matter.status]](matter);
 }
 
-const ALPHABET = new Intl.Collator('en', { numeric: true });
+const alphabetOf = memoize((language: string) => new Intl.Collator(language, { numeric: true }));
 
 const REORDER: Readonly<Record<MatterOrder, (newest: Matter[]) => Matter[]>> = {
 	newest: (matters) => matters,
 	oldest: (matters) => matters.reverse(),
 	changed: (matters) => newestFirst(matters.reverse(), (matter) => matter.updatedAt),
-	title: (matters) => matters.sort((left, right) => ALPHABET.compare(left.title, right.title)),
+	title(matters) {
+		const alphabet = alphabetOf(currentLanguage());
+		return matters.sort((left, right) => alphabet.compare(left.title, right.title));
+	},
 };
 
 /** What the Matters screen shows, and what `JournalStore.listMatters` resolves to. */

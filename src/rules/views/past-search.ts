@@ -12,7 +12,7 @@ import {
 } from '@/rules/views/search';
 import type { Instant, LocalDate, Matter, Outcome } from '@/types/journal';
 import type { Zone } from '@/types/region';
-import { localDateOf } from '@/utils/date-format';
+import { localDateOf } from '@/utils/time-zone';
 
 interface MatchLine {
 	readonly kind: Outcome | 'finished' | 'note' | 'step' | 'closingWords';

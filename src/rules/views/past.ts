@@ -11,8 +11,8 @@ import type {
 	Outcome,
 } from '@/types/journal';
 import type { Zone } from '@/types/region';
-import { localDateOf, localMonthOf } from '@/utils/date-format';
 import { firstOfMonth, yearOf } from '@/utils/local-date';
+import { localDateOf, localMonthOf } from '@/utils/time-zone';
 
 /** All that Look back reads. Drafts are no part of it. */
 export interface PastRows extends Pick<OpenJournal, 'matters' | 'entriesByYear'> {
