@@ -15,6 +15,7 @@ import { WritingField } from '@/components/writing/writing-field';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { useCapture } from '@/hooks/draft/use-capture';
+import { useLanguage } from '@/hooks/ui/use-language';
 
 /** iOS opens a modal below the status bar. */
 const INSETS = Platform.select({ ios: { top: 0 } });
@@ -23,6 +24,7 @@ const INSETS = Platform.select({ ios: { top: 0 } });
 const ROOMY_HEIGHT = 600;
 
 export default function CaptureRoute(): JSX.Element {
+	useLanguage();
 	const capture = useCapture();
 	const { form, keptCount, close, keepAndAddAnother, discardAndLeave } = capture;
 	const { height, fontScale } = useWindowDimensions();
@@ -47,7 +49,7 @@ export default function CaptureRoute(): JSX.Element {
 			<LeaveGuard {...capture} />
 			<TopBar
 				leading={
-					<Heading level={1} kind="label" className="flex-1 pl-4">
+					<Heading level={1} kind="label" className="flex-1 ps-4">
 						{COMMON_WORDS.capture}
 					</Heading>
 				}

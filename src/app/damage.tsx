@@ -7,10 +7,12 @@ import { NoticePage } from '@/components/layout/notice-page';
 import { PillButton } from '@/components/ui/pill-button';
 import { DAMAGE_WORDS } from '@/constants/words/damage';
 import { TROUBLE_WORDS } from '@/constants/words/trouble';
+import { useLanguage } from '@/hooks/ui/use-language';
 import { selectHasDamage } from '@/state/damage-slice';
 import { useAppSelector } from '@/state/store';
 
 export default function DamageRoute(): JSX.Element {
+	useLanguage();
 	if (useAppSelector(selectHasDamage)) return <DamagePage />;
 	return (
 		<NoticePage icon={BookCheck} title={DAMAGE_WORDS.none} line={DAMAGE_WORDS.noneLine}>

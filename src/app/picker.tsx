@@ -11,6 +11,7 @@ import { RouteSheet } from '@/components/ui/sheet';
 import { FOCUS_WORDS } from '@/constants/words/focus';
 import { MATTER_WORDS } from '@/constants/words/matters';
 import { useFocusChoice } from '@/hooks/focus/use-focus-choice';
+import { useLanguage } from '@/hooks/ui/use-language';
 import { useSearch } from '@/hooks/ui/use-search';
 import { searchMatters } from '@/rules/views/search';
 import { selectSegment } from '@/state/selectors';
@@ -20,6 +21,7 @@ import type { Matter } from '@/types/journal';
 const LONGEST_WITHOUT_SEARCH = 7;
 
 export default function PickerRoute(): JSX.Element {
+	useLanguage();
 	const matters = useAppSelector((state) => selectSegment(state, 'active'));
 	const { query, searchFor } = useSearch();
 	const choose = useFocusChoice();

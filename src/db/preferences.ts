@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { LANGUAGES } from '@/constants/languages';
 import { PREFERENCE_PREFIX } from '@/db/keys';
 import { readValues } from '@/db/values';
 import type { Preferences } from '@/types/preferences';
 
 export const DEFAULT_PREFERENCES: Preferences = {
 	appearance: 'system',
+	language: 'system',
 	isLockOn: false,
 	isHiddenInSwitcher: true,
 };
@@ -16,12 +18,15 @@ function toSwitch(stored: string | null | undefined, otherwise: boolean): boolea
 }
 
 export async function readPreferences(): Promise<Preferences> {
-	const [appearance, lock, switcher] = await readValues(
-		['appearance', 'isLockOn', 'isHiddenInSwitcher'].map((name) => PREFERENCE_PREFIX + name),
+	const [appearance, language, lock, switcher] = await readValues(
+		['appearance', 'language', 'isLockOn', 'isHiddenInSwitcher'].map(
+			(name) => PREFERENCE_PREFIX + name,
+		),
 	);
 	const isChosen = appearance === 'light' || appearance === 'dark';
 	return {
 		appearance: isChosen ? appearance : DEFAULT_PREFERENCES.appearance,
+		language: LANGUAGES.find((known) => known === language) ?? DEFAULT_PREFERENCES.language,
 		isLockOn: toSwitch(lock, DEFAULT_PREFERENCES.isLockOn),
 		isHiddenInSwitcher: toSwitch(switcher, DEFAULT_PREFERENCES.isHiddenInSwitcher),
 	};

@@ -13,13 +13,15 @@ export interface Question {
 /** The button that was chosen, or null for Cancel. */
 type Answer = 'verb' | 'offer' | null;
 
-interface OpenQuestion extends Question {
+interface OpenQuestion {
+	readonly words: () => Question;
 	readonly answer: (chosen: Answer) => void;
 	/** Present once it is answered, to be called when its dialog has gone. */
 	readonly afterClosing?: () => void;
 }
 
-type Ask = (question: Question) => Promise<Answer>;
+/** A question that is put together comes as a function, so that it follows a change of language. */
+type Ask = (question: Question | (() => Question)) => Promise<Answer>;
 
 const Asked = createContext<OpenQuestion | null>(null);
 const Asker = createContext<Ask>(async () => null);
@@ -30,16 +32,17 @@ export function QuestionProvider({ children }: PropsWithChildren): JSX.Element {
 	const ask = useCallback<Ask>(
 		(question) =>
 			new Promise((resolve) => {
+				const words = typeof question === 'function' ? question : () => question;
 				const answer = (chosen: Answer): void => {
 					const afterClosing = (): void => {
 						setOpen(null);
 						resolve(chosen);
 					};
 					// The asker may close its screen, and iOS dismisses only one modal at a time.
-					if (Platform.OS === 'ios') setOpen({ ...question, answer, afterClosing });
+					if (Platform.OS === 'ios') setOpen({ words, answer, afterClosing });
 					else afterClosing();
 				};
-				setOpen({ ...question, answer });
+				setOpen({ words, answer });
 			}),
 		[],
 	);

@@ -7,10 +7,10 @@ import type { Preferences } from '@/types/preferences';
 export const preferencesSlice = createSlice({
 	name: 'preferences',
 	// Locked until storage says otherwise, so that a failed read can't bypass the lock.
-	initialState: { ...DEFAULT_PREFERENCES, isLockOn: true },
+	initialState: { ...DEFAULT_PREFERENCES, isLockOn: true, areRead: false },
 	reducers: {
 		stored: (state, { payload }: PayloadAction<Partial<Preferences>>) =>
-			Object.assign(state, payload),
+			Object.assign(state, payload, { areRead: true }),
 	},
 });
 

@@ -2,10 +2,12 @@ import type { JSX } from 'react';
 
 import { TabPage } from '@/components/layout/tab-page';
 import { MatterList } from '@/components/matter/matter-list';
+import { useLanguage } from '@/hooks/ui/use-language';
 import { useTimesGrown } from '@/hooks/ui/use-times-grown';
 import { useAppSelector } from '@/state/store';
 
 export default function MattersRoute(): JSX.Element {
+	useLanguage();
 	const timesGrown = useTimesGrown(useAppSelector((state) => state.journal.matters.length));
 	return (
 		<TabPage>

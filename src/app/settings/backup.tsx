@@ -5,8 +5,10 @@ import { BackupOptions } from '@/components/backup/backup-options';
 import { KeySetup } from '@/components/backup/key-setup';
 import { BACKUP_WORDS, FILE_WORDS } from '@/constants/words/backup';
 import { useBackup } from '@/hooks/backup/use-backup';
+import { useLanguage } from '@/hooks/ui/use-language';
 
 export default function BackupRoute(): JSX.Element {
+	useLanguage();
 	const flow = useBackup();
 
 	if (flow.savedTo)

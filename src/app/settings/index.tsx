@@ -8,18 +8,22 @@ import { BackupRow } from '@/components/backup/backup-row';
 import { ReadableCopyRow } from '@/components/backup/readable-copy-row';
 import { RecoveryKeyRow } from '@/components/backup/recovery-key-row';
 import { RestoreRow } from '@/components/backup/restore-row';
-import { Page, PageBody, PageTitle, TopBar } from '@/components/layout/page';
+import { Page, PageBody, TopBar } from '@/components/layout/page';
+import { PageTitle } from '@/components/layout/page-title';
 import { ListImportRow } from '@/components/list/list-import-row';
 import { AppearanceGroup } from '@/components/settings/appearance-group';
 import { BrowserStorage } from '@/components/settings/browser-storage';
 import { EraseRow } from '@/components/settings/erase-row';
+import { LanguageRow } from '@/components/settings/language-row';
 import { PrivacyGroup } from '@/components/settings/privacy-group';
 import { Labelled, RowCard } from '@/components/ui/group';
 import { InfoRow, LinkRow } from '@/components/ui/rows';
 import { SETTINGS_WORDS } from '@/constants/words/settings';
+import { useLanguage } from '@/hooks/ui/use-language';
 import { useAppSelector } from '@/state/store';
 
 export default function SettingsRoute(): JSX.Element {
+	useLanguage();
 	const hasStoredKey = useAppSelector((state) => state.backup.recoveryKey !== null);
 	return (
 		<Page>
@@ -38,6 +42,9 @@ export default function SettingsRoute(): JSX.Element {
 					</RowCard>
 				</Labelled>
 				<AppearanceGroup />
+				<RowCard>
+					<LanguageRow />
+				</RowCard>
 				<Labelled label={SETTINGS_WORDS.about}>
 					<RowCard>
 						<InfoRow

@@ -6,8 +6,10 @@ import { LicenceRow } from '@/components/settings/licence-row';
 import { TaskStatus } from '@/components/ui/task-status';
 import { SETTINGS_WORDS } from '@/constants/words/settings';
 import { useLicences } from '@/hooks/settings/use-licences';
+import { useLanguage } from '@/hooks/ui/use-language';
 
 export default function LicencesRoute(): JSX.Element {
+	useLanguage();
 	const { packages, paragraphs: texts, task } = useLicences();
 	// Each stays open, since closing one above would pull the next out of sight.
 	const [openIds, setOpenIds] = useState<readonly string[]>([]);

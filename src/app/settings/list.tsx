@@ -4,8 +4,10 @@ import { ColumnsPage } from '@/components/list/columns-page';
 import { ListFilePage } from '@/components/list/list-file-page';
 import { ListPreviewPage } from '@/components/list/list-preview-page';
 import { useListReading } from '@/hooks/list/use-list-reading';
+import { useLanguage } from '@/hooks/ui/use-language';
 
 export default function ListRoute(): JSX.Element {
+	useLanguage();
 	const { preview, table, task, chooseFile, readTable, closePreview } = useListReading();
 
 	if (preview && (table || preview.items.length > 0))

@@ -9,10 +9,12 @@ import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
 import { BACKUP_WORDS, KEY_WORDS } from '@/constants/words/backup';
 import { COMMON_WORDS } from '@/constants/words/common';
+import { useLanguage } from '@/hooks/ui/use-language';
 import { adoptRecoveryKey, selectIsKeyDamaged, selectRecoveryKey } from '@/state/backup-slice';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 
 export default function RecoveryKeyRoute(): JSX.Element {
+	useLanguage();
 	const dispatch = useAppDispatch();
 	const recoveryKey = useAppSelector(selectRecoveryKey);
 	const isDamaged = useAppSelector(selectIsKeyDamaged);

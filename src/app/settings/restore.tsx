@@ -4,8 +4,10 @@ import { RestoreFile } from '@/components/backup/restore-file';
 import { RestoreKey } from '@/components/backup/restore-key';
 import { RestorePreviewPage } from '@/components/backup/restore-preview-page';
 import { useBackupCheck } from '@/hooks/backup/use-backup-check';
+import { useLanguage } from '@/hooks/ui/use-language';
 
 export default function RestoreRoute(): JSX.Element {
+	useLanguage();
 	const { backup, task, chooseFile, unseal } = useBackupCheck();
 
 	if (!backup) return <RestoreFile task={task} onChoose={chooseFile} />;

@@ -1,12 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { JSX } from 'react';
 
-import { Glyph } from '@/components/ui/glyph';
 import { Labelled, RowCard } from '@/components/ui/group';
-import { ActionRow } from '@/components/ui/rows';
+import { RadioRow } from '@/components/ui/rows';
 import { SETTINGS_WORDS } from '@/constants/words/settings';
 import { usePreference } from '@/hooks/settings/use-preferences';
 
@@ -22,15 +20,13 @@ export function AppearanceGroup(): JSX.Element {
 		<Labelled label={SETTINGS_WORDS.appearance}>
 			<RowCard role="radiogroup" aria-label={SETTINGS_WORDS.appearance}>
 				{CHOICES.map(([choice, icon]) => (
-					<ActionRow
+					<RadioRow
 						key={choice}
-						role="radio"
-						aria-checked={choice === appearance}
+
+						isChosen={choice === appearance}
 						icon={icon}
 						title={SETTINGS_WORDS.appearances[choice]}
-						trailing={
-							choice === appearance && <Glyph icon={Check} colour="foreground" />
-						}
+
 						onPress={() => setAppearance(choice)}
 					/>
 				))}

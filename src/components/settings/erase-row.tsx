@@ -4,7 +4,7 @@ import type { JSX } from 'react';
 import { KeyWarning } from '@/components/settings/key-warning';
 import { DialogBox } from '@/components/ui/dialog-box';
 import { OpeningRow } from '@/components/ui/opening-row';
-import { UnstoredField } from '@/components/ui/unstored-field';
+import { LATIN_KEYBOARD, UnstoredField } from '@/components/ui/unstored-field';
 import { ERASE_WORDS } from '@/constants/words/settings';
 import { useErase } from '@/hooks/settings/use-erase';
 
@@ -28,6 +28,7 @@ function EraseDialog({ onClose }: EraseDialogProps): JSX.Element {
 					autoFocus
 					variant="secondary"
 					label={ERASE_WORDS.field}
+					keyboardType={LATIN_KEYBOARD}
 					autoCapitalize="characters"
 					autoCorrect={false}
 					edits={edits}

@@ -5,7 +5,8 @@ import type { JSX } from 'react';
 import { Platform } from 'react-native';
 
 import { Labelled, RowCard } from '@/components/ui/group';
-import { InfoRow, SwitchRow } from '@/components/ui/rows';
+import { InfoRow } from '@/components/ui/rows';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { LOCK_WORDS } from '@/constants/words/lock';
 import { SETTINGS_WORDS } from '@/constants/words/settings';
 import { useLockPreference, usePreference } from '@/hooks/settings/use-preferences';

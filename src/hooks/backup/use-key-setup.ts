@@ -33,7 +33,7 @@ export function useKeySetup(
 	const [step, setStep] = useState<KeyStep>(isDamaged ? 'damaged' : 'show-new');
 	const [newKey, setNewKey] = useState<string | null>(null);
 	const edits = useEdits();
-	const [failure, setFailure] = useState<string | null>(null);
+	const [failure, setFailure] = useState<{ readonly error: unknown } | null>(null);
 
 	useEffect(() => {
 		if (step === 'show-new') void dispatch(offerRecoveryKey()).then(setNewKey);
@@ -56,7 +56,7 @@ export function useKeySetup(
 			if (step === 'check-new' && key !== newKey) throw new BackupError('key-differs');
 			await onConfirmed(key);
 		} catch (error) {
-			setFailure(describeFailure(error, KEY_WORDS.notStored));
+			setFailure({ error });
 		}
 	}
 
@@ -64,7 +64,7 @@ export function useKeySetup(
 		step,
 		newKey,
 		edits,
-		failure,
+		failure: failure && describeFailure(failure.error, KEY_WORDS.notStored),
 		goTo,
 		goBack,
 		submit,

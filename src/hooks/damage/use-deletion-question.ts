@@ -7,15 +7,20 @@ import { useAppDispatch, useAppSelector } from '@/state/store';
 /** Asks before deleting drafts or a matter, and says so if a damaged page would go too. */
 export function useDeletionQuestion(
 	ids: readonly string[],
-	question: Question,
+	question: () => Question,
 ): () => Promise<boolean> {
 	const dispatch = useAppDispatch();
 	const hasDamage = useAppSelector(selectHasDamage);
 	const ask = useAsk();
 
+	const withWarning = (): Question => ({
+		...question(),
+		body: `${question().body}\n\n${DAMAGE_WORDS.alsoGivesUp}`,
+	});
+
 	return async () => {
 		const givesUp = await dispatch(isInDamage(ids)).catch(() => hasDamage);
-		const body = `${question.body}\n\n${DAMAGE_WORDS.alsoGivesUp}`;
-		return (await ask(givesUp ? { ...question, body } : question)) !== null;
+
+		return (await ask(givesUp ? withWarning : question)) !== null;
 	};
 }

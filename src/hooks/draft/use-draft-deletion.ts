@@ -8,7 +8,7 @@ import { deleteDraft } from '@/state/writes';
 export function useDraftDeletion(id: string): () => Promise<boolean> {
 	const dispatch = useAppDispatch();
 	const task = useTask();
-	const ask = useDeletionQuestion([id], DRAFT_WORDS.askDelete);
+	const ask = useDeletionQuestion([id], () => DRAFT_WORDS.askDelete);
 	return async () =>
 		(await ask()) && task.run(DRAFT_WORDS.deleting, () => dispatch(deleteDraft(id)));
 }

@@ -28,10 +28,10 @@ export function useSelectedDrafts(
 	const drafts = shown.filter(({ id }) => ticked?.has(id));
 	const ids = drafts.map(({ id }) => id);
 	const count = ids.length;
-	const ask = useDeletionQuestion(ids, {
+	const ask = useDeletionQuestion(ids, () => ({
 		...DRAFT_WORDS.askDelete,
 		title: SELECTION_WORDS.askDelete(count),
-	});
+	}));
 
 	// "5 drafts kept" would mislead beside "6 selected".
 	useEffect(() => showToast(null), [showToast]);

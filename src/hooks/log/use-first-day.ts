@@ -1,6 +1,6 @@
 import { useAppSelector } from '@/state/store';
 import type { LocalDate, Matter } from '@/types/journal';
-import { localDateOf } from '@/utils/date-format';
+import { localDateOf } from '@/utils/time-zone';
 
 /** The day on which the matter was set down. No day before it could have had an entry. */
 export function useFirstDay({ createdAt }: Matter): LocalDate {

@@ -34,7 +34,7 @@ function writeFor(action: MatterAction, id: string): AppThunk<unknown> {
 export function useMatterActions({ id, status }: Matter, isInFocus: boolean): MatterActions {
 	const dispatch = useAppDispatch();
 	const task = useTask();
-	const askToDelete = useDeletionQuestion([id], ACTION_WORDS.askDelete);
+	const askToDelete = useDeletionQuestion([id], () => ACTION_WORDS.askDelete);
 	const focusing: MatterAction[] = status === 'active' ? [isInFocus ? 'unfocus' : 'focus'] : [];
 
 	async function perform(action: MatterAction): Promise<void> {

@@ -6,6 +6,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { useAppliedLanguage } from '@/hooks/shell/use-applied-language';
 import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
 import { checkClock } from '@/state/clock-slice';
 import { launch } from '@/state/launch';
@@ -25,6 +26,7 @@ export function useLaunch(): RootState['launch']['phase'] | 'splash' {
 	const dispatch = useAppDispatch();
 	const phase = useAppSelector((state) => state.launch.phase);
 	const [hasFonts, fontError] = useFonts(FONTS);
+	const hasLanguage = useAppliedLanguage();
 	const [isSlow, setIsSlow] = useState(false);
 
 	useEffect(() => void dispatch(launch()), [dispatch]);
@@ -37,7 +39,8 @@ export function useLaunch(): RootState['launch']['phase'] | 'splash' {
 	}, [phase]);
 
 	// The system's fonts will do if ours fail to load.
-	const isShown = (hasFonts || fontError !== null) && (phase !== 'opening' || isSlow);
+	const isShown =
+		hasLanguage && (hasFonts || fontError !== null) && (phase !== 'opening' || isSlow);
 	useEffect(() => {
 		if (isShown) hideSplash();
 	}, [isShown]);

@@ -36,7 +36,7 @@ export interface Task {
 export function useTask(): Task {
 	const showToast = useShowToast();
 	const [progress, setProgress] = useState<string | null>(null);
-	const [failure, setFailure] = useState<string | null>(null);
+	const [failure, setFailure] = useState<{ readonly describe: () => string | null } | null>(null);
 	const isBusy = useRef(false);
 	const isFailing = useRef(false);
 	const visit = useRef(new AbortController());
@@ -47,15 +47,15 @@ export function useTask(): Task {
 		return () => controller.abort();
 	}, []);
 
-	async function runLong({ working, failed }: LongWork, work: Work): Promise<boolean> {
+	async function runLong(words: LongWork, work: Work): Promise<boolean> {
 		setFailure(null);
-		setProgress(working);
+		setProgress(words.working);
 		try {
 			await afterPaint();
 			await work(visit.current.signal);
 			return true;
 		} catch (error) {
-			setFailure(describeFailure(error, failed));
+			setFailure({ describe: () => describeFailure(error, words.failed) });
 			return false;
 		} finally {
 			setProgress(null);
@@ -63,7 +63,7 @@ export function useTask(): Task {
 	}
 
 	async function runWrite({ done, notDone, isAutomatic }: Write, work: Work): Promise<boolean> {
-		let trouble = null;
+		let trouble: string | null = null;
 		let isDone = true;
 		try {
 			await work(visit.current.signal);
@@ -73,7 +73,7 @@ export function useTask(): Task {
 		}
 		if (!isAutomatic || isFailing.current === isDone) {
 			showToast(trouble ?? done ?? null);
-			setFailure(isDone ? null : trouble);
+			setFailure(isDone ? null : { describe: () => trouble });
 		}
 		isFailing.current = !isDone;
 		return isDone;
@@ -93,5 +93,5 @@ export function useTask(): Task {
 		setFailure(null);
 	}
 
-	return { progress, failure, run, forgetFailure };
+	return { progress, failure: failure && failure.describe(), run, forgetFailure };
 }
