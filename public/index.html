@@ -64,9 +64,12 @@
 			[dir='auto'] {
 				unicode-bidi: plaintext;
 			}
-			input,
-			textarea {
-				text-align: start;
+			/* An empty field has no direction of its own. */
+			:placeholder-shown {
+				direction: inherit;
+			}
+			:lang(ko) {
+				word-break: keep-all;
 			}
 			body :focus-visible {
 				outline: 2px solid var(--foreground);

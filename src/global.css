@@ -7,6 +7,8 @@
 	--font-medium: 'GoogleSansFlex_500Medium';
 	--font-display: 'DMSerifDisplay_400Regular';
 	--font-book: 'LibreBaskerville_400Regular';
+	--font-system: sans-serif;
+	--font-system-serif: serif;
 
 	/* In pixels, so that larger text gets the room instead of the margins. */
 	--spacing: 4px;
@@ -23,6 +25,20 @@
 
 @layer theme {
 	:root {
+		@variant ios {
+			--font-system: system-ui;
+			--font-system-serif: ui-serif;
+		}
+
+		/* A phone finds its own fallback for a letter that a face lacks. */
+		@variant web {
+			--font-normal: 'GoogleSansFlex_400Regular', system-ui, sans-serif;
+			--font-medium: 'GoogleSansFlex_500Medium', system-ui, sans-serif;
+			--font-book: 'LibreBaskerville_400Regular', ui-serif, serif;
+			--font-system: system-ui, sans-serif;
+			--font-system-serif: ui-serif, serif;
+		}
+
 		@variant light {
 			--background: #f5f5f5;
 			--surface: #ffffff;

@@ -15,6 +15,8 @@ h1 { font: 32pt/40pt DMSerifDisplay_400Regular, serif; }
 h2 { font: 19pt/26pt DMSerifDisplay_400Regular, serif; margin-top: 24pt; padding-top: 20pt; border-top: 0.5pt solid #c8c8cc; }
 h3 { font: inherit; font-size: 7.5pt; letter-spacing: 0.6pt; text-transform: uppercase; margin: 14pt 0 2pt; }
 h3, .caption, .date, .outcome { color: #65656e; }
+h3:lang(ar), h3:lang(fa), h3:lang(hi), h3:lang(ja), h3:lang(ko), h3:lang(zh) { font-size: 9pt; letter-spacing: 0; text-transform: none; }
+h1:lang(vi), h2:lang(vi), .writing:lang(vi) { font-family: serif; }
 p:empty { height: 9pt; }
 .caption { margin-bottom: 8pt; }
 .writing { font: 10pt/16pt LibreBaskerville_400Regular, serif; }

@@ -4,9 +4,9 @@ import type { JSX } from 'react';
 
 import { SaveButtons } from '@/components/backup/save-buttons';
 import { StepPage } from '@/components/backup/step-page';
-import { PageTitle } from '@/components/layout/page';
+import { PageTitle } from '@/components/layout/page-title';
 import { RowCard } from '@/components/ui/group';
-import { SwitchRow } from '@/components/ui/rows';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { TaskStatus } from '@/components/ui/task-status';
 import { BACKUP_WORDS } from '@/constants/words/backup';
 import type { BackupFlow } from '@/hooks/backup/use-backup';

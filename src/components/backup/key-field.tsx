@@ -1,6 +1,6 @@
 import type { ComponentProps, JSX } from 'react';
 
-import { UnstoredField } from '@/components/ui/unstored-field';
+import { LATIN_KEYBOARD, UnstoredField } from '@/components/ui/unstored-field';
 import { KEY_WORDS } from '@/constants/words/backup';
 
 export function KeyField(props: Omit<ComponentProps<typeof UnstoredField>, 'label'>): JSX.Element {
@@ -11,6 +11,7 @@ export function KeyField(props: Omit<ComponentProps<typeof UnstoredField>, 'labe
 			blurOnSubmit
 			label={KEY_WORDS.field}
 			enterKeyHint="done"
+			keyboardType={LATIN_KEYBOARD}
 			autoCapitalize="characters"
 			autoCorrect={false}
 			className="max-h-40 min-h-18 font-medium tracking-[1px]"

@@ -2,7 +2,7 @@ import type { ComponentProps, JSX } from 'react';
 
 import { ShownKey } from '@/components/backup/shown-key';
 import { StepPage } from '@/components/backup/step-page';
-import { PageTitle } from '@/components/layout/page';
+import { PageTitle } from '@/components/layout/page-title';
 import { RowCard } from '@/components/ui/group';
 import { KEY_WORDS } from '@/constants/words/backup';
 

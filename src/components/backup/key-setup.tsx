@@ -4,7 +4,7 @@ import { DamagedKey } from '@/components/backup/damaged-key';
 import { KeyField } from '@/components/backup/key-field';
 import { KeyPage } from '@/components/backup/key-page';
 import { StepPage } from '@/components/backup/step-page';
-import { PageTitle } from '@/components/layout/page';
+import { PageTitle } from '@/components/layout/page-title';
 import { PillButton } from '@/components/ui/pill-button';
 import { KEY_WORDS } from '@/constants/words/backup';
 import { useKeySetup } from '@/hooks/backup/use-key-setup';

@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 
 import { KeyField } from '@/components/backup/key-field';
 import { StepPage } from '@/components/backup/step-page';
-import { PageTitle } from '@/components/layout/page';
+import { PageTitle } from '@/components/layout/page-title';
 import { PillButton } from '@/components/ui/pill-button';
 import { TaskStatus } from '@/components/ui/task-status';
 import { COMMON_WORDS } from '@/constants/words/common';

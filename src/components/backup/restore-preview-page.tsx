@@ -9,7 +9,7 @@ import { RestoreChanges } from '@/components/backup/restore-changes';
 import { RestoreDone, RestoreFailed } from '@/components/backup/restore-outcome';
 import { StepPage } from '@/components/backup/step-page';
 import { TwoWordings } from '@/components/backup/two-wordings';
-import { PageTitle } from '@/components/layout/page';
+import { PageTitle } from '@/components/layout/page-title';
 import { RowCard } from '@/components/ui/group';
 import { Message } from '@/components/ui/message';
 import { PillButton } from '@/components/ui/pill-button';

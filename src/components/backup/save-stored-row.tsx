@@ -28,7 +28,7 @@ export function SaveStoredRow(): JSX.Element {
 					onPress={() => save(makeStoredValuesFile, 'folder')}
 				/>
 			)}
-			<SaveStatus {...status} className="justify-start pr-4 pb-4 pl-12" />
+			<SaveStatus {...status} className="justify-start pe-4 pb-4 ps-12" />
 		</>
 	);
 }

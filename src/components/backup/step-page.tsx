@@ -19,7 +19,9 @@ export function StepPage({ footer, onBack = router.back, children }: StepPagePro
 	return (
 		<Page>
 			<TopBar leading={back} />
-			<PageBody footer={footer}>{children}</PageBody>
+			<PageBody isReadOnly footer={footer}>
+				{children}
+			</PageBody>
 		</Page>
 	);
 }

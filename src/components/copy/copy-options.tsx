@@ -5,7 +5,8 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { JSX, PropsWithChildren } from 'react';
 
 import { RowCard } from '@/components/ui/group';
-import { LinkRow, SwitchRow } from '@/components/ui/rows';
+import { LinkRow } from '@/components/ui/rows';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { COPY_WORDS } from '@/constants/words/copy';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';

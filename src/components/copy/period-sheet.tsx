@@ -1,11 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import { type JSX, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ChoiceSheet } from '@/components/copy/choice-sheet';
 import { DayPicker } from '@/components/copy/day-picker';
-import { Glyph } from '@/components/ui/glyph';
-import { ActionRow } from '@/components/ui/rows';
+import { RadioRow } from '@/components/ui/rows';
 import { COPY_WORDS } from '@/constants/words/copy';
 import type { CopyPeriod } from '@/types/copy';
 
@@ -32,16 +30,12 @@ export function PeriodSheet({ period, onClose }: PeriodSheetProps): JSX.Element 
 				) : (
 					<View role="radiogroup" aria-label={COPY_WORDS.period}>
 						{KINDS.map((kind) => (
-							<ActionRow
+							<RadioRow
 								key={kind}
-								role="radio"
-								aria-checked={kind === period.kind}
+
+								isChosen={kind === period.kind}
 								title={COPY_WORDS.periods[kind]}
-								trailing={
-									kind === period.kind && (
-										<Glyph icon={Check} colour="foreground" />
-									)
-								}
+
 								onPress={() =>
 									kind === 'since' ? setIsPickingDay(true) : onClose({ kind })
 								}

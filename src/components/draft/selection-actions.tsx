@@ -28,7 +28,7 @@ export function SelectionActions({ shown, selection }: SelectionActionsProps): J
 				variant="ghost"
 				label={hasAll ? SELECTION_WORDS.none : SELECTION_WORDS.all}
 				onPress={() => selection.tickOnly(hasAll ? [] : shown)}
-				className="-ml-3 px-3"
+				className="-ms-3 px-3"
 			/>
 		</>
 	);

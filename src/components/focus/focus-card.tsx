@@ -11,8 +11,10 @@ import { Glyph } from '@/components/ui/glyph';
 import { RowCard } from '@/components/ui/group';
 import { Touchable } from '@/components/ui/touchable';
 import { FOCUS_WORDS } from '@/constants/words/focus';
+import { useLanguage } from '@/hooks/ui/use-language';
 
 export const FocusCard = memo(function FocusCard({ matter }: MatterProps): JSX.Element {
+	useLanguage();
 	return (
 		<RowCard>
 			<View>
@@ -25,7 +27,7 @@ export const FocusCard = memo(function FocusCard({ matter }: MatterProps): JSX.E
 						{matter.title}
 					</AppText>
 				</Touchable>
-				<View className="flex-row items-center gap-2 pr-2.5 pb-3 pl-4">
+				<View className="flex-row items-center gap-2 pe-2.5 pb-3 ps-4">
 					<View className="flex-1 gap-2">
 						<StepAtHand matter={matter} />
 						{matter.firstStep === null && <StepButton matter={matter} />}

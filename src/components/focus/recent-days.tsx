@@ -45,7 +45,9 @@ export const RecentDays = memo(function RecentDays({ matter }: MatterProps): JSX
 							key={date}
 							accessible
 							role="img"
-							aria-label={LOG_WORDS.dot(dates.day(date, 'long'), entry?.outcome)}
+							aria-label={LOG_WORDS.dots[entry?.outcome ?? 'none'](
+								dates.day(date, 'long'),
+							)}
 							className={classNames(
 								'flex-1 items-center justify-end gap-2 rounded-full py-2',
 								isToday && 'bg-default',

@@ -13,10 +13,10 @@ import { WELCOME_WORDS } from '@/constants/words/welcome';
 import { useStartRestore } from '@/hooks/backup/use-start-restore';
 
 const LINES = [
-	[PenLine, WELCOME_WORDS.setDown],
-	[CircleDot, WELCOME_WORDS.choose],
-	[Footprints, WELCOME_WORDS.answer],
-	[LockKeyhole, WELCOME_WORDS.privacy],
+	[PenLine, 'setDown'],
+	[CircleDot, 'choose'],
+	[Footprints, 'answer'],
+	[LockKeyhole, 'privacy'],
 ] as const;
 
 /** What a new install says under its first button. */
@@ -29,7 +29,7 @@ export function Welcome(): JSX.Element {
 					<View key={line} className="flex-row items-center gap-3">
 						<Glyph icon={icon} size={16} />
 						<AppText kind="secondary" className="shrink">
-							{line}
+							{WELCOME_WORDS[line]}
 						</AppText>
 					</View>
 				))}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { TextEdit } from '@/components/history/text-edit';
 import { AppText } from '@/components/ui/app-text';
-import { HISTORY_WORDS } from '@/constants/words/history';
+import { EDIT_WORDS } from '@/constants/words/history-edits';
 import { describeEvent, needsMarks } from '@/rules/views/history';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
@@ -23,7 +23,7 @@ export const HistoryRow = memo(function HistoryRow({ event }: HistoryRowProps): 
 		<View className="gap-2 p-4">
 			<AppText className="text-sm">
 				{isMarked
-					? HISTORY_WORDS.edited(HISTORY_WORDS.fields[event.field ?? 'note'])
+					? EDIT_WORDS[event.field ?? 'note'].edited()
 					: describeEvent(event, dates)}
 				<AppText kind="secondary">
 					{' '}

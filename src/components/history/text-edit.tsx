@@ -27,7 +27,7 @@ export function TextEdit(wordings: ChangedWordsProps): JSX.Element {
 				<Glyph icon={isOpen ? ChevronUp : ChevronDown} size={16} />
 			</Touchable>
 			{isOpen && (
-				<View className="gap-4 border-l-2 border-separator pl-3">
+				<View className="gap-4 border-s-2 border-separator ps-3">
 					{(['before', 'after'] as const).map((side) => (
 						<View key={side} className="gap-1">
 							<AppText kind="label">{HISTORY_WORDS[side]}</AppText>

@@ -2,7 +2,8 @@ import type { JSX, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LongList, type LongListProps } from '@/components/layout/long-list';
-import { Page, PageTitle, TopBar } from '@/components/layout/page';
+import { Page, TopBar } from '@/components/layout/page';
+import { PageTitle } from '@/components/layout/page-title';
 import { RowSeparator } from '@/components/ui/group';
 import { classNames } from '@/utils/class-names';
 

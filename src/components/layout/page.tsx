@@ -4,7 +4,6 @@ import type { JSX, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Heading } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { CaretScroll, type CaretScrollProps } from '@/components/ui/keyboard';
 import { ToastView } from '@/components/ui/toast-view';
@@ -55,30 +54,14 @@ export function TopBar({ leading, children }: TopBarProps): JSX.Element {
 	);
 }
 
-interface PageTitleProps {
-	readonly title: string;
-	readonly line?: string;
-	readonly kind?: 'page' | 'detail';
-}
-
-export function PageTitle({ title, line, kind = 'detail' }: PageTitleProps): JSX.Element {
-	return (
-		<View className="px-1">
-			<Heading level={1} kind={kind}>
-				{title}
-			</Heading>
-			{line ? <AppText className="text-muted">{line}</AppText> : null}
-		</View>
-	);
-}
-
 interface PageBodyProps extends CaretScrollProps {
 	readonly className?: string;
 }
 
-export function PageBody({ footer, className, children }: PageBodyProps): JSX.Element {
+export function PageBody({ footer, isReadOnly, className, children }: PageBodyProps): JSX.Element {
 	return (
 		<CaretScroll
+			isReadOnly={isReadOnly}
 			footer={
 				footer && (
 					<View className="gap-2 bg-background px-4 py-3">

@@ -4,7 +4,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { JSX, PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { Page, PageTitle } from '@/components/layout/page';
+import { Page } from '@/components/layout/page';
+import { PageTitle } from '@/components/layout/page-title';
 import { AppText } from '@/components/ui/app-text';
 import { Glyph } from '@/components/ui/glyph';
 import { IconButton } from '@/components/ui/icon-button';
@@ -39,12 +40,14 @@ interface TabPageProps extends PropsWithChildren {
 
 export function TabPage({ hasPlus = true, children }: TabPageProps): JSX.Element {
 	return (
-		<Page insets={{ bottom: 0 }} toastClassName={hasPlus ? 'pr-24' : undefined}>
+		<Page insets={{ bottom: 0 }} toastClassName={hasPlus ? 'pe-24' : undefined}>
 			{children}
-			{hasPlus && <PlusButton className="absolute right-4 bottom-4 size-16" />}
+			{hasPlus && <PlusButton className="absolute inset-e-4 bottom-4 size-16" />}
 		</Page>
 	);
 }
+
+const BUTTON_WIDTHS = { gear: 48, withWord: 128, withPlus: 148 };
 
 interface TabTitleProps extends PropsWithChildren {
 	readonly title: string;
@@ -55,18 +58,23 @@ interface TabTitleProps extends PropsWithChildren {
 
 /** Its children are more buttons. Where they don't all fit beside the title, they go above it. */
 export function TabTitle({ title, line, hasPlus, children }: TabTitleProps): JSX.Element {
+	const others = children ? BUTTON_WIDTHS.withWord : BUTTON_WIDTHS.gear;
 	return (
 		<View className="pt-4">
 			<View className="flex-row flex-wrap-reverse items-center">
-				<PageTitle kind="page" title={title} />
-				<View className="ml-auto flex-row">
+				<PageTitle
+					kind="page"
+					title={title}
+					beside={hasPlus ? BUTTON_WIDTHS.withPlus : others}
+				/>
+				<View className="ms-auto flex-row">
 					{children}
 					<IconButton
 						icon={Settings}
 						label={SETTINGS_WORDS.title}
 						onPress={() => router.navigate('/settings')}
 					/>
-					{hasPlus && <PlusButton className="ml-1 size-12" />}
+					{hasPlus && <PlusButton className="ms-1 size-12" />}
 				</View>
 			</View>
 			{line ? <AppText className="px-1 text-muted">{line}</AppText> : null}

@@ -1,12 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import { type JSX, useState } from 'react';
 
 import { StepPage } from '@/components/backup/step-page';
-import { PageTitle } from '@/components/layout/page';
-import { Glyph } from '@/components/ui/glyph';
+import { PageTitle } from '@/components/layout/page-title';
 import { Labelled, RowCard } from '@/components/ui/group';
 import { PillButton } from '@/components/ui/pill-button';
-import { ActionRow } from '@/components/ui/rows';
+import { RadioRow } from '@/components/ui/rows';
 import { TaskStatus } from '@/components/ui/task-status';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { COLUMN_WORDS } from '@/constants/words/list-import';
@@ -37,11 +35,11 @@ function ColumnGroup<Index>({
 		<Labelled label={label}>
 			<RowCard role="radiogroup" aria-label={label}>
 				{options.map(({ index, ...words }) => (
-					<ActionRow
+					<RadioRow
 						key={String(index)}
-						role="radio"
-						aria-checked={index === chosen}
-						trailing={index === chosen && <Glyph icon={Check} colour="foreground" />}
+
+						isChosen={index === chosen}
+
 						onPress={() => onChoose(index)}
 						{...words}
 					/>

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/app-text';
 import { CheckRow } from '@/components/ui/check-row';
 import { LIMITS } from '@/constants/limits';
 import { LIST_WORDS } from '@/constants/words/list-import';
+import { useLanguage } from '@/hooks/ui/use-language';
 import { openingWords, type PreviewItem } from '@/rules/views/list-preview';
 
 interface ItemRowProps {
@@ -17,6 +18,7 @@ export const ItemRow = memo(function ItemRow({
 	isChecked,
 	onToggle,
 }: ItemRowProps): JSX.Element {
+	useLanguage();
 	const note = openingWords(item.note, LIMITS.title);
 	return (
 		<CheckRow isChecked={isChecked} onPress={() => onToggle(item.id)}>

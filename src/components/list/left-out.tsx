@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
+import { COMMON_WORDS } from '@/constants/words/common';
 import { LIST_WORDS } from '@/constants/words/list-import';
 import type { ListPreview } from '@/rules/views/list-preview';
 
@@ -16,7 +17,9 @@ export function LeftOut({ counts, className }: LeftOutProps): JSX.Element | null
 	if (kinds.length === 0) return null;
 	return (
 		<AppText kind="secondary" className={className}>
-			{kinds.map((kind) => LIST_WORDS.leftOut[kind](counts[kind])).join(' ')}
+			{kinds
+				.map((kind) => LIST_WORDS.leftOut[kind](counts[kind]))
+				.reduce(COMMON_WORDS.sentences)}
 		</AppText>
 	);
 }

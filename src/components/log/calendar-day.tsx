@@ -8,12 +8,13 @@ import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { LocalDate, Outcome } from '@/types/journal';
 import { classNames } from '@/utils/class-names';
+import { digits } from '@/utils/digits';
 import { toUtcDate } from '@/utils/local-date';
 
 const CELL = 'min-h-12 min-w-0 items-center justify-center gap-1 rounded-2xl';
 const MARK = 'h-3.5 justify-center';
 
-const numberOf = (date: LocalDate): string => String(toUtcDate(date).getDate());
+const numberOf = (date: LocalDate): string => digits(toUtcDate(date).getDate());
 
 interface BlankDayProps {
 	readonly date: LocalDate;
@@ -28,7 +29,7 @@ export function BlankDay({ date, since = date }: BlankDayProps): JSX.Element {
 		<View
 			accessible
 			role="img"
-			aria-label={isInSpan ? LOG_WORDS.dot(day) : day}
+			aria-label={isInSpan ? LOG_WORDS.dots.none(day) : day}
 			className={CELL}
 		>
 			<GridText text={numberOf(date)} />
@@ -55,7 +56,7 @@ export function CalendarDay({
 	const dates = useAppSelector(selectDateFormats);
 	return (
 		<Touchable
-			aria-label={LOG_WORDS.dot(dates.day(date, 'long'), outcome)}
+			aria-label={LOG_WORDS.dots[outcome ?? 'none'](dates.day(date, 'long'))}
 			className={classNames(CELL, isChosen && 'bg-default')}
 			{...props}
 		>

@@ -26,7 +26,7 @@ export function LogRow({ entry }: LogRowProps): JSX.Element {
 				</View>
 			</View>
 			{entry.note ? (
-				<AppText kind="bookRow" className="pl-6.5">
+				<AppText kind="bookRow" className="ps-6.5">
 					{entry.note}
 				</AppText>
 			) : null}

@@ -10,7 +10,8 @@ import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { LocalDate } from '@/types/journal';
 import { classNames } from '@/utils/class-names';
-import { monthsOfYear, yearOf } from '@/utils/local-date';
+import { digits } from '@/utils/digits';
+import { isFarDate, monthsOfYear, yearOf } from '@/utils/local-date';
 
 interface ChoiceProps extends TouchableProps {
 	readonly text: string;
@@ -65,7 +66,7 @@ export function MonthPicker({ month, months, onPick }: MonthPickerProps): JSX.El
 								key={other}
 								role="radio"
 								aria-checked={other === year}
-								text={other}
+								text={isFarDate(other) ? other : digits(Number(other))}
 								isChosen={other === year}
 								onPress={() => setYear(other)}
 							/>

@@ -3,7 +3,8 @@ import { type JSX, useMemo } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 
 import { DamageNotice } from '@/components/damage/damage-notice';
-import { Page, PageTitle, TopBar } from '@/components/layout/page';
+import { Page, TopBar } from '@/components/layout/page';
+import { PageTitle } from '@/components/layout/page-title';
 import { Matches } from '@/components/look-back/matches';
 import { PastMonth } from '@/components/look-back/past-month';
 import { Message } from '@/components/ui/message';

@@ -45,7 +45,7 @@ export function PastMonth({ past, paging, onJump }: PastMonthProps): JSX.Element
 		if (outcome) return <CalendarDay outcome={outcome} {...props} />;
 		return (
 			<CalendarDay
-				aria-label={LOG_WORDS.dayWith(dates.day(date, 'long'), WORDS.lines[latest.kind])}
+				aria-label={LOG_WORDS.dots[latest.kind](dates.day(date, 'long'))}
 				mark={<MatterMark matterId={latest.matterId} />}
 				{...props}
 			/>

@@ -6,11 +6,14 @@ import { AppText } from '@/components/ui/app-text';
 import { Glyph } from '@/components/ui/glyph';
 import { Touchable } from '@/components/ui/touchable';
 import { classNames } from '@/utils/class-names';
+import { longestWordInEms } from '@/utils/script';
 
 const IS_BROWSER = Platform.OS === 'web';
 
 /** Past this, four names don't fit side by side. A browser's rem grows with its text, a phone's doesn't. */
 const LARGE_TEXT = 1.2;
+/** A little over the name's size, so that a long word widens its tile instead of breaking. */
+const ROOM_PER_EM = 13.8;
 
 interface ActionTileProps {
 	readonly icon: LucideIcon;
@@ -33,8 +36,9 @@ export function ActionTile({ icon, name, line, onPress }: ActionTileProps): JSX.
 			onPress={onPress}
 			className={classNames(
 				'grow items-center rounded-2xl px-0.5 py-1',
-				fontScale > LARGE_TEXT ? 'basis-1/2' : 'basis-[4.25rem]',
+				fontScale > LARGE_TEXT ? 'basis-1/2' : 'basis-[3.75rem]',
 			)}
+			style={{ minWidth: Math.max(48, longestWordInEms(name) * ROOM_PER_EM * fontScale) }}
 		>
 			<View className="mb-2 size-12 items-center justify-center rounded-full bg-surface shadow-surface">
 				<Glyph icon={icon} colour="foreground" />

@@ -53,7 +53,7 @@ export function MatterEnding({ matter, isInFocus }: MatterEndingProps): JSX.Elem
 					title={FOCUS_WORDS.choose}
 					line={ENDING_WORDS.nextFocus}
 					onPress={() => router.navigate('/picker')}
-					className="pl-5"
+					className="ps-5"
 				/>
 			)}
 		</RowCard>

@@ -1,9 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import type { JSX } from 'react';
 
-import { Glyph } from '@/components/ui/glyph';
 import { RowCard } from '@/components/ui/group';
-import { ActionRow } from '@/components/ui/rows';
+import { RadioRow } from '@/components/ui/rows';
 import { SORT_WORDS } from '@/constants/words/sort';
 import { type MatterOrder, MATTER_ORDERS } from '@/rules/views/lists';
 
@@ -16,12 +14,12 @@ export function SortChoices({ order, onChoose }: SortChoicesProps): JSX.Element 
 	return (
 		<RowCard role="radiogroup" aria-label={SORT_WORDS.action}>
 			{MATTER_ORDERS.map((choice) => (
-				<ActionRow
+				<RadioRow
 					key={choice}
-					role="radio"
-					aria-checked={choice === order}
+
+					isChosen={choice === order}
 					title={SORT_WORDS.orders[choice]}
-					trailing={choice === order && <Glyph icon={Check} colour="foreground" />}
+
 					onPress={() => onChoose(choice)}
 				/>
 			))}

@@ -7,9 +7,11 @@ import { NoticePage } from '@/components/layout/notice-page';
 import { PillButton } from '@/components/ui/pill-button';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { TROUBLE_WORDS } from '@/constants/words/trouble';
+import { useLanguage } from '@/hooks/ui/use-language';
 
 /** Never shows the error itself, which may quote what a person wrote. */
 export function CrashPage({ retry }: ErrorBoundaryProps): JSX.Element {
+	useLanguage();
 	useEffect(() => hideSplash(), []);
 
 	function handleHome(): void {

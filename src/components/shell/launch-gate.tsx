@@ -10,6 +10,7 @@ import { TROUBLE_WORDS } from '@/constants/words/trouble';
 import { useAppliedPreferences } from '@/hooks/shell/use-applied-preferences';
 import { useCaptureShortcut } from '@/hooks/shell/use-capture-shortcut';
 import { useLaunch } from '@/hooks/shell/use-launch';
+import { useLanguage } from '@/hooks/ui/use-language';
 import { LockProvider } from '@/providers/lock';
 
 export function ThemedStatusBar(): JSX.Element {
@@ -18,6 +19,7 @@ export function ThemedStatusBar(): JSX.Element {
 
 /** Shows its children only once opening has worked or failed, so no empty state flashes first. */
 export function LaunchGate({ children }: PropsWithChildren): ReactNode {
+	useLanguage();
 	const phase = useLaunch();
 	useAppliedPreferences();
 	useCaptureShortcut(phase === 'ready');

@@ -6,11 +6,13 @@ import { NoticePage } from '@/components/layout/notice-page';
 import { PillButton } from '@/components/ui/pill-button';
 import { LOCK_WORDS } from '@/constants/words/lock';
 import { useIsInForeground } from '@/hooks/ui/use-is-in-foreground';
+import { useLanguage } from '@/hooks/ui/use-language';
 import { useLock } from '@/providers/lock';
 import { useAppSelector } from '@/state/store';
 
 /** Hides a screen without unmounting it, so half-typed text is there after unlocking. */
 export function LockCover({ children }: PropsWithChildren): JSX.Element {
+	useLanguage();
 	const { isLocked, unlock } = useLock();
 	// A screen that a link opens behind the lock isn't built, so it can't raise the keyboard.
 	const [hasBeenSeen, setHasBeenSeen] = useState(!isLocked);

@@ -5,8 +5,10 @@ import type { JSX } from 'react';
 import { NoticePage } from '@/components/layout/notice-page';
 import { PillButton } from '@/components/ui/pill-button';
 import { TROUBLE_WORDS } from '@/constants/words/trouble';
+import { useLanguage } from '@/hooks/ui/use-language';
 
 export function MissingPage(): JSX.Element {
+	useLanguage();
 	return (
 		<NoticePage
 			icon={CircleDashed}

@@ -15,18 +15,18 @@ import { TaskStatus } from '@/components/ui/task-status';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { TROUBLE_WORDS, UNREADABLE_CAUSES } from '@/constants/words/trouble';
 import type { UnreadableReason } from '@/errors/unreadable-error';
+import { useLanguage } from '@/hooks/ui/use-language';
 import { useTask } from '@/hooks/ui/use-task';
 import { launch, openWhatRemains } from '@/state/launch';
 import { WAYS_OUT } from '@/state/launch-error';
 import { type AppThunk, useAppDispatch } from '@/state/store';
-
-const OPENING = { working: TROUBLE_WORDS.opening, failed: TROUBLE_WORDS.stillUnreadable };
 
 interface UnreadablePageProps {
 	readonly reason: UnreadableReason;
 }
 
 export function UnreadablePage({ reason }: UnreadablePageProps): JSX.Element {
+	useLanguage();
 	const dispatch = useAppDispatch();
 	const task = useTask();
 	const [hasTried, setHasTried] = useState(false);
@@ -34,7 +34,8 @@ export function UnreadablePage({ reason }: UnreadablePageProps): JSX.Element {
 
 	function open(opening: AppThunk): void {
 		setHasTried(true);
-		void task.run(OPENING, () => dispatch(opening));
+		const words = { working: TROUBLE_WORDS.opening, failed: TROUBLE_WORDS.stillUnreadable };
+		void task.run(words, () => dispatch(opening));
 	}
 
 	return (
@@ -44,7 +45,10 @@ export function UnreadablePage({ reason }: UnreadablePageProps): JSX.Element {
 					level={1}
 					icon={BookDashed}
 					title={TROUBLE_WORDS.unreadable}
-					line={`${UNREADABLE_CAUSES[reason]} ${TROUBLE_WORDS.untouched}`}
+					line={COMMON_WORDS.sentences(
+						UNREADABLE_CAUSES[reason],
+						TROUBLE_WORDS.untouched,
+					)}
 				>
 					{reason !== 'insecure' && (
 						<PillButton label={COMMON_WORDS.retry} onPress={() => open(launch())} />

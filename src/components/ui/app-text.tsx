@@ -1,8 +1,11 @@
-import type { JSX } from 'react';
+import isString from 'lodash/isString';
+import { Children, type JSX } from 'react';
 import { Platform, Text, type TextProps, View } from 'react-native';
 
 import { classNames } from '@/utils/class-names';
-import { isRightToLeft, splitByDirection } from '@/utils/direction';
+import { runsAgainstInterface, splitByDirection } from '@/utils/direction';
+import { currentLanguage } from '@/utils/language';
+import { fitToScript } from '@/utils/script';
 
 /** Titles are large already, so they grow less with the text size than the rest does. */
 const TITLES = {
@@ -33,8 +36,9 @@ interface AppTextProps extends TextProps {
 /** A browser aligns each paragraph by its script. A phone aligns a whole text by the app's language. */
 const NEEDS_ALIGNING = Platform.OS !== 'web';
 
+/** On a phone, "right" is the end of the interface's line, so it is the left in a mirrored one. */
 export function alignmentOf(text: string): string | undefined {
-	return NEEDS_ALIGNING && isRightToLeft(text) ? 'text-right' : undefined;
+	return NEEDS_ALIGNING && runsAgainstInterface(text) ? 'text-right' : undefined;
 }
 
 export function AppText({ kind = 'body', className, ...props }: AppTextProps): JSX.Element {
@@ -50,12 +54,18 @@ export function AppText({ kind = 'body', className, ...props }: AppTextProps): J
 				))}
 			</View>
 		);
+	const classes = classNames('text-foreground', STYLES[kind], alignmentOf(text), className);
+	const ownWords = text || Children.toArray(props.children).filter(isString).join('');
+	// A phone makes capitals by the device's language, or by none, and Turkish has its own.
+	const isTurkishLabel = kind === 'label' && Platform.OS !== 'web' && currentLanguage() === 'tr';
 	return (
 		<Text
-			className={classNames('text-foreground', STYLES[kind], alignmentOf(text), className)}
+			className={fitToScript(classes, ownWords)}
 			maxFontSizeMultiplier={kind in TITLES ? TITLE_GROWTH : undefined}
 			{...props}
-		/>
+		>
+			{isTurkishLabel ? text.toLocaleUpperCase('tr') : props.children}
+		</Text>
 	);
 }
 

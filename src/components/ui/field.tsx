@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Message } from '@/components/ui/message';
 import { TextBox, type TextBoxProps } from '@/components/ui/text-box';
 import { MOST_EXCESS_COUNTED } from '@/constants/limits';
+import { COMMON_WORDS } from '@/constants/words/common';
 import { WRITING_WORDS } from '@/constants/words/writing';
 import { countCharacters } from '@/utils/characters';
 import { classNames } from '@/utils/class-names';
@@ -46,7 +47,7 @@ export function Field({
 	isBare,
 	limit,
 	counted,
-	consequence = '',
+	consequence,
 	problem,
 	hint,
 	className,
@@ -57,8 +58,9 @@ export function Field({
 	const most = limit ?? Infinity;
 	const count =
 		text.length < most * NEAR_LIMIT ? 0 : countCharacters(text, most + MOST_EXCESS_COUNTED);
+	const over = count > most && WRITING_WORDS.over(count - most, most);
 	const complaint =
-		count > most ? `${WRITING_WORDS.over(count - most, most)} ${consequence}`.trim() : problem;
+		over && consequence ? COMMON_WORDS.sentences(over, consequence) : over || problem;
 
 	return (
 		<View className="gap-2">
@@ -80,7 +82,7 @@ export function Field({
 			{complaint ? <Problem text={complaint} /> : null}
 			{!complaint && hint ? <Message text={hint} className="px-1" /> : null}
 			{!complaint && count >= most * NEAR_LIMIT && (
-				<AppText kind="caption" className="px-1 text-right">
+				<AppText kind="caption" className="self-end px-1">
 					{WRITING_WORDS.count(count, most)}
 				</AppText>
 			)}

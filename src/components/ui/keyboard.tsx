@@ -27,6 +27,8 @@ export function AboveKeyboard({ children }: PropsWithChildren): JSX.Element {
 export interface CaretScrollProps extends PropsWithChildren {
 	/** Stays in view, above the keyboard. */
 	readonly footer?: ReactNode;
+	/** It may hold no control, so a browser's keyboard needs it to take the focus, in order to scroll it. */
+	readonly isReadOnly?: boolean;
 }
 
 /** Scrolls to keep the caret clear of the keyboard and the footer. */

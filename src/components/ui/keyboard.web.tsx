@@ -9,10 +9,12 @@ export const KeyboardRoot = Fragment;
 
 export const AboveKeyboard = Fragment;
 
-export function CaretScroll({ footer, children }: CaretScrollProps): JSX.Element {
+export function CaretScroll({ footer, isReadOnly, children }: CaretScrollProps): JSX.Element {
 	return (
 		<>
-			<ScrollView contentContainerClassName="grow">{children}</ScrollView>
+			<ScrollView tabIndex={isReadOnly ? 0 : undefined} contentContainerClassName="grow">
+				{children}
+			</ScrollView>
 			{footer}
 		</>
 	);

@@ -3,6 +3,7 @@ import type { JSX, ReactNode } from 'react';
 
 import { classNames } from '@/utils/class-names';
 import { singleTap } from '@/utils/presses';
+import { fitToScript } from '@/utils/script';
 
 interface PillButtonProps {
 	readonly label: string;
@@ -25,7 +26,7 @@ export function PillButton({
 	return (
 		<Button
 			className={classNames(
-				'h-auto min-h-12 max-w-full px-5 py-2',
+				'h-auto min-h-12 max-w-full min-w-12 px-5 py-2',
 				variant === 'primary' && 'dark:border dark:border-muted',
 				className,
 			)}
@@ -34,7 +35,9 @@ export function PillButton({
 			{...props}
 		>
 			{leading}
-			<Button.Label className="min-w-0 shrink text-center">{label}</Button.Label>
+			<Button.Label className={fitToScript('min-w-0 shrink text-center font-medium', label)}>
+				{label}
+			</Button.Label>
 		</Button>
 	);
 }

@@ -1,14 +1,15 @@
 import { ListGroup } from 'heroui-native/list-group';
-import { Switch } from 'heroui-native/switch';
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type JSX, type ReactNode, useId } from 'react';
 import { Platform, type TextProps, View } from 'react-native';
 
 import { Glyph } from '@/components/ui/glyph';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { useColour } from '@/hooks/ui/use-colour';
 import { classNames } from '@/utils/class-names';
+import { isMirrored } from '@/utils/language';
+import { fitToScript } from '@/utils/script';
 
 const IS_BROWSER = Platform.OS === 'web';
 
@@ -32,15 +33,24 @@ function RowContents({
 	trailing,
 	isDanger,
 }: RowContentsProps): JSX.Element {
+	// A name in another script still lines up with the rows around it.
+	const side = isMirrored() ? 'web:text-right' : 'web:text-left';
 	return (
 		<>
 			{icon && <Glyph icon={icon} colour={isDanger ? 'danger' : 'muted'} />}
 			<ListGroup.ItemContent>
-				<ListGroup.ItemTitle className={classNames(isDanger && 'text-danger')}>
+				<ListGroup.ItemTitle
+					className={fitToScript(
+						classNames('font-medium', side, isDanger && 'text-danger'),
+						title,
+					)}
+				>
 					{title}
 				</ListGroup.ItemTitle>
 				{line ? (
-					<ListGroup.ItemDescription {...lineProps}>{line}</ListGroup.ItemDescription>
+					<ListGroup.ItemDescription className={fitToScript(side, line)} {...lineProps}>
+						{line}
+					</ListGroup.ItemDescription>
 				) : null}
 			</ListGroup.ItemContent>
 			{trailing}
@@ -57,7 +67,7 @@ export function InfoRow(props: InfoRowProps): JSX.Element {
 	);
 }
 
-type ActionRowProps = InfoRowProps & TouchableProps;
+export type ActionRowProps = InfoRowProps & TouchableProps;
 
 /** Its name is its title alone. The line follows as a phone's hint, or a browser's description. */
 export function ActionRow({
@@ -90,55 +100,11 @@ export function LinkRow(props: ActionRowProps): JSX.Element {
 	return <ActionRow trailing={<Glyph icon={ChevronRight} size={16} />} {...props} />;
 }
 
-interface SwitchRowProps extends Omit<ActionRowProps, 'onPress'> {
-	readonly isOn: boolean;
-	readonly onChange: (isOn: boolean) => void;
+interface RadioRowProps extends ActionRowProps {
+	readonly isChosen: boolean;
 }
 
-/** HeroUI's switch is too small a target, so the row is the control and the switch shows its state. */
-export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): JSX.Element {
-	// The accent is dim in the dark, where a switch that is on must still look it.
-	const [off, on, paper] = [
-		useColour('default'),
-		useColour('foreground'),
-		useColour('background'),
-	];
-	const state = (
-		<View
-			aria-hidden
-			pointerEvents="none"
-			// The pale track has too little contrast to be found without an edge.
-			className={classNames(
-				'rounded-full border',
-				isOn ? 'border-transparent' : 'border-muted/75',
-			)}
-		>
-			<Switch
-				isSelected={isOn}
-				role="none"
-				tabIndex={-1}
-				animation={{ backgroundColor: { value: [off, on] } }}
-			>
-				{/* HeroUI slides the thumb by `start`, which means nothing to a browser. */}
-				<Switch.Thumb
-					isAnimatedStyleActive={!IS_BROWSER}
-					animation={{ backgroundColor: { value: ['white', paper] } }}
-					className={
-						isOn
-							? 'web:end-0.5 web:bg-background'
-							: 'web:start-0.5 web:bg-white web:dark:bg-muted'
-					}
-				/>
-			</Switch>
-		</View>
-	);
-	return (
-		<ActionRow
-			role="switch"
-			aria-checked={isOn}
-			trailing={state}
-			onPress={() => onChange(!isOn)}
-			{...props}
-		/>
-	);
+export function RadioRow({ isChosen, ...props }: RadioRowProps): JSX.Element {
+	const tick = isChosen && <Glyph icon={Check} colour="foreground" />;
+	return <ActionRow role="radio" aria-checked={isChosen} trailing={tick} {...props} />;
 }

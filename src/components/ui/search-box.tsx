@@ -51,7 +51,7 @@ export function SearchBox({ label, variant, onSearch }: SearchBoxProps): JSX.Ele
 					onEdit={handleEdit}
 					onRefusal={setIsRefused}
 					focusRequest={focusRequest}
-					className={classNames('min-w-0 flex-1 pl-11', typed !== '' && 'pr-12')}
+					className={classNames('min-w-0 flex-1 ps-11', typed !== '' && 'pe-12')}
 				/>
 				{typed !== '' && (
 					<SearchField.ClearButton

@@ -38,7 +38,7 @@ export function Panel({ title, onClose, isTall, children }: PanelProps): JSX.Ele
 				<View className="items-center py-3" {...panHandlers}>
 					<View className="h-1 w-9 rounded-full bg-separator" />
 				</View>
-				<View className="flex-row items-center gap-2 pr-3 pl-6">
+				<View className="flex-row items-center gap-2 pe-3 ps-6">
 					<View className="flex-1 web:select-none" {...panHandlers}>
 						<Heading kind="sheet">{title}</Heading>
 					</View>

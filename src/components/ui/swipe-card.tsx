@@ -5,8 +5,11 @@ import { type GestureResponderEvent, Platform, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { CheckRow } from '@/components/ui/check-row';
+import { Direction } from '@/components/ui/direction';
 import { Glyph } from '@/components/ui/glyph';
 import { Touchable } from '@/components/ui/touchable';
+import { useLanguage } from '@/hooks/ui/use-language';
+import { isMirrored } from '@/utils/language';
 
 interface SwipeCardProps extends PropsWithChildren {
 	readonly deleteLabel: string;
@@ -21,7 +24,7 @@ interface SwipeCardProps extends PropsWithChildren {
 /** Well inside the card's edge, or its colour would show around the corners. */
 function renderBin(): JSX.Element {
 	return (
-		<View className="mr-4 mb-3 w-18 items-center justify-center">
+		<View className="mx-4 mb-3 w-14 items-center justify-center">
 			<View className="size-12 items-center justify-center rounded-full bg-danger">
 				<Glyph icon={Trash} colour="background" />
 			</View>
@@ -29,7 +32,7 @@ function renderBin(): JSX.Element {
 	);
 }
 
-/** A card that a swipe to the left deletes, and a long press selects. Screen readers get both as actions. */
+/** A card that a swipe against the line of reading deletes, and a long press selects. Screen readers get both as actions. */
 export function SwipeCard({
 	deleteLabel,
 	selectLabel,
@@ -39,6 +42,7 @@ export function SwipeCard({
 	onDelete,
 	children,
 }: SwipeCardProps): JSX.Element {
+	const isRightToLeft = isMirrored(useLanguage());
 	const swipeable = useRef<SwipeableMethods>(null);
 	// In a browser, the end of a drag is also a click.
 	const isSwiped = useRef(false);
@@ -79,16 +83,23 @@ export function SwipeCard({
 	);
 
 	return (
-		<Swipeable
-			ref={swipeable}
-			enabled={!checkbox}
-			overshootRight={false}
-			renderRightActions={renderBin}
-			onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-			onSwipeableClose={() => (isSwiped.current = false)}
-			onSwipeableWillOpen={() => onDelete().then(() => swipeable.current?.close())}
-		>
-			<Surface className="mx-4 mb-3 p-0">{checkbox || button}</Surface>
-		</Swipeable>
+		// Swipeable measures its actions as if every layout ran from the left.
+		<Direction isRightToLeft={false}>
+			<Swipeable
+				ref={swipeable}
+				enabled={!checkbox}
+				overshootLeft={false}
+				overshootRight={false}
+				renderLeftActions={isRightToLeft ? renderBin : undefined}
+				renderRightActions={isRightToLeft ? undefined : renderBin}
+				onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+				onSwipeableClose={() => (isSwiped.current = false)}
+				onSwipeableWillOpen={() => onDelete().then(() => swipeable.current?.close())}
+			>
+				<Direction isRightToLeft={isRightToLeft}>
+					<Surface className="mx-4 mb-3 p-0">{checkbox || button}</Surface>
+				</Direction>
+			</Swipeable>
+		</Direction>
 	);
 }

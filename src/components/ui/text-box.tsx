@@ -3,11 +3,13 @@ import { type ComponentRef, type JSX, useEffect, useLayoutEffect, useRef, useSta
 import { Platform, useWindowDimensions } from 'react-native';
 import { useUniwind } from 'uniwind';
 
+import { useLanguage } from '@/hooks/ui/use-language';
 import { usePasteGuard } from '@/hooks/ui/use-paste-guard';
 import { useTextHeight } from '@/hooks/ui/use-text-height';
 import { wouldFreezeField } from '@/utils/characters';
 import { classNames } from '@/utils/class-names';
-import { isRightToLeft } from '@/utils/direction';
+import { runsAgainstInterface } from '@/utils/direction';
+import { isMirrored } from '@/utils/language';
 
 export interface TextBoxProps extends Omit<InputProps, 'value' | 'defaultValue' | 'onChangeText'> {
 	readonly text: string;
@@ -34,9 +36,10 @@ export function TextBox({
 	...props
 }: TextBoxProps): JSX.Element {
 	const input = useRef<ComponentRef<typeof Input>>(null);
+	const language = useLanguage();
 	// Android and browsers align each paragraph by itself.
-	const isReversed = Platform.OS === 'ios' && isRightToLeft(text);
-	const look = [useUniwind().theme, useWindowDimensions().fontScale, isReversed].join();
+	const isReversed = Platform.OS === 'ios' && isMirrored() !== runsAgainstInterface(text);
+	const look = [useUniwind().theme, useWindowDimensions().fontScale, isReversed, language].join();
 	const [box, setBox] = useState({ key: 0, clears: 0, typed: text, given: text, look });
 	const startAfresh = (): void =>
 		setBox({ ...box, key: box.key + 1, typed: text, given: text, look });
@@ -78,11 +81,13 @@ export function TextBox({
 			importantForAutofill="no"
 			spellCheck={Platform.OS === 'web' ? false : undefined}
 			className={classNames(
-				'py-3 web:shadow-field',
+				'py-3 web:text-start! web:shadow-field',
 				// `text-base` has a line height, which pushes a single line off centre on iOS.
 				Platform.OS === 'ios' && !props.multiline ? 'text-[1rem]' : 'text-base',
 				isReversed && 'text-right',
 				className,
+				// Other scripts fall back by themselves, but Vietnamese would do so in mid-word.
+				language === 'vi' && className?.includes('font-book') && 'font-system-serif',
 			)}
 			{...(props.multiline && {
 				rows: Platform.OS === 'web' ? 1 : undefined,

@@ -1,7 +1,14 @@
 import { type JSX, useSyncExternalStore } from 'react';
+import { Platform } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/ui/field';
 import type { Edits } from '@/utils/edits';
+
+/** An input method for another script would change the letters, as Vietnamese Telex does R and S. */
+export const LATIN_KEYBOARD = Platform.select({
+	ios: 'ascii-capable',
+	android: 'visible-password',
+} as const);
 
 interface UnstoredFieldProps extends Omit<FieldProps, 'text'> {
 	readonly edits: Edits<'text'>;

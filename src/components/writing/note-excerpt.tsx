@@ -18,7 +18,7 @@ export function NoteExcerpt({ text, query, title, caption }: NoteExcerptProps): 
 	const excerpt = query && matchExcerpt(text, query, title);
 	if (!excerpt) return null;
 	return (
-		<View className="my-1 border-l-2 border-separator pl-3">
+		<View className="my-1 border-s-2 border-separator ps-3">
 			{caption !== undefined && <AppText kind="caption">{caption}</AppText>}
 			<AppText
 				kind="bookRow"
