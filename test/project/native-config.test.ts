@@ -11,6 +11,8 @@ import {
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { SHIPPED_LANGUAGES, translator } from '../support/catalogues';
+
 const scratch = mkdtempSync(path.join(tmpdir(), 'setdown-prebuild-'));
 const read = (file) => readFileSync(path.join(scratch, file), 'utf8').replace(/>\s+</g, '><');
 
@@ -21,7 +23,14 @@ function permissions(manifest, { areRemoved }) {
 }
 
 beforeAll(() => {
-	for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
+	for (const name of [
+		'app.json',
+		'package.json',
+		'lingui.config.js',
+		'assets',
+		'plugins',
+		'src/constants',
+	])
 		cpSync(name, path.join(scratch, name), { recursive: true });
 	symlinkSync(path.resolve('node_modules'), path.join(scratch, 'node_modules'), 'junction');
 	execSync('npm run -s expo -- prebuild --no-install', { cwd: scratch, stdio: 'pipe' });
@@ -72,9 +81,19 @@ describe('Android', () => {
 		expect(read(`android/app/${script}`)).toContain('buildTypes.release.signingConfig = ');
 	});
 
-	test("a right-to-left device language doesn't mirror the English interface", () => {
+	test("a right-to-left device language doesn't mirror the interface by itself", () => {
 		expect(read('android/app/src/main/AndroidManifest.xml')).toContain(
 			'android:supportsRtl="false"',
+		);
+	});
+
+	test('the per-app setting lists all twenty languages, and a change keeps the screen', () => {
+		const listed = read('android/app/src/main/res/xml/locales_config.xml').match(
+			/(?<=name=")[^"]+/g,
+		);
+		expect(listed).toEqual(SHIPPED_LANGUAGES);
+		expect(read('android/app/src/main/AndroidManifest.xml')).toMatch(
+			/localeConfig="@xml\/locales_config"[^]*configChanges="[^"]*locale/,
 		);
 	});
 
@@ -113,6 +132,19 @@ describe('iOS', () => {
 		expect(plist.match(/NS\w+UsageDescription/g)).toEqual(['NSFaceIDUsageDescription']);
 		expect(read('ios/Setdown/Setdown.entitlements')).not.toContain('<key>');
 	});
+
+	test.each(SHIPPED_LANGUAGES)(
+		'%s is in the per-app setting, with its Face ID text',
+		(language) => {
+			const [listed] = /CFBundleLocalizations.*?<\/array>/.exec(
+				read('ios/Setdown/Info.plist'),
+			);
+			expect(listed).toContain(`<string>${language}</string>`);
+			expect(read(`ios/Setdown/Supporting/${language}.lproj/InfoPlist.strings`)).toContain(
+				translator(language)('Setdown uses Face ID to unlock your journal.'),
+			);
+		},
+	);
 
 	test("it declares no encryption beyond the system's own", () => {
 		expect(read('ios/Setdown/Info.plist')).toContain(
