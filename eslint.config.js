@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const lingui = require('eslint-plugin-lingui');
 
 /** Imports run down this list, never up. Folders in one row may import each other. */
 const LAYERS = [
@@ -86,7 +87,7 @@ module.exports = defineConfig([
 			],
 		},
 	},
-	{ files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+	{ files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 	{
 		files: ['{src,dev,plugins,scripts}/**/*.{ts,tsx}'],
 		rules: {
@@ -116,6 +117,34 @@ module.exports = defineConfig([
 					property,
 					message: 'Hermes lacks this, so a phone would crash.',
 				})),
+			],
+		},
+	},
+	{
+		files: ['src/{app,components,hooks,providers,constants/words}/**'],
+		plugins: { lingui },
+		rules: {
+			'lingui/no-unlocalized-strings': [
+				'error',
+				{
+					// Names in code, routes and lists of classes have no capital to start a word.
+					ignore: [
+						'^[^a-zA-Z]*$',
+						'^[^A-Z\\s]\\S*$',
+						'^[^A-Z]*[a-z]-[^A-Z]*$',
+						'^(Setdown|ERASE|Escape|NFKC)$',
+					],
+					ignoreNames: ['d'],
+					ignoreFunctions: ['Error'],
+				},
+			],
+			'no-restricted-syntax': [
+				'error',
+				{
+					selector:
+						'JSXText[value=/^\\s*[a-z]+\\s*$/], JSXAttribute[name.name=/^(title|line|label|text|placeholder|aria-label)$/] > Literal[value=/^[a-z]/]',
+					message: 'Wording belongs in constants/words.',
+				},
 			],
 		},
 	},

@@ -1,5 +1,6 @@
 import type { CatalogType } from '@lingui/conf';
 import { compileMessageOrThrow, type CompiledMessage } from '@lingui/message-utils/compileMessage';
+import pickBy from 'lodash/pickBy';
 
 /** The app's name, and the word to type before erasing. */
 const UNTRANSLATED = ['Setdown', 'ERASE'];
@@ -18,7 +19,7 @@ function placeholdersIn(message: CompiledMessage): Placeholder[] {
 	return message.flatMap((token) => {
 		if (typeof token === 'string') return [];
 		const [name, kind = '', choices] = token;
-		const { offset: _offset, ...forms } = typeof choices === 'object' ? choices : { offset: 0 };
+		const forms = pickBy(Object(choices), Array.isArray);
 		const own = { name, type: PLURAL_TYPES[kind], forms: forms as Placeholder['forms'] };
 		return [own, ...Object.values(own.forms).flatMap(placeholdersIn)];
 	});
@@ -26,6 +27,10 @@ function placeholdersIn(message: CompiledMessage): Placeholder[] {
 
 function namesIn(message: CompiledMessage): string {
 	return [...new Set(placeholdersIn(message).map(({ name }) => `{${name}}`))].sort().join(' ');
+}
+
+function isCounted(message: CompiledMessage): boolean {
+	return placeholdersIn(message).some(({ type }) => type === 'cardinal');
 }
 
 function pluralFaults({ type, forms }: Placeholder, language: string): string[] {
@@ -47,9 +52,11 @@ function messageFaults(source: string, translation: string, language: string): s
 	} catch {
 		return ["isn't valid ICU MessageFormat"];
 	}
-	const wanted = namesIn(compileMessageOrThrow(source));
+	const english = compileMessageOrThrow(source);
+	const wanted = namesIn(english);
 	return [
 		...(namesIn(compiled) === wanted ? [] : [`needs exactly the placeholders [${wanted}]`]),
+		...(isCounted(english) && !isCounted(compiled) ? ['needs plural forms'] : []),
 		...placeholdersIn(compiled).flatMap((placeholder) => pluralFaults(placeholder, language)),
 		...UNTRANSLATED.filter((word) => source.includes(word) && !translation.includes(word)).map(
 			(word) => `must keep the word ${word}`,

@@ -33,6 +33,7 @@ test.each([
 	['fflate', 'invalid zip data'],
 	['papaparse', 'UndetectableDelimiter'],
 	['the licences', 'Permission is hereby granted'],
+	['German', 'Einstellungen'],
 ])('the web build holds %s, but not in what loads at launch', (_part, sign) => {
 	expect(bundle('web').includes(sign)).toBe(true);
 	expect(launchScript().includes(sign)).toBe(false);
@@ -41,9 +42,13 @@ test.each([
 test.each(['web', 'android', 'ios'])(
 	'the %s bundle holds the app, and nothing from dev/ or test/',
 	(platform) => {
-		const found = ['Nothing set down yet', 'shoebox', 'dentist', 'Told to fail'].filter(
-			(text) => bundle(platform).includes(text),
-		);
+		const found = [
+			'Nothing set down yet',
+			'shoebox',
+			'dentist',
+			'Told to fail',
+			'en-XA',
+		].filter((text) => bundle(platform).includes(text));
 		expect(found).toEqual(['Nothing set down yet']);
 	},
 );

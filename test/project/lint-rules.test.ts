@@ -7,7 +7,7 @@ function brokenRules(file, lines) {
 		encoding: 'utf8',
 	});
 	return JSON.parse(stdout)[0].messages.filter(({ ruleId }) =>
-		/restricted|no-console/.test(ruleId),
+		/restricted|no-console|lingui/.test(ruleId),
 	);
 }
 
@@ -39,6 +39,22 @@ test.each([
 			'import "../../../dev/chromium";',
 			'import "@react-native-async-storage/async-storage";',
 		],
+	],
+	[
+		'words that are in no catalogue',
+		'src/components/ui/glyph.tsx',
+		[
+			'<Text>Hello</Text>;',
+			'<Text>of</Text>;',
+			'<Row title="Settings" />;',
+			'<View aria-label="close" />;',
+			'showToast(`Kept ${count} drafts`);',
+		],
+	],
+	[
+		'words that miss their macro',
+		'src/constants/words/common.ts',
+		['const SAME = "Nothing changed.";'],
 	],
 	[
 		'shared parts that know of the journal',
