@@ -11,9 +11,11 @@ const IN_THE_README = {
 	dark: ['recorded', 'look-back', 'ending', 'history'],
 };
 
-/** With `--all <folder>`, writes every scene there instead, for looking over a change. */
+/** With `--all <folder>`, writes every scene there instead, in English or in a `--language`. */
 async function takeScreenshots(): Promise<void> {
-	const { all } = parseArgs({ options: { all: { type: 'string' } } }).values;
+	const { all, language } = parseArgs({
+		options: { all: { type: 'string' }, language: { type: 'string' } },
+	}).values;
 	const baseURL = await serveWebBuild();
 	const browser = await launchChromium();
 
@@ -26,9 +28,11 @@ async function takeScreenshots(): Promise<void> {
 			if (needsJournal) await app.load(sampleJournal());
 			await tour(app, scenes, async (name) => {
 				if (!all && !IN_THE_README[colorScheme].includes(name)) return;
+				if (language) await app.setDeviceLanguage(language);
 				await app.page.screenshot({
 					path: `${all ?? 'docs/screenshots'}/${name}-${colorScheme}.png`,
 				});
+				if (language) await app.setDeviceLanguage(PHONE.locale, 'en');
 			});
 		}
 	}

@@ -57,6 +57,18 @@ export class WebApp {
 		await Promise.all(context.pages().map((page) => page.evaluate(shiftClock, shift)));
 	}
 
+	/** Changes the device's language while the app is open, and waits for the app to follow. */
+	async setDeviceLanguage(tag: string, language = tag): Promise<void> {
+		await this.page.evaluate(
+			(value) => {
+				Object.defineProperty(navigator, 'languages', { value, configurable: true });
+				dispatchEvent(new Event('languagechange'));
+			},
+			[tag],
+		);
+		await this.page.locator(`html[lang="${language}"]`).waitFor();
+	}
+
 	button(name: string | RegExp): Locator {
 		return this.page.getByRole('button', { name, exact: true });
 	}

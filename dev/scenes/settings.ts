@@ -13,7 +13,8 @@ const LONG_BACKUP = backupText(generateJournal({ seed: 1, days: 60 }));
 export const SETTINGS_SCENES: readonly Scene[] = [
 	['settings', go('/settings'), 'only on this device'],
 	['settings-end', scrollTo('Appearance'), 'Erase all data'],
-	['erase', press('Erase all data'), 'Erase all data?'],
+	['language', press('Language'), 'model-made'],
+	['erase', via(press('Back'), press('Erase all data')), 'Erase all data?'],
 	['erase-last', via(answer('Continue'), type('Type ERASE', 'ERASE')), "This can't be undone"],
 	['backup', via(answer('Cancel'), press('Back up')), 'Encrypt the file'],
 	['new-key', press('Save backup'), 'Copy key'],

@@ -13,7 +13,7 @@ const beneath = (locator) =>
 				for (const other of document.elementsFromPoint(x, y))
 					if (
 						!element.contains(other) &&
-						other.matches('[dir], button, textarea, [role=img]')
+						other.matches('[dir=auto], button, textarea, [role=img]')
 					)
 						found.add(other.ariaLabel ?? other.textContent);
 		return [...found];

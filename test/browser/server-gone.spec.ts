@@ -2,10 +2,9 @@ import { expect } from '@playwright/test';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { TROUBLE_WORDS } from '@/constants/words/trouble';
-
 import { sampleJournal } from '../../dev/journals/sample';
 import { createFocus } from '../support/acceptance-checks';
+import { translator } from '../support/catalogues';
 import { test } from '../support/installed-app';
 
 test('after one visit, the main job is done with the server gone', async ({ site, device }) => {
@@ -55,9 +54,9 @@ test('with the server gone, every route opens with its query and its fonts', asy
 	expect(headings.matter).toBe(
 		journal.matters.find(({ id }) => id === journal.focusMatterId).title,
 	);
-	expect(Object.values(headings)).not.toContain(TROUBLE_WORDS.notFound);
+	expect(Object.values(headings)).not.toContain("There's nothing here");
 	await app.page.goto('/nowhere');
-	await app.sees(TROUBLE_WORDS.notFound);
+	await app.sees("There's nothing here");
 });
 
 test('what loads only when it is needed also loads with the server gone', async ({
@@ -74,4 +73,18 @@ test('what loads only when it is needed also loads with the server gone', async 
 	await app.pickList('Title,Note\nRent,Due on Friday\n');
 	await app.press('Add to Drafts');
 	await app.stores({ drafts: [{ title: 'Rent', note: 'Due on Friday' }] });
+});
+
+test('the language can be changed with the server gone', async ({ site, device }) => {
+	await device.firstVisit();
+	site.stop();
+	let app = await device.start();
+	await app.page.goto('/settings');
+	await app.press('Language');
+	await app.page.getByRole('radio', { name: '日本語' }).click();
+	await app.sees(translator('ja')('Same as this device'));
+
+	app = await device.start();
+	await app.page.goto('/');
+	await app.sees(translator('ja')('Nothing set down yet'));
 });

@@ -21,10 +21,14 @@ export async function axeViolations(page) {
 	);
 }
 
+/** Seven days of 48 don't fit a narrow window, so there a calendar's days are only as tall. */
 export async function smallTargets(page) {
 	return (await controls(page)).evaluateAll((elements) =>
 		elements
-			.filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < 48)
+			.filter(({ offsetWidth, offsetHeight, parentElement }) => {
+				const isDay = innerWidth < 384 && parentElement.parentElement.children.length === 7;
+				return offsetHeight < 48 || offsetWidth < (isDay ? 38 : 48);
+			})
 			.map((element) => element.ariaLabel ?? element.textContent),
 	);
 }

@@ -1,5 +1,6 @@
 import './device/crypto';
 import './device/files';
+import './device/intl';
 import './device/lock';
 import './device/region';
 import './device/storage';

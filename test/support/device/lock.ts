@@ -27,7 +27,7 @@ jest.mock('expo-local-authentication', () => ({
 		if (!mockDevice.hasPasscode) return 0;
 		return mockDevice.hasWorkingSensor ? 3 : 1;
 	},
-	async authenticateAsync({ disableDeviceFallback }) {
+	async authenticateAsync({ disableDeviceFallback, promptMessage }) {
 		if (!mockDevice.hasPasscode)
 			return {
 				success: false,
@@ -38,6 +38,7 @@ jest.mock('expo-local-authentication', () => ({
 		if (mockDevice.os === 'android' && mockDevice.endPrompt)
 			return { success: false, error: 'app_cancel' };
 		mockDevice.prompts++;
+		mockDevice.lastPrompt = promptMessage;
 		return new Promise((resolve) => {
 			const end = (result) => {
 				if (mockDevice.endPrompt === end) mockDevice.endPrompt = null;

@@ -9,7 +9,20 @@ const LONDON = {
 
 const mockRegion = { ...LONDON };
 
+const mockListeners = new Set();
+const mockSubscribe = (listener) => {
+	mockListeners.add(listener);
+	return () => mockListeners.delete(listener);
+};
+
 jest.mock('expo-localization', () => ({
+	useLocales() {
+		jest.requireActual('react').useSyncExternalStore(
+			mockSubscribe,
+			() => mockRegion.languageTag,
+		);
+		return [mockRegion];
+	},
 	getLocales: () => [mockRegion],
 	getCalendars: () => [mockRegion],
 }));
@@ -25,7 +38,10 @@ Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
 });
 
 /** Changes what the system reports, as travelling or the phone's settings would. */
-export const setRegion = (changes) => Object.assign(mockRegion, changes);
+export function setRegion(changes) {
+	Object.assign(mockRegion, changes);
+	mockListeners.forEach((listener) => listener());
+}
 
 beforeEach(() => {
 	setRegion(LONDON);
