@@ -50,12 +50,13 @@ test.each([
 test("plurals need no Intl.PluralRules of the engine's own", async () => {
 	expect(String(Intl.PluralRules)).not.toContain('[native code]');
 	await speak('ru');
-	expect([1, 2, 5, 11, 21].map(PREVIEW_WORDS.rows.drafts)).toEqual([
+	expect([1, 2, 5, 11, 21, 1002].map(PREVIEW_WORDS.rows.drafts)).toEqual([
 		'1 черновик',
 		'2 черновика',
 		'5 черновиков',
 		'11 черновиков',
 		'21 черновик',
+		'1\u00a0002 черновика',
 	]);
 });
 
