@@ -10,3 +10,8 @@ export function currentLanguage(): Language {
 export function isMirrored(language: Language = currentLanguage()): boolean {
 	return language === 'ar' || language === 'fa';
 }
+
+/** What stands between the parts of a caption. Beside Arabic digits, a dot would read as a zero. */
+export function separator(): string {
+	return isMirrored() ? ' – ' : ' · ';
+}

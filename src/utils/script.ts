@@ -46,7 +46,7 @@ export function fitToScript(classes: string, text: string): string {
 	return classNames(classes, faceFor(classes, script), size, SPACING[script]);
 }
 
-const EMS_PER_LETTER = { tall: 0.5, square: 1, cased: 0.6, vietnamese: 0.52, latin: 0.52 };
+const EMS_PER_LETTER = { tall: 0.5, square: 1, cased: 0.6, vietnamese: 0.56, latin: 0.52 };
 
 /** About how wide a text is, in multiples of its size. */
 export function widthInEms(text: string): number {

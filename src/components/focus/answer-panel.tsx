@@ -59,7 +59,7 @@ export function AnswerPanel({ matterId, today }: AnswerPanelProps): JSX.Element 
 								label={FOCUS_WORDS.answers[outcome]}
 								leading={<DayDot outcome={outcome} isOnAccent />}
 								onPress={() => day.answer(outcome)}
-								className="min-h-18 grow basis-[8.5rem] flex-col gap-1.5 rounded-4xl px-2 pt-3"
+								className="min-h-18 grow basis-[8.5rem] flex-col justify-start gap-1.5 rounded-4xl px-2 pt-4"
 							/>
 						))}
 						{day.isChanging && (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { alignmentOf, AppText } from '@/components/ui/app-text';
 import { HISTORY_WORDS } from '@/constants/words/history';
 import { describeChanges } from '@/rules/views/history';
+import { separator } from '@/utils/language';
 import { diffWording, partsByLine } from '@/utils/word-diff';
 
 const MARKS = {
@@ -28,7 +29,7 @@ export function ChangedWords({ before, after }: ChangedWordsProps): JSX.Element 
 	if (spoken.length === 0) return <AppText kind="secondary">{HISTORY_WORDS.spacingOnly}</AppText>;
 
 	return (
-		<View accessible role="group" aria-label={spoken.join(' · ')} className="gap-1">
+		<View accessible role="group" aria-label={spoken.join(separator())} className="gap-1">
 			{partsByLine(parts).map((line, lineIndex) => (
 				<AppText
 					key={lineIndex}

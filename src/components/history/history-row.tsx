@@ -9,6 +9,7 @@ import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { ChangeEvent } from '@/types/journal';
 import { isolate } from '@/utils/direction';
+import { separator } from '@/utils/language';
 import { unbroken } from '@/utils/text';
 
 interface HistoryRowProps {
@@ -26,8 +27,8 @@ export const HistoryRow = memo(function HistoryRow({ event }: HistoryRowProps): 
 					? EDIT_WORDS[event.field ?? 'note'].edited()
 					: describeEvent(event, dates)}
 				<AppText kind="secondary">
-					{' '}
-					· {isolate(unbroken(dates.dayAndTime(event.at)))}
+					{separator()}
+					{isolate(unbroken(dates.dayAndTime(event.at)))}
 				</AppText>
 			</AppText>
 			{isMarked && (

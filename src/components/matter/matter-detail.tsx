@@ -21,6 +21,8 @@ import { MATTER_WORDS } from '@/constants/words/matters';
 import { useMatterActions } from '@/hooks/matter/use-matter-actions';
 import { selectDateFormats, selectIsInFocus } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
+import { separator } from '@/utils/language';
+import { unbroken } from '@/utils/text';
 
 function titleKind({ length }: string): 'detail' | 'sheet' | 'modest' {
 	if (length > 70) return 'modest';
@@ -52,8 +54,9 @@ export function MatterDetail({ matter }: MatterProps): JSX.Element {
 					</Heading>
 					<StatusMarks status={matter.status} isInFocus={isInFocus} />
 					<AppText kind="secondary">
-						{MATTER_WORDS.created(dates.dayOf(matter.createdAt))} ·{' '}
-						{MATTER_WORDS.lastChanged(dates.dayOf(matter.updatedAt))}
+						{MATTER_WORDS.created(unbroken(dates.dayOf(matter.createdAt)))}
+						{separator()}
+						{MATTER_WORDS.lastChanged(unbroken(dates.dayOf(matter.updatedAt)))}
 					</AppText>
 				</View>
 				{matter.note ? (

@@ -3,6 +3,7 @@ import { PREVIEW_WORDS } from '@/constants/words/restore';
 import type { DamagedValue } from '@/types/damage';
 import type { ChangeEvent } from '@/types/journal';
 import type { DateFormats } from '@/utils/date-format';
+import { separator } from '@/utils/language';
 
 const COUNTED = ['matters', 'drafts', 'entries', 'events'] as const;
 
@@ -20,7 +21,7 @@ export function describeContents({ kind, summary }: DamagedValue): string {
 	return COUNTED.filter((table) => summary[table] > 0)
 		.map((table) => PREVIEW_WORDS.rows[table](summary[table]))
 		.concat(summary.unsaved > 0 ? DAMAGE_WORDS.unsaved : [])
-		.join(' · ');
+		.join(separator());
 }
 
 export function describePeriod({ summary }: DamagedValue, dates: DateFormats): string | undefined {

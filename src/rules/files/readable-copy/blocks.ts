@@ -1,10 +1,11 @@
 import type { CopyBlock } from '@/types/copy';
+import { separator } from '@/utils/language';
 import { isBlank } from '@/utils/text';
 
 type Part = string | null | undefined;
 
 export function joinParts(...parts: readonly Part[]): string {
-	return parts.filter(Boolean).join(' · ');
+	return parts.filter(Boolean).join(separator());
 }
 
 export function caption(...parts: readonly Part[]): CopyBlock {
