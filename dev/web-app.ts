@@ -18,8 +18,8 @@ export const PHONE = {
 };
 
 /** Serves the web build as plain files until the process ends, and resolves to its address. */
-export async function serveWebBuild(): Promise<string> {
-	const server = createServer(sirv('dist/web')).listen(0, '127.0.0.1').unref();
+export async function serveWebBuild(folder = 'dist/web'): Promise<string> {
+	const server = createServer(sirv(folder)).listen(0, '127.0.0.1').unref();
 	await once(server, 'listening');
 	return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
@@ -149,12 +149,16 @@ export class WebApp {
 		);
 	}
 
-	/** Restores a journal, then launches afresh. */
-	async load(journal: WholeJournal): Promise<void> {
+	async restore(backup: string): Promise<void> {
 		await this.page.goto('/settings');
-		await this.pickBackup(backupText(journal));
+		await this.pickBackup(backup);
 		await this.press('Restore');
 		await this.text('Your backup is restored').waitFor();
+	}
+
+	/** Restores a journal, then launches afresh. */
+	async load(journal: WholeJournal): Promise<void> {
+		await this.restore(backupText(journal));
 		await this.page.goto('/');
 	}
 }
