@@ -1,8 +1,8 @@
-import { Button } from 'heroui-native/button';
+import { buttonClassNames } from 'heroui-native/button';
 import type { JSX, ReactNode } from 'react';
+import { Text } from 'react-native';
 
-import { classNames } from '@/utils/class-names';
-import { singleTap } from '@/utils/presses';
+import { Touchable } from '@/components/ui/touchable';
 import { fitToScript } from '@/utils/script';
 
 interface PillButtonProps {
@@ -15,29 +15,33 @@ interface PillButtonProps {
 	readonly className?: string;
 }
 
+/** HeroUI's button by its classes. Its own component sets up animations and measures itself. */
 export function PillButton({
 	label,
 	onPress,
 	variant = 'primary',
+	size,
 	leading,
+	isDisabled,
 	className,
-	...props
 }: PillButtonProps): JSX.Element {
+	const shape = [
+		'h-auto max-w-full px-5 py-2 web:outline-offset-2!',
+		variant === 'primary' && 'dark:border dark:border-muted',
+		className,
+	];
+	const face = fitToScript('min-w-0 shrink text-center font-medium', label);
+
 	return (
-		<Button
-			className={classNames(
-				'h-auto min-h-12 max-w-full min-w-12 px-5 py-2',
-				variant === 'primary' && 'dark:border dark:border-muted',
-				className,
-			)}
-			variant={variant}
-			onPress={singleTap(onPress)}
-			{...props}
+		<Touchable
+			disabled={isDisabled}
+			onPress={onPress}
+			className={buttonClassNames.root({ variant, size, isDisabled, className: shape })}
 		>
 			{leading}
-			<Button.Label className={fitToScript('min-w-0 shrink text-center font-medium', label)}>
+			<Text className={buttonClassNames.label({ variant, size, className: face })}>
 				{label}
-			</Button.Label>
-		</Button>
+			</Text>
+		</Touchable>
 	);
 }

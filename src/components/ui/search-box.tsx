@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { type JSX, useState } from 'react';
 
 import { Glyph } from '@/components/ui/glyph';
+import { IconButton } from '@/components/ui/icon-button';
 import { Message } from '@/components/ui/message';
 import { TextBox, type TextBoxProps } from '@/components/ui/text-box';
 import { LONGEST_QUERY } from '@/constants/limits';
@@ -54,15 +55,12 @@ export function SearchBox({ label, variant, onSearch }: SearchBoxProps): JSX.Ele
 					className={classNames('min-w-0 flex-1 ps-11', typed !== '' && 'pe-12')}
 				/>
 				{typed !== '' && (
-					<SearchField.ClearButton
-						variant="ghost"
-						accessibilityLabel={SEARCH_WORDS.clear}
-						hitSlop={0}
+					<IconButton
+						icon={X}
+						label={SEARCH_WORDS.clear}
 						onPress={handleClear}
-						className="inset-e-0 size-12"
-					>
-						<Glyph icon={X} />
-					</SearchField.ClearButton>
+						className="absolute inset-e-0"
+					/>
 				)}
 			</SearchField.Group>
 			{(isRefused || typed.length > LONGEST_QUERY) && (
