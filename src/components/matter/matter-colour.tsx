@@ -1,8 +1,8 @@
 import { type JSX, memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useCSSVariable } from 'uniwind';
 
+import { useColour } from '@/hooks/ui/use-colour';
 import { classNames } from '@/utils/class-names';
 
 const COLOURS = ['sage', 'sky', 'clay', 'heather', 'sand', 'sea', 'rose', 'slate'];
@@ -22,7 +22,7 @@ interface MatterColourProps {
 /** It comes from the id alone, so it never changes and says nothing of the matter's status. */
 export function useMatterColour(matterId: string): string {
 	const colour = COLOURS[parseInt(matterId.slice(-2), 16) % COLOURS.length];
-	return String(useCSSVariable(`--matter-${colour}`));
+	return useColour(`matter-${colour}`);
 }
 
 export const MatterMark = memo(function MatterMark({

@@ -1,9 +1,9 @@
 import { Switch } from 'heroui-native/switch';
 import type { JSX } from 'react';
 import { Platform, View } from 'react-native';
+import { useCSSVariable } from 'uniwind';
 
 import { ActionRow, type ActionRowProps } from '@/components/ui/rows';
-import { useColour } from '@/hooks/ui/use-colour';
 import { classNames } from '@/utils/class-names';
 
 const IS_BROWSER = Platform.OS === 'web';
@@ -16,11 +16,11 @@ interface SwitchRowProps extends Omit<ActionRowProps, 'onPress'> {
 /** HeroUI's switch is too small a target, so the row is the control and the switch shows its state. */
 export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): JSX.Element {
 	// The accent is dim in the dark, where a switch that is on must still look it.
-	const [off, on, paper] = [
-		useColour('default'),
-		useColour('foreground'),
-		useColour('background'),
-	];
+	const [off, on, paper] = useCSSVariable([
+		'--color-default',
+		'--color-foreground',
+		'--color-background',
+	]) as [string, string, string];
 	const state = (
 		<View
 			aria-hidden
