@@ -17,7 +17,10 @@ const hasLines = ({ title }: Writing): boolean => /[\n\r\u2028\u2029]/.test(titl
 export function KeepLinesButton({ form, onPress }: KeepLinesButtonProps): JSX.Element | null {
 	const title = useTyped(form, (typed) => (hasLines(typed) ? typed.title : ''));
 	const note = useTyped(form, (typed) => (hasLines(typed) ? typed.note : ''));
-	const count = useMemo(() => draftsFromLines({ title, note }).length, [title, note]);
+	const count = useMemo(
+		() => (title ? draftsFromLines({ title, note }).length : 0),
+		[title, note],
+	);
 	if (count < 2) return null;
 	return <PillButton variant="tertiary" label={DRAFT_WORDS.keepMany(count)} onPress={onPress} />;
 }

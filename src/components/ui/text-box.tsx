@@ -1,15 +1,28 @@
 import { Input, type InputProps } from 'heroui-native/input';
-import { type ComponentRef, type JSX, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import {
+	type ComponentRef,
+	type JSX,
+	memo,
+	useEffect,
+	useLayoutEffect,
+	useRef,
+	useState,
+} from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useUniwind } from 'uniwind';
 
+import { useColour } from '@/hooks/ui/use-colour';
 import { useLanguage } from '@/hooks/ui/use-language';
 import { usePasteGuard } from '@/hooks/ui/use-paste-guard';
+import { useSteadyHandler } from '@/hooks/ui/use-steady-handler';
 import { useTextHeight } from '@/hooks/ui/use-text-height';
 import { wouldFreezeField } from '@/utils/characters';
 import { classNames } from '@/utils/class-names';
 import { runsAgainstInterface } from '@/utils/direction';
 import { isMirrored } from '@/utils/language';
+
+/** A key changes none of its props. */
+const SteadyInput = memo(Input);
 
 export interface TextBoxProps extends Omit<InputProps, 'value' | 'defaultValue' | 'onChangeText'> {
 	readonly text: string;
@@ -36,6 +49,7 @@ export function TextBox({
 	...props
 }: TextBoxProps): JSX.Element {
 	const input = useRef<ComponentRef<typeof Input>>(null);
+	const muted = useColour('muted');
 	const language = useLanguage();
 	// Android and browsers align each paragraph by itself.
 	const isReversed = Platform.OS === 'ios' && isMirrored() !== runsAgainstInterface(text);
@@ -57,23 +71,26 @@ export function TextBox({
 	}, [focusRequest]);
 
 	usePasteGuard(input, () => onRefusal(true));
-	const fitHeight = useTextHeight(input);
+	const fitHeight = useTextHeight(input, text);
 
-	function handleChange(typed: string): void {
+	const handleChange = useSteadyHandler((typed: string) => {
 		const isRefused = typed.length > text.length + 1 && wouldFreezeField(typed);
 		onRefusal(isRefused);
 		if (isRefused) return startAfresh();
 		setBox((current) => ({ ...current, typed }));
 		onEdit(typed);
-	}
+	});
 
 	return (
-		<Input
+		<SteadyInput
 			key={box.key}
 			ref={input}
 			defaultValue={box.given}
 			onChangeText={handleChange}
-			onLayout={fitHeight}
+			// A browser works out all its styles to turn HeroUI's class into a colour.
+			placeholderTextColorClassName=""
+			placeholderTextColor={muted}
+			onLayout={props.multiline ? fitHeight : undefined}
 			// On its side, Android would cover the page and its messages with an editor of its own.
 			disableFullscreenUI
 			// Autofill keeps what is typed, and a browser's spelling check may send it to a server.

@@ -1,6 +1,6 @@
 import type { RefObject } from 'react';
 
 /** A phone's field grows with its text by itself. */
-export function useTextHeight(_input: RefObject<unknown>): (() => void) | undefined {
+export function useTextHeight(_input: RefObject<unknown>, _text: string): (() => void) | undefined {
 	return undefined;
 }
