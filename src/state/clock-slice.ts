@@ -1,16 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { readClock } from '@/services/clock';
 import { readRegion } from '@/services/region';
 import type { LocalDate } from '@/types/journal';
 import type { Region } from '@/types/region';
+import { localDateOf } from '@/utils/time-zone';
 
 interface ClockState extends Region {
 	readonly today: LocalDate;
 }
 
 function readClockState(): ClockState {
-	return { ...readRegion(), today: readClock().localDate };
+	const region = readRegion();
+	return { ...region, today: localDateOf(new Date(), region) };
 }
 
 export const clockSlice = createSlice({

@@ -15,8 +15,42 @@ import { LOG_WORDS } from '@/constants/words/log';
 import { useFirstDay } from '@/hooks/log/use-first-day';
 import { selectDateFormats, selectRecentDays } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
+import type { LocalDate, Outcome } from '@/types/journal';
 import { classNames } from '@/utils/class-names';
+import type { DateFormats } from '@/utils/date-format';
 import { tapProps } from '@/utils/presses';
+
+interface RecentDayProps {
+	readonly date: LocalDate;
+	readonly outcome: Outcome | undefined;
+	/** Whether the matter had been set down by then. */
+	readonly hasBegun: boolean;
+	readonly isToday: boolean;
+	readonly dates: DateFormats;
+}
+
+const RecentDay = memo(function RecentDay({
+	date,
+	outcome,
+	hasBegun,
+	isToday,
+	dates,
+}: RecentDayProps): JSX.Element {
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={LOG_WORDS.dots[outcome ?? 'none'](dates.day(date, 'long'))}
+			className={classNames(
+				'flex-1 items-center justify-end gap-2 rounded-full py-2',
+				isToday && 'bg-default',
+			)}
+		>
+			{(outcome || hasBegun) && <DayDot outcome={outcome} />}
+			<GridText isStrong={isToday} text={dates.part(date, 'initial')} />
+		</View>
+	);
+});
 
 export const RecentDays = memo(function RecentDays({ matter }: MatterProps): JSX.Element {
 	const days = useAppSelector((state) => selectRecentDays(state, matter.id));
@@ -38,26 +72,16 @@ export const RecentDays = memo(function RecentDays({ matter }: MatterProps): JSX
 			</Touchable>
 			{/* Outside the button, whose contents a screen reader wouldn't visit one by one. */}
 			<View className="flex-row px-2 pb-3 web:cursor-pointer" {...tapProps(openLog)}>
-				{days.map(({ date, entry }, index) => {
-					const isToday = index === days.length - 1;
-					return (
-						<View
-							key={date}
-							accessible
-							role="img"
-							aria-label={LOG_WORDS.dots[entry?.outcome ?? 'none'](
-								dates.day(date, 'long'),
-							)}
-							className={classNames(
-								'flex-1 items-center justify-end gap-2 rounded-full py-2',
-								isToday && 'bg-default',
-							)}
-						>
-							{(entry || date >= firstDay) && <DayDot outcome={entry?.outcome} />}
-							<GridText isStrong={isToday} text={dates.part(date, 'initial')} />
-						</View>
-					);
-				})}
+				{days.map(({ date, entry }, index) => (
+					<RecentDay
+						key={date}
+						date={date}
+						outcome={entry?.outcome}
+						hasBegun={date >= firstDay}
+						isToday={index === days.length - 1}
+						dates={dates}
+					/>
+				))}
 			</View>
 			<LastNote matterId={matter.id} />
 		</Surface>

@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { LIMITS } from '@/constants/limits';
@@ -71,9 +71,9 @@ export function useTodaysAnswer(matterId: string, day: LocalDate): TodaysAnswer 
 		const onlyAdds = entry && note !== entry.note && note.includes(entry.note);
 		if (onlyAdds && countExcess(note, LIMITS.entryNote) === 0) saveNote();
 	}
-	const handleScreenFocus = useEffectEvent(saveOnLeaving);
-	const isScreenFocused = useIsFocused();
-	useEffect(() => handleScreenFocus(isScreenFocused), [isScreenFocused]);
+	const handleBlur = useEffectEvent(() => saveOnLeaving(false));
+	const navigation = useNavigation();
+	useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
 	useAppStateChange(saveOnLeaving);
 
 	return {
