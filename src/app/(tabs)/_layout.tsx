@@ -26,7 +26,7 @@ export default function SectionTabs(): JSX.Element {
 			tabBar={(props) => <TabBar tabs={sections} {...props} />}
 		>
 			{sections.map(({ name }) => (
-				<Tabs.Screen key={name} name={name} />
+				<Tabs.Screen key={name} name={name} options={{ lazy: name !== 'matters' }} />
 			))}
 		</Tabs>
 	);

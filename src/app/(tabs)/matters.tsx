@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 
+import { BuiltAhead } from '@/components/layout/built-ahead';
 import { TabPage } from '@/components/layout/tab-page';
 import { MatterList } from '@/components/matter/matter-list';
 import { useLanguage } from '@/hooks/ui/use-language';
@@ -10,9 +11,11 @@ export default function MattersRoute(): JSX.Element {
 	useLanguage();
 	const timesGrown = useTimesGrown(useAppSelector((state) => state.journal.matters.length));
 	return (
-		<TabPage>
-			{/* A new matter clears the search, and shows at the top of Active. */}
-			<MatterList key={timesGrown} />
-		</TabPage>
+		<BuiltAhead>
+			<TabPage>
+				{/* A new matter clears the search, and shows at the top of Active. */}
+				<MatterList key={timesGrown} />
+			</TabPage>
+		</BuiltAhead>
 	);
 }

@@ -5,6 +5,10 @@ import { Platform, View } from 'react-native';
 import { InFrontContext } from '@/providers/toast';
 import { classNames } from '@/utils/class-names';
 
+/** `visibility` is inherited, so changing it restyles every element. Safari before 18 has no other. */
+const HIDDEN =
+	'web:[content-visibility:hidden] web:not-supports-[content-visibility:hidden]:invisible';
+
 interface SceneProps extends PropsWithChildren {
 	readonly routeKey: string | undefined;
 	/** The routes that leave the screen beneath them in view. */
@@ -23,10 +27,7 @@ export function Scene({ routeKey, seeThrough, children }: SceneProps): JSX.Eleme
 	const isWithinFront = use(InFrontContext);
 	const isCurrent = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
 	return (
-		<View
-			aria-hidden={isCovered}
-			className={classNames('flex-1', isCovered && 'web:invisible')}
-		>
+		<View aria-hidden={isCovered} className={classNames('flex-1', isCovered && HIDDEN)}>
 			<InFrontContext value={isWithinFront && isCurrent}>{children}</InFrontContext>
 		</View>
 	);
