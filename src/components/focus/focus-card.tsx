@@ -11,18 +11,17 @@ import { Glyph } from '@/components/ui/glyph';
 import { RowCard } from '@/components/ui/group';
 import { Touchable } from '@/components/ui/touchable';
 import { FOCUS_WORDS } from '@/constants/words/focus';
+import { useOpenMatter } from '@/hooks/matter/use-open-matter';
 import { useLanguage } from '@/hooks/ui/use-language';
 
 export const FocusCard = memo(function FocusCard({ matter }: MatterProps): JSX.Element {
+	const open = useOpenMatter(matter.id);
 	useLanguage();
 	return (
 		<RowCard>
 			<View>
 				<MatterHills matterId={matter.id} className="rounded-t-3xl" />
-				<Touchable
-					onPress={() => router.navigate(`/matter?id=${matter.id}`)}
-					className="px-4 pt-3 pb-2"
-				>
+				<Touchable onPress={open} className="px-4 pt-3 pb-2">
 					<AppText kind="book" className="text-xl leading-[2rem]">
 						{matter.title}
 					</AppText>

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { Surface } from 'heroui-native/surface';
 import type { JSX, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MatterMark } from '@/components/matter/matter-colour';
 import { Touchable } from '@/components/ui/touchable';
+import { useOpenMatter } from '@/hooks/matter/use-open-matter';
 
 interface MarginRowProps extends PropsWithChildren {
 	readonly mark?: ReactNode;
@@ -27,12 +27,10 @@ interface MatterLinkProps extends PropsWithChildren {
 
 /** A card that opens its matter. */
 export function MatterLink({ matterId, title, children }: MatterLinkProps): JSX.Element {
+	const open = useOpenMatter(matterId);
 	return (
 		<Surface className="p-0">
-			<Touchable
-				onPress={() => router.navigate(`/matter?id=${matterId}`)}
-				className="gap-2.5 p-4"
-			>
+			<Touchable onPress={open} className="gap-2.5 p-4">
 				<MarginRow mark={<MatterMark matterId={matterId} />}>{title}</MarginRow>
 				{children}
 			</Touchable>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { Surface } from 'heroui-native/surface';
 import { type JSX, memo } from 'react';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { StatusMarks } from '@/components/matter/status-marks';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { NoteExcerpt } from '@/components/writing/note-excerpt';
+import { useOpenMatter } from '@/hooks/matter/use-open-matter';
 import { listedAt, type MatterOrder } from '@/rules/views/lists';
 import { selectDateFormats, selectIsInFocus } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
@@ -24,15 +24,13 @@ export const MatterCard = memo(function MatterCard({
 	query,
 	order,
 }: MatterCardProps): JSX.Element {
+	const open = useOpenMatter(matter.id);
 	const isInFocus = useAppSelector((state) => selectIsInFocus(state, matter.id));
 	const dates = useAppSelector(selectDateFormats);
 	const line = matter.closingWords ?? matter.firstStep;
 	return (
 		<Surface className="mx-4 mb-3 p-0">
-			<Touchable
-				onPress={() => router.navigate(`/matter?id=${matter.id}`)}
-				className="gap-3 p-4"
-			>
+			<Touchable onPress={open} className="gap-3 p-4">
 				<View className="gap-1">
 					<AppText kind="bookRow">{matter.title}</AppText>
 					{line ? (

@@ -3,8 +3,9 @@ import { useEffect, useState } from 'react';
 import { STEP_WORDS } from '@/constants/words/steps';
 import { UNREADABLE_CAUSES } from '@/constants/words/trouble';
 import type { Task } from '@/hooks/ui/use-task';
+import { selectReadAhead } from '@/state/read-ahead';
 import { listFinishedSteps } from '@/state/reads';
-import { useAppDispatch } from '@/state/store';
+import { useAppDispatch, useAppSelector } from '@/state/store';
 import type { ChangeEvent, Matter } from '@/types/journal';
 import { describeFailure } from '@/utils/describe-failure';
 
@@ -18,10 +19,13 @@ const NONE: FinishedSteps = { steps: [], progress: null, failure: null };
 /** They are part of History, which Redux doesn't hold, so they are read when the matter changes. */
 export function useFinishedSteps(matter: Matter): FinishedSteps {
 	const dispatch = useAppDispatch();
-	const [read, setRead] = useState<FinishedSteps>({ ...NONE, progress: STEP_WORDS.loading });
+	const known = useAppSelector((state) => selectReadAhead(state, matter.id)?.steps);
+	const [read, setRead] = useState<FinishedSteps>(
+		known ? { ...NONE, steps: known } : { ...NONE, progress: STEP_WORDS.loading },
+	);
 
 	useEffect(() => {
-		if (!matter.hasFinishedStep) return;
+		if (known || !matter.hasFinishedStep) return;
 		dispatch(listFinishedSteps(matter.id)).then(
 			(steps) => setRead({ ...NONE, steps }),
 			(error) =>
@@ -30,7 +34,7 @@ export function useFinishedSteps(matter: Matter): FinishedSteps {
 					failure: describeFailure(error, UNREADABLE_CAUSES.unavailable),
 				}),
 		);
-	}, [dispatch, matter]);
+	}, [dispatch, matter, known]);
 
 	return matter.hasFinishedStep ? read : NONE;
 }
