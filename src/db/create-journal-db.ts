@@ -73,9 +73,17 @@ export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): 
 		if (!isEqual(current, damage)) damage = current;
 	}
 
+	/** A restore writes the plan that its preview made, unless something was written in between. */
+	const plans = new WeakMap<WholeJournal, { readonly from: Root; readonly plan: Plan }>();
+
 	async function planFor(writer: Writer, journal: WholeJournal): Promise<Plan> {
+		const known = plans.get(journal);
+		if (known?.from === writer.root) return known.plan;
+
 		const history = await read(writer, readHistory(writer.root, writer.root.volumes));
-		return planRewrite(writer.root, history, journal);
+		const plan = await planRewrite(writer.root, history, journal);
+		plans.set(journal, { from: writer.root, plan });
+		return plan;
 	}
 
 	return {
@@ -86,7 +94,15 @@ export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): 
 				opened = await openJournal(newRoot(), migrations, maySalvage);
 				lookForDamage(opened);
 				const stored = journalOf(opened.root);
-				return { ...stored, ...splitWaiting(stored).journal };
+				if (hasDamage(damage)) return { ...stored, ...splitWaiting(stored).journal };
+
+				// No row is waiting, so only the focus could be on a matter that isn't there.
+				const { focusMatterId } = splitWaiting({
+					...stored,
+					entries: [],
+					events: [],
+				}).journal;
+				return { ...stored, focusMatterId };
 			}),
 		commit: whenOpen(async (writer, change) =>
 			write(writer, await planChange(writer.root, change)),

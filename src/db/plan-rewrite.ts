@@ -1,5 +1,4 @@
 import differenceBy from 'lodash/differenceBy';
-import isEqual from 'lodash/isEqual';
 
 import { damageMentioning, withoutDamage } from '@/db/damage';
 import { figuresOf, pagesOf } from '@/db/listing';
@@ -7,10 +6,10 @@ import { mendedValues } from '@/db/mending';
 import { type Plan, planWithSpill } from '@/db/plan';
 import { journalOf } from '@/db/reads';
 import type { Root } from '@/db/root';
-import { type AnyRow, buildTables, joinTables, rowsOf } from '@/db/tables';
+import { type AnyRow, buildTables, joinTables, rowsOf, TABLE_NAMES } from '@/db/tables';
 import { createVolumes, joinVolumes, type NewVolumes, type Volume } from '@/db/volumes';
 import type { ChangeEvent, WholeJournal, Rows } from '@/types/journal';
-import { without } from '@/utils/rows';
+import { areSameRows, without } from '@/utils/rows';
 
 /** Deals rows out to places. A new row joins the row that follows it, or else the last place. */
 function dealOut(
@@ -28,7 +27,12 @@ function dealOut(
 }
 
 /** Format 1 lists no figures. */
-function withFigures({ listing: [rowsPage, historyPage], rows }: Volume, { events }: Rows): Volume {
+function withFigures(volume: Volume, { events }: Rows): Volume {
+	const {
+		listing: [rowsPage, historyPage, figures],
+		rows,
+	} = volume;
+	if (figures) return volume;
 	const historyFigures = historyPage ? figuresOf({ events }) : null;
 	return { listing: [rowsPage, historyPage, figuresOf(rows), historyFigures], rows };
 }
@@ -63,7 +67,10 @@ export async function planRewrite(
 	const revise = async (volume: Volume, place: number): Promise<NewVolumes> => {
 		const tables = tablesAt(place);
 		const isSound = !pagesOf(volume.listing).some((name) => damagedNames.includes(name));
-		return isSound && isEqual(stored[place], tables)
+		const isSame = TABLE_NAMES.every((name) =>
+			areSameRows<AnyRow>(stored[place]?.[name] ?? [], tables[name]),
+		);
+		return isSound && isSame
 			? { volumes: [withFigures(volume, tables)], pages: [] }
 			: createVolumes(tables);
 	};

@@ -44,6 +44,8 @@ function ignoreIfCorrupt(error: unknown): null {
 export function createJournalStore(db: JournalDb = createJournalDb()): JournalStore {
 	const enqueue = createQueue();
 	const retiredDraftIds = new Set<string>();
+	/** By backup, with the journal that each was made from. */
+	const merges = new WeakMap<WholeJournal, readonly [OpenJournal | null, Merge]>();
 	let opened: OpenJournal | null = null;
 
 	function journal(): OpenJournal {
@@ -61,7 +63,16 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 	async function mergeWith(backup: WholeJournal): Promise<Merge> {
 		const { mergeJournals } = await import('@/rules/files/merge/merge-journals');
 		const ours = opened ?? (await open(true).catch(ignoreIfCorrupt));
-		return mergeJournals(ours ? await db.readAll() : EMPTY_JOURNAL, backup, ours?.unsaved);
+		const known = merges.get(backup);
+		if (known && known[0] === ours) return known[1];
+
+		const merge = mergeJournals(
+			ours ? await db.readAll() : EMPTY_JOURNAL,
+			backup,
+			ours?.unsaved,
+		);
+		merges.set(backup, [ours, merge]);
+		return merge;
 	}
 
 	function apply(change: ChangeSet, isClean: boolean | void): Commit {
@@ -152,8 +163,9 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 			enqueue(async () => {
 				const { journal: merged, summary } = await mergeWith(backup);
 				if (!opened) return { ...summary, damage: 'replaced' };
-				if (!hasDamage(db.knownDamage())) return { ...summary, damage: 'none' };
+				// This plans the write too, so that Restore has only to make it.
 				const remains = hasDamage(await db.damageAfter(merged));
+				if (!hasDamage(db.knownDamage())) return { ...summary, damage: 'none' };
 				return { ...summary, damage: remains ? 'remains' : 'mended' };
 			}),
 		readAll: () => enqueue(db.readAll),

@@ -47,3 +47,15 @@ export function dayKey({
 }: Pick<DailyEntry, 'matterId' | 'localDate'>): string {
 	return `${matterId} ${localDate}`;
 }
+
+/** Rows are flat, and a deep comparison of a whole journal takes several times as long. */
+export function isSameRow<Row extends object>(a: Row | undefined, b: Row | undefined): boolean {
+	if (a === b || !a || !b) return a === b;
+	for (const key in a) if (a[key] !== b[key]) return false;
+	for (const key in b) if (!(key in a)) return false;
+	return true;
+}
+
+export function areSameRows<Row extends object>(a: readonly Row[], b: readonly Row[]): boolean {
+	return a.length === b.length && a.every((row, index) => isSameRow(row, b[index]));
+}

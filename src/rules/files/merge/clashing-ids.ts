@@ -2,9 +2,8 @@ import uniqBy from 'lodash/uniqBy';
 
 import { deriveId } from '@/rules/files/merge/derived-ids';
 import { groupBackup, type GroupedJournal } from '@/rules/files/merge/matter-rows';
-import { isSameRow } from '@/rules/files/merge/same-rows';
 import type { ChangeEvent, DailyEntry, Draft, Matter, WholeJournal } from '@/types/journal';
-import { dayKey } from '@/utils/rows';
+import { dayKey, isSameRow } from '@/utils/rows';
 
 type AnyRow = Draft | Matter | DailyEntry | ChangeEvent;
 

@@ -1,9 +1,8 @@
 import difference from 'lodash/difference';
 import differenceBy from 'lodash/differenceBy';
 
-import { areSameRows } from '@/rules/files/merge/same-rows';
 import type { Draft, WholeJournal } from '@/types/journal';
-import { dayKey } from '@/utils/rows';
+import { areSameRows, dayKey } from '@/utils/rows';
 import { splitWaiting } from '@/utils/waiting';
 
 const TABLES = ['matters', 'drafts', 'entries', 'events'] as const;

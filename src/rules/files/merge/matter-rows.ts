@@ -1,5 +1,5 @@
-import { areSameRows, isSameRow } from '@/rules/files/merge/same-rows';
 import type { ChangeEvent, DailyEntry, Matter, WholeJournal } from '@/types/journal';
+import { areSameRows, isSameRow } from '@/utils/rows';
 
 /** A matter with all that belongs to it. Without the matter, the rest waits for it. */
 export interface MatterRows {

@@ -8,8 +8,9 @@ import { type History, idsOf, joinHistories } from '@/rules/files/merge/event-or
 import type { MatterRows } from '@/rules/files/merge/matter-rows';
 import { mergeParts } from '@/rules/files/merge/merge-parts';
 import type { Side } from '@/rules/files/merge/part';
-import { areSameRows, isSameRow, reuseIfSame } from '@/rules/files/merge/same-rows';
+import { reuseIfSame } from '@/rules/files/merge/same-rows';
 import type { ChangeEvent, DailyEntry, LocalDate } from '@/types/journal';
+import { areSameRows, isSameRow } from '@/utils/rows';
 
 type Day = Side<DailyEntry>;
 

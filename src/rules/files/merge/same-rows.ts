@@ -1,14 +1,4 @@
-/** Rows are flat, and a deep comparison of a whole journal takes several times as long. */
-export function isSameRow<Row extends object>(a: Row | undefined, b: Row | undefined): boolean {
-	if (a === b || !a || !b) return a === b;
-	for (const key in a) if (a[key] !== b[key]) return false;
-	for (const key in b) if (!(key in a)) return false;
-	return true;
-}
-
-export function areSameRows<Row extends object>(a: readonly Row[], b: readonly Row[]): boolean {
-	return a.length === b.length && a.every((row, index) => isSameRow(row, b[index]));
-}
+import { isSameRow } from '@/utils/rows';
 
 /** Storage rewrites only the pages that change, so an unchanged row stays the same object. */
 export function reuseIfSame<Row extends object>(ours: Row | undefined, merged: Row): Row {
