@@ -80,7 +80,10 @@ export function awaitedMatterIds({ volumes, recent, deletedMatterIds }: Root): s
 	const parts = [...volumes.map(({ rows }) => rows), recent];
 	for (const { listing, rows } of volumes)
 		if (listing[1]) rows.historyOf.forEach((id) => awaited.add(id));
-	for (const { entries } of parts) entries.forEach((entry) => awaited.add(entry.matterId));
+	// Entries come in long runs on one matter, and comparing an id costs less than hashing it.
+	let last;
+	for (const { entries } of parts)
+		for (const { matterId } of entries) if (matterId !== last) awaited.add((last = matterId));
 	for (const { matters } of parts) matters.forEach((matter) => awaited.delete(matter.id));
 	return [...awaited].filter((id) => !deletedMatterIds.includes(id));
 }
