@@ -8,6 +8,7 @@ import { DRAFT_WORDS, SELECTION_WORDS } from '@/constants/words/drafts';
 import { SEARCH_WORDS } from '@/constants/words/search';
 import { useDraftDeletion } from '@/hooks/draft/use-draft-deletion';
 import type { StayReason } from '@/hooks/draft/use-draft-selection';
+import { matchExcerpt } from '@/rules/views/excerpt';
 import { draftHeadline } from '@/rules/writing';
 import { selectDateFormats } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
@@ -49,11 +50,9 @@ export const DraftCard = memo(function DraftCard({
 			>
 				{headline || DRAFT_WORDS.empty}
 			</AppText>
-			<NoteExcerpt text={draft.note} query={query} title={headline} />
+			<NoteExcerpt excerpt={query && matchExcerpt(draft.note, query, headline)} />
 			<NoteExcerpt
-				text={draft.firstStep}
-				query={query}
-				title={headline}
+				excerpt={query && matchExcerpt(draft.firstStep, query, headline)}
 				caption={SEARCH_WORDS.inFirstStep}
 			/>
 			{stayReason && (

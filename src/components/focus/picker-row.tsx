@@ -9,6 +9,7 @@ import { RowSeparator } from '@/components/ui/group';
 import { Touchable } from '@/components/ui/touchable';
 import { NoteExcerpt } from '@/components/writing/note-excerpt';
 import { MATTER_WORDS } from '@/constants/words/matters';
+import { matchExcerpt } from '@/rules/views/excerpt';
 import { selectIsInFocus } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { Matter } from '@/types/journal';
@@ -34,7 +35,9 @@ export function PickerRow({ matter, query, isFirst, onPress }: PickerRowProps): 
 							{matter.firstStep}
 						</AppText>
 					) : null}
-					<NoteExcerpt text={matter.note} query={query} title={matter.title} />
+					<NoteExcerpt
+						excerpt={query && matchExcerpt(matter.note, query, matter.title)}
+					/>
 				</View>
 				{isInFocus && (
 					<View collapsable={false} role="img" aria-label={MATTER_WORDS.inFocus}>

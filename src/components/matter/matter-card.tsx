@@ -15,13 +15,14 @@ import type { Matter } from '@/types/journal';
 
 interface MatterCardProps {
 	readonly matter: Matter;
-	readonly query: string;
+	/** Not the search itself, each key of which would redraw every card. */
+	readonly excerpt: string | null;
 	readonly order: MatterOrder;
 }
 
 export const MatterCard = memo(function MatterCard({
 	matter,
-	query,
+	excerpt,
 	order,
 }: MatterCardProps): JSX.Element {
 	const open = useOpenMatter(matter.id);
@@ -38,7 +39,7 @@ export const MatterCard = memo(function MatterCard({
 							{line}
 						</AppText>
 					) : null}
-					<NoteExcerpt text={matter.note} query={query} title={matter.title} />
+					<NoteExcerpt excerpt={excerpt} />
 				</View>
 				<View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
 					<MatterMark matterId={matter.id} />

@@ -21,6 +21,7 @@ import { SEARCH_WORDS } from '@/constants/words/search';
 import { SORT_WORDS } from '@/constants/words/sort';
 import { useMatterSearch } from '@/hooks/matter/use-matter-search';
 import { useSearch } from '@/hooks/ui/use-search';
+import { matchExcerpt } from '@/rules/views/excerpt';
 import type { MatterOrder } from '@/rules/views/lists';
 import type { Segment } from '@/types/journal';
 
@@ -90,7 +91,13 @@ export function MatterList(): JSX.Element {
 	return (
 		<LongList
 			rows={found}
-			renderRow={(matter) => <MatterCard matter={matter} query={query} order={order} />}
+			renderRow={(matter) => (
+				<MatterCard
+					matter={matter}
+					excerpt={(query && matchExcerpt(matter.note, query, matter.title)) || null}
+					order={order}
+				/>
+			)}
 			header={header}
 			footer={<View className={CLEAR_OF_PLUS}>{found.length === 0 && empty}</View>}
 		/>
