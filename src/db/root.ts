@@ -7,7 +7,6 @@ import type { Volume } from '@/db/volumes';
 import type { DamagedValue } from '@/types/damage';
 import type { LocalDate, Rows } from '@/types/journal';
 import { journalSchema, rowsSchema } from '@/types/schema';
-import { sha256 } from '@/utils/sha256';
 
 export interface AppState {
 	readonly focusMatterId: string | null;
@@ -43,8 +42,8 @@ export function emptyRoot(appState: AppState): Root {
 	return { appState, ...nothingPending, recent: NO_ROWS, volumes: [] };
 }
 
-async function headFor(body: string, hash?: typeof sha256): Promise<string> {
-	return `{"checksum":"${await checksumOf(body, hash)}",`;
+async function headFor(body: string): Promise<string> {
+	return `{"checksum":"${await checksumOf(body)}",`;
 }
 
 /** Whether two texts began as the same root, whatever has happened to one since. */
@@ -85,7 +84,7 @@ const format1Schema = v.pipe(
 
 /** Null where the text isn't a root as it was written. */
 export async function parseRoot(text: string): Promise<StoredRoot | null> {
-	if (text.startsWith(await headFor(text.slice(HEAD_LENGTH), sha256))) return JSON.parse(text);
+	if (text.startsWith(await headFor(text.slice(HEAD_LENGTH)))) return JSON.parse(text);
 	const { success, output } = v.safeParse(format1Schema, text, { abortEarly: true });
 	if (!success) return null;
 	return { ...emptyRoot(output.appState), ...output, recent: { ...NO_ROWS, ...output.recent } };
