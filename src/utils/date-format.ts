@@ -19,6 +19,8 @@ const DAY_PARTS = {
 	initial: { weekday: 'narrow' },
 } satisfies Record<string, Options>;
 
+const DAY_OPTIONS = { ...DAY_STYLES, ...DAY_PARTS };
+
 export interface DateFormats {
 	/** "3 Apr", "3 April" or "Saturday 3 April", with the year when it is not this one. */
 	readonly day: (date: LocalDate, style: keyof typeof DAY_STYLES) => string;
@@ -38,17 +40,17 @@ export function createDateFormats(
 	{ locale, hourCycle, ...zone }: Region,
 	today: LocalDate = '',
 ): DateFormats {
-	const format = (date: LocalDate, options: Options): string =>
-		/^fa\b/.test(locale)
-			? formatPersianDay(toUtcDate(date), options)
-			: formatter(locale, { ...options, timeZone: 'UTC' }).format(toUtcDate(date));
+	const writerFor = memoize(
+		(name: keyof typeof DAY_OPTIONS, hasYear: boolean): ((date: Date) => string) => {
+			const options: Options = { ...(hasYear && { year: 'numeric' }), ...DAY_OPTIONS[name] };
+			if (/^fa\b/.test(locale)) return (date) => formatPersianDay(date, options);
+			const format = formatter(locale, { ...options, timeZone: 'UTC' });
+			return (date) => format.format(date);
+		},
+		(name, hasYear) => `${name} ${hasYear}`,
+	);
 	const day: DateFormats['day'] = (date, style) =>
-		isFarDate(date)
-			? date
-			: format(date, {
-					...DAY_STYLES[style],
-					year: yearOf(date) === yearOf(today) ? undefined : 'numeric',
-				});
+		isFarDate(date) ? date : writerFor(style, yearOf(date) !== yearOf(today))(toUtcDate(date));
 	const dayOf: DateFormats['dayOf'] = (at) => day(localDateOf(new Date(at), zone), 'short');
 	const timeOf = (at: Instant): string => {
 		const { timeZone, offset = 0 }: Zone = isFarDate(at) ? { timeZone: 'UTC' } : zone;
@@ -65,7 +67,7 @@ export function createDateFormats(
 		part: (date, part) =>
 			part === 'month' && isFarDate(date)
 				? date.slice(0, -'-01'.length)
-				: format(date, DAY_PARTS[part]),
+				: writerFor(part, false)(toUtcDate(date)),
 		dayAndTime: (at) => COMMON_WORDS.dayAndTime(dayOf(at), timeOf(at)),
 	};
 }

@@ -12,18 +12,17 @@ export const formatter = memoize(
 	(...key) => JSON.stringify(key),
 );
 
+const daysIn = memoize((timeZone: string | undefined) =>
+	formatter('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }),
+);
+
 export const MINUTE_MS = 60_000;
 
 export function localDateOf(instant: Date, { timeZone, offset = 0 }: Zone): LocalDate {
 	const utcDay = utcDayOf(instant);
 	if (isFarDate(utcDay)) return utcDay;
 
-	const [month, day, year] = formatter('en-US', {
-		timeZone,
-		year: 'numeric',
-		month: '2-digit',
-		day: '2-digit',
-	})
+	const [month, day, year] = daysIn(timeZone)
 		.format(instant.getTime() + offset * MINUTE_MS)
 		.split('/');
 	return `${year}-${month}-${day}`;
