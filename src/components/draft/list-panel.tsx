@@ -23,7 +23,7 @@ export function ListPanel({ heading, closeLabel, onClose, children }: ListPanelP
 					contentContainerClassName="gap-2 px-4 pt-1 pb-3"
 				>
 					<View className="-me-3 flex-row items-start">
-						<View className="min-h-12 flex-1 flex-row flex-wrap content-center items-center justify-between ps-1">
+						<View className="min-h-12 flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-4 ps-1">
 							{heading}
 						</View>
 						<IconButton icon={X} label={closeLabel} onPress={onClose} />

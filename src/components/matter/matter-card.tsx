@@ -41,7 +41,7 @@ export const MatterCard = memo(function MatterCard({
 					) : null}
 					<NoteExcerpt excerpt={excerpt} />
 				</View>
-				<View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+				<View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
 					<MatterMark matterId={matter.id} />
 					<AppText kind="caption" className="grow">
 						{dates.dayOf(listedAt(matter, order))}
