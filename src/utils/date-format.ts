@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 import { COMMON_WORDS } from '@/constants/words/common';
 import type { Instant, LocalDate } from '@/types/journal';
 import type { Region, Zone } from '@/types/region';
