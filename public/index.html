@@ -68,6 +68,9 @@
 			:placeholder-shown {
 				direction: inherit;
 			}
+			:lang(ja) {
+				line-break: strict;
+			}
 			:lang(ko) {
 				word-break: keep-all;
 			}

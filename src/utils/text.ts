@@ -21,7 +21,7 @@ export function toOneLine(text: string): string {
 
 /** The same words, kept together on one line where they fit. */
 export function unbroken(text: string): string {
-	return text.replaceAll(' ', '\u00a0');
+	return text.replaceAll(' ', '\u00a0').replace(/[年月日]/g, '\u2060$&\u2060');
 }
 
 /** For a sentence that ends in a date, which may have a full stop of its own: "3 апр." */
