@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { DamageNotice } from '@/components/damage/damage-notice';
 import { DraftCard } from '@/components/draft/draft-card';
 import { PromotionResult } from '@/components/draft/promotion-result';
+import { SelectButton } from '@/components/draft/select-button';
 import { SelectionActions } from '@/components/draft/selection-actions';
 import { LongList } from '@/components/layout/long-list';
 import { CLEAR_OF_PLUS, TabTitle } from '@/components/layout/tab-page';
@@ -12,8 +13,7 @@ import { NoMatch } from '@/components/ui/no-match';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
 import { SearchBox } from '@/components/ui/search-box';
-import { COMMON_WORDS } from '@/constants/words/common';
-import { DRAFT_WORDS, SELECTION_WORDS } from '@/constants/words/drafts';
+import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { LIST_WORDS } from '@/constants/words/list-import';
 import type { DraftSelection } from '@/hooks/draft/use-draft-selection';
 import { useStartListImport } from '@/hooks/list/use-start-list-import';
@@ -37,11 +37,9 @@ export function DraftList({ selection }: DraftListProps): JSX.Element {
 		<>
 			<TabTitle title={DRAFT_WORDS.title}>
 				{drafts.length > 0 && (
-					<PillButton
-						variant="ghost"
-						label={ticked ? COMMON_WORDS.done : SELECTION_WORDS.start}
+					<SelectButton
+						isSelecting={Boolean(ticked)}
 						onPress={ticked ? close : () => tickOnly([])}
-						className="px-3"
 					/>
 				)}
 			</TabTitle>

@@ -13,7 +13,7 @@ interface NotSavedProps {
 
 export function NotSaved({ onRetry, onDiscard }: NotSavedProps): JSX.Element {
 	return (
-		<View className="flex-row flex-wrap items-center gap-x-2">
+		<View className="flex-row flex-wrap items-center justify-end gap-x-2">
 			<Message isProblem text={WRITING_WORDS.notSaved} className="grow px-1 font-medium" />
 			<PillButton
 				variant="ghost"
