@@ -51,7 +51,7 @@ for (const [name, path, openers, fieldName] of [
 		await app.load(longJournal());
 		await page.goto(path);
 		await app.press(...openers);
-		const field = page.getByLabel(fieldName, { exact: true });
+		const field = page.getByLabel(fieldName, { exact: true }).filter({ visible: true });
 		await cancelComposition(page, field);
 		await expect(field).toBeFocused();
 		await page.keyboard.press('Escape');

@@ -11,12 +11,14 @@ async function discardInCapture() {
 	await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
 }
 
+const formFields = () => phone.fields().filter(({ props }) => props.role !== 'searchbox');
+
 test('on iOS, Capture closes only once the question above it has gone', async () => {
 	await phone.launch();
 	await discardInCapture();
-	expect(phone.fields().length > 0).toBe(Platform.OS === 'ios');
+	expect(formFields().length > 0).toBe(Platform.OS === 'ios');
 	await phone.wait();
-	expect(phone.fields()).toEqual([]);
+	expect(formFields()).toEqual([]);
 });
 
 test('an answer counts even if the lock engages as the question closes', async () => {
@@ -26,6 +28,6 @@ test('an answer counts even if the lock engages as the question closes', async (
 	await act(async () => setAppState('background'));
 	await phone.wait();
 	await phone.comeBack();
-	expect(phone.fields()).toEqual([]);
+	expect(formFields()).toEqual([]);
 	phone.sees('Erase all data');
 });

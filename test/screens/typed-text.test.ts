@@ -110,13 +110,13 @@ describe.each(KEPT_FIELDS)('$name', (field) => {
 		expect(phone.typedText()).toContain(long);
 	});
 
-	test('is redrawn by a key, and no other field is', async () => {
+	test('takes a key with no input redrawn, and is not handed its text back', async () => {
 		await phone.type(label, 'a');
 		const before = phone.fields().map(({ props }) => props);
 		await phone.type(label, 'ab');
 		const redrawn = phone.fields().filter(({ props }, index) => props !== before[index]);
-		expect(redrawn.map(({ props }) => props['aria-label'])).toEqual([label]);
-		expect(redrawn[0].props.defaultValue).not.toMatch(/^ab?$/);
+		expect(redrawn.map(({ props }) => props['aria-label'])).toEqual([]);
+		expect(screen.getByLabelText(label).props.defaultValue).not.toMatch(/^ab?$/);
 	});
 });
 
@@ -131,7 +131,7 @@ test.each(UNSTORED_FIELDS)('$label outlasts the lock, and is never stored', asyn
 
 test('every component with a text field has a row', () => {
 	const SHARED_PARTS = ['ui/field.tsx', 'ui/text-box.tsx', 'ui/unstored-field.tsx'];
-	const FIELD = /<(Field|UnstoredField|TextBox|Input|TextInput|SearchField)\b/;
+	const FIELD = /<(Field|UnstoredField|TextBox|(Steady)?Input|TextInput|SearchField)\b/;
 	const withFields = readdirSync('src', { recursive: true })
 		.filter((file) => file.endsWith('.tsx') && FIELD.test(readFileSync(`src/${file}`, 'utf8')))
 		.map((file) => file.replaceAll('\\', '/').replace('components/', ''));
