@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { writePreference } from '@/db/preferences';
