@@ -56,3 +56,15 @@ test('a dot opens the log', async ({ app, page }) => {
 	await page.getByRole('img', { name: '3 April, no entry', exact: true }).click();
 	await app.sees('April 2027');
 });
+
+test('the second half of a double click leaves the caret in the field that the first opened', async ({
+	app,
+	page,
+}) => {
+	await app.press('This step is done');
+	await expect(app.field('Next step')).toBeFocused();
+	await page.mouse.down({ clickCount: 2 });
+	await page.mouse.up({ clickCount: 2 });
+	await page.keyboard.type('Ring him');
+	await expect(app.field('Next step')).toHaveValue('Ring him');
+});
