@@ -30,7 +30,7 @@ export function PageTitle({
 	);
 
 	return (
-		<View className="px-1">
+		<View className="gap-1 px-1">
 			<Heading level={1} kind={fitting ?? 'modest'}>
 				{title}
 			</Heading>
