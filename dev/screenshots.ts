@@ -21,13 +21,18 @@ async function takeScreenshots(): Promise<void> {
 
 	for (const colorScheme of ['light', 'dark'] as const) {
 		for (const { scenes, needsJournal } of SCENE_GROUPS) {
+			const isWanted = (name: string): boolean =>
+				Boolean(all) || IN_THE_README[colorScheme].includes(name);
+			const needed = scenes.slice(0, scenes.findLastIndex(([name]) => isWanted(name)) + 1);
+			if (needed.length === 0) continue;
+
 			const app = new WebApp(
 				await browser.newPage({ ...PHONE, baseURL, colorScheme, deviceScaleFactor: 2 }),
 			);
 			await app.setTime(SAMPLE_NOW);
 			if (needsJournal) await app.load(sampleJournal());
-			await tour(app, scenes, async (name) => {
-				if (!all && !IN_THE_README[colorScheme].includes(name)) return;
+			await tour(app, needed, async (name) => {
+				if (!isWanted(name)) return;
 				if (language) await app.setDeviceLanguage(language);
 				await app.page.screenshot({
 					path: `${all ?? 'docs/screenshots'}/${name}-${colorScheme}.png`,
