@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { contentPolicy } from './content-policy';
@@ -9,17 +9,6 @@ const AFTER_CHARSET = /(?<=<meta charset="utf-8" \/>).*/;
 const INLINE_SCRIPTS = /(?<=<script>).*?(?=<\/script>)/gs;
 const REGISTER_WORKER = `addEventListener('load', () => navigator.serviceWorker?.register('/${WORKER_FILE}'));`;
 
-/** The first screen waits for the fonts, which would otherwise be fetched only after the script has run. */
-function fontPreloads(build: string): string {
-	return readdirSync(build, { recursive: true, encoding: 'utf8' })
-		.filter((file) => file.endsWith('.ttf'))
-		.map(
-			(file) =>
-				`<link rel="preload" as="font" crossorigin href="/${file.replaceAll(path.sep, '/')}" />`,
-		)
-		.join('');
-}
-
 /** Adds the policy and registers the worker. Either would break the development server's page. */
 export function addReleaseTags(build: string): void {
 	const file = path.join(build, 'index.html');
@@ -29,5 +18,5 @@ export function addReleaseTags(build: string): void {
 
 	const policy = contentPolicy([REGISTER_WORKER, ...(page.match(INLINE_SCRIPTS) ?? [])]);
 	const tags = `<meta http-equiv="Content-Security-Policy" content="${policy}" /><script>${REGISTER_WORKER}</script>`;
-	writeFileSync(file, page.replace(AFTER_CHARSET, tags + fontPreloads(build)));
+	writeFileSync(file, page.replace(AFTER_CHARSET, tags));
 }
