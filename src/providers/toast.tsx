@@ -5,6 +5,7 @@ import {
 	type PropsWithChildren,
 	use,
 	useEffect,
+	useLayoutEffect,
 	useMemo,
 	useState,
 } from 'react';
@@ -66,15 +67,14 @@ export function useShowToast(): Toaster['show'] {
 	return use(ToasterContext).show;
 }
 
-/** False within a screen or tab that another is in front of. */
-export const InFrontContext = createContext(true);
+export function useToastText(): string | undefined {
+	return use(ShownContext)?.text;
+}
 
-/** The toast's text, for the place of highest rank on the screen in front. */
-export function useShownToast(rank: number): string | null {
+/** Offers a place to draw the toast, and says whether it is the one of highest rank. */
+export function useIsToastPlace(rank: number): boolean {
 	const { addPlace } = use(ToasterContext);
-	const shown = use(ShownContext);
-	const isInFront = use(InFrontContext);
 	const place = useMemo(() => ({ rank }), [rank]);
-	useEffect(() => (isInFront ? addPlace(place) : undefined), [addPlace, place, isInFront]);
-	return shown?.place === place ? shown.text : null;
+	useLayoutEffect(() => addPlace(place), [addPlace, place]);
+	return use(ShownContext)?.place === place;
 }

@@ -1,8 +1,7 @@
 import { useNavigationState } from 'expo-router/react-navigation';
-import { type JSX, type PropsWithChildren, use } from 'react';
+import { type JSX, type PropsWithChildren } from 'react';
 import { Platform, View } from 'react-native';
 
-import { InFrontContext } from '@/providers/toast';
 import { classNames } from '@/utils/class-names';
 
 /** `visibility` is inherited, so changing it restyles every element. Safari before 18 has no other. */
@@ -24,11 +23,9 @@ export function Scene({ routeKey, seeThrough, children }: SceneProps): JSX.Eleme
 		);
 		return Platform.OS === 'web' && !inView.some(({ key }) => key === routeKey);
 	});
-	const isWithinFront = use(InFrontContext);
-	const isCurrent = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
 	return (
 		<View aria-hidden={isCovered} className={classNames('flex-1', isCovered && HIDDEN)}>
-			<InFrontContext value={isWithinFront && isCurrent}>{children}</InFrontContext>
+			{children}
 		</View>
 	);
 }

@@ -1,8 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import type { JSX } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { useShownToast } from '@/providers/toast';
+import { useIsToastPlace, useToastText } from '@/providers/toast';
 import { classNames } from '@/utils/class-names';
 
 interface ToastViewProps {
@@ -13,10 +14,12 @@ interface ToastViewProps {
 
 const RANKS = { page: 0, footer: 1, overlay: 2 };
 
-/** It takes room of its own, so that it covers nothing. */
-export function ToastView({ place, className }: ToastViewProps): JSX.Element | null {
-	const text = useShownToast(RANKS[place]);
-	if (text === null) return null;
+interface ToastCardProps extends ToastViewProps {
+	readonly text: string;
+}
+
+function ToastCard({ text, place, className }: ToastCardProps): JSX.Element | null {
+	if (!useIsToastPlace(RANKS[place])) return null;
 	return (
 		<View className={classNames('pointer-events-none w-full max-w-150 px-4 py-2', className)}>
 			<View role="alert" className="rounded-xl border border-border bg-surface px-4 py-3">
@@ -31,4 +34,11 @@ export function ToastView({ place, className }: ToastViewProps): JSX.Element | n
 			</View>
 		</View>
 	);
+}
+
+/** It takes room of its own, so that it covers nothing. */
+export function ToastView(props: ToastViewProps): JSX.Element | null {
+	const text = useToastText();
+	const isInFront = useIsFocused();
+	return text !== undefined && isInFront ? <ToastCard text={text} {...props} /> : null;
 }
