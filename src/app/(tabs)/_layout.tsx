@@ -1,11 +1,10 @@
-import { Tabs } from 'expo-router/js-tabs';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Layers from 'lucide-react-native/icons/layers';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { JSX } from 'react';
 
-import { Scene } from '@/components/layout/scene';
-import { type Tab, TabBar } from '@/components/layout/tab-bar';
+import type { Tab } from '@/components/layout/tab-bar';
+import { TabSet } from '@/components/layout/tab-set';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { FOCUS_WORDS } from '@/constants/words/focus';
 import { MATTER_WORDS } from '@/constants/words/matters';
@@ -19,15 +18,5 @@ export default function SectionTabs(): JSX.Element {
 		{ name: 'drafts', label: DRAFT_WORDS.title, icon: PenLine },
 	];
 
-	return (
-		<Tabs
-			screenOptions={{ headerShown: false }}
-			screenLayout={({ route, children }) => <Scene routeKey={route.key}>{children}</Scene>}
-			tabBar={(props) => <TabBar tabs={sections} {...props} />}
-		>
-			{sections.map(({ name }) => (
-				<Tabs.Screen key={name} name={name} options={{ lazy: name !== 'matters' }} />
-			))}
-		</Tabs>
-	);
+	return <TabSet tabs={sections} />;
 }

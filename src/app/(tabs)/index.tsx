@@ -12,6 +12,7 @@ import { PageBody } from '@/components/layout/page';
 import { TabPage, TabTitle } from '@/components/layout/tab-page';
 import { IconButton } from '@/components/ui/icon-button';
 import { FOCUS_WORDS } from '@/constants/words/focus';
+import { useTabPreload } from '@/hooks/shell/use-tab-preload';
 import { useLanguage } from '@/hooks/ui/use-language';
 import { checkClock } from '@/state/clock-slice';
 import { selectDateFormats, selectFocusedMatter, selectSegment } from '@/state/selectors';
@@ -19,6 +20,7 @@ import { useAppDispatch, useAppSelector } from '@/state/store';
 
 export default function FocusRoute(): JSX.Element {
 	useLanguage();
+	useTabPreload('matters');
 	const dispatch = useAppDispatch();
 	const matter = useAppSelector(selectFocusedMatter);
 	const hasActive = useAppSelector(
