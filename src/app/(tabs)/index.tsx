@@ -1,6 +1,6 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type JSX, useCallback } from 'react';
+import type { JSX } from 'react';
 
 import { DamageNotice } from '@/components/damage/damage-notice';
 import { AnswerPanel } from '@/components/focus/answer-panel';
@@ -14,6 +14,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { FOCUS_WORDS } from '@/constants/words/focus';
 import { useTabPreload } from '@/hooks/shell/use-tab-preload';
 import { useLanguage } from '@/hooks/ui/use-language';
+import { useScreenEvent } from '@/hooks/ui/use-screen-event';
 import { checkClock } from '@/state/clock-slice';
 import { selectDateFormats, selectFocusedMatter, selectSegment } from '@/state/selectors';
 import { useAppDispatch, useAppSelector } from '@/state/store';
@@ -29,7 +30,7 @@ export default function FocusRoute(): JSX.Element {
 	const today = useAppSelector((state) => state.clock.today);
 	const dates = useAppSelector(selectDateFormats);
 
-	useFocusEffect(useCallback(() => void dispatch(checkClock()), [dispatch]));
+	useScreenEvent('focus', () => dispatch(checkClock()));
 
 	return (
 		<TabPage hasPlus={false}>

@@ -1,9 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { LIMITS } from '@/constants/limits';
 import { FOCUS_WORDS } from '@/constants/words/focus';
 import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
+import { useScreenEvent } from '@/hooks/ui/use-screen-event';
 import { useTask } from '@/hooks/ui/use-task';
 import { type TextForm, useTextForm } from '@/hooks/writing/use-text-form';
 import { useAsk } from '@/providers/questions';
@@ -71,9 +71,7 @@ export function useTodaysAnswer(matterId: string, day: LocalDate): TodaysAnswer 
 		const onlyAdds = entry && note !== entry.note && note.includes(entry.note);
 		if (onlyAdds && countExcess(note, LIMITS.entryNote) === 0) saveNote();
 	}
-	const handleBlur = useEffectEvent(() => saveOnLeaving(false));
-	const navigation = useNavigation();
-	useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
+	useScreenEvent('blur', () => saveOnLeaving(false));
 	useAppStateChange(saveOnLeaving);
 
 	return {
