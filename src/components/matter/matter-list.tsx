@@ -2,7 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Layers from 'lucide-react-native/icons/layers';
-import { type JSX, useState } from 'react';
+import { type JSX, memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { DamageNotice } from '@/components/damage/damage-notice';
@@ -20,6 +20,7 @@ import { MATTER_WORDS } from '@/constants/words/matters';
 import { SEARCH_WORDS } from '@/constants/words/search';
 import { SORT_WORDS } from '@/constants/words/sort';
 import { useMatterSearch } from '@/hooks/matter/use-matter-search';
+import { useLanguage } from '@/hooks/ui/use-language';
 import { useSearch } from '@/hooks/ui/use-search';
 import { matchExcerpt } from '@/rules/views/excerpt';
 import type { MatterOrder } from '@/rules/views/lists';
@@ -27,7 +28,8 @@ import type { Segment } from '@/types/journal';
 
 const ICONS = { active: Layers, done: CircleCheck, archived: Archive };
 
-export function MatterList(): JSX.Element {
+export const MatterList = memo(function MatterList(): JSX.Element {
+	useLanguage();
 	const [segment, setSegment] = useState<Segment>('active');
 	const [order, setOrder] = useState<MatterOrder>('newest');
 	const [isSorting, setIsSorting] = useState(false);
@@ -102,4 +104,4 @@ export function MatterList(): JSX.Element {
 			footer={<View className={CLEAR_OF_PLUS}>{found.length === 0 && empty}</View>}
 		/>
 	);
-}
+});
