@@ -5,7 +5,7 @@ import { useDeviceLanguage } from '@/hooks/settings/use-device-language';
 import { useShowToast } from '@/providers/toast';
 import { loadLanguage } from '@/services/language';
 import { markPageLanguage } from '@/services/page-language';
-import { checkClock } from '@/state/clock-slice';
+import { checkRegion } from '@/state/clock-slice';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 
 /** Follows Settings, or else the device. It is true once the first language has loaded or failed to. */
@@ -27,7 +27,7 @@ export function useAppliedLanguage(): boolean {
 				if (!isWanted) return;
 				activate();
 				markPageLanguage(language);
-				dispatch(checkClock());
+				dispatch(checkRegion());
 			})
 			.catch(() => showToast(LANGUAGE_WORDS.unloaded))
 			.finally(() => setIsSettled(true));

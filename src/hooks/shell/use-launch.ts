@@ -8,7 +8,7 @@ import { useEffect, useState } from 'react';
 
 import { useAppliedLanguage } from '@/hooks/shell/use-applied-language';
 import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
-import { checkClock } from '@/state/clock-slice';
+import { checkRegion } from '@/state/clock-slice';
 import { launch } from '@/state/launch';
 import { type RootState, useAppDispatch, useAppSelector } from '@/state/store';
 
@@ -30,7 +30,7 @@ export function useLaunch(): RootState['launch']['phase'] | 'splash' {
 	const [isSlow, setIsSlow] = useState(false);
 
 	useEffect(() => void dispatch(launch()), [dispatch]);
-	useAppStateChange((isInForeground) => isInForeground && dispatch(checkClock()));
+	useAppStateChange((isInForeground) => isInForeground && dispatch(checkRegion()));
 
 	useEffect(() => {
 		if (phase !== 'opening') return undefined;
