@@ -1,9 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { entryOn, findMatter } from '@/rules/open-journal';
 import { mattersIn, orderDrafts, orderEntries } from '@/rules/views/lists';
 import type { RootState } from '@/state/store';
-import type { Matter, Segment } from '@/types/journal';
+import type { DailyEntry, Matter, Segment } from '@/types/journal';
 import { createDateFormats } from '@/utils/date-format';
 import { daysFrom, shiftDays } from '@/utils/local-date';
 
@@ -39,26 +39,31 @@ export const selectSegment = select(
 	mattersIn,
 );
 
+/** A day's entry changes one year, so the others aren't searched again. */
+const entriesOf = weakMapMemoize((ofYear: readonly DailyEntry[], matterId: string) =>
+	ofYear.filter((entry) => entry.matterId === matterId),
+);
+
 /** Newest first. */
 export const selectEntriesOf = select(
 	[(state) => state.journal.entriesByYear, (_state, matterId: string) => matterId],
 	(entriesByYear, matterId) =>
-		orderEntries(
-			Object.values(entriesByYear).flatMap((entries) =>
-				entries.filter((entry) => entry.matterId === matterId),
-			),
-		),
+		orderEntries(Object.values(entriesByYear).flatMap((ofYear) => entriesOf(ofYear, matterId))),
+);
+
+const selectRecentDates = select([(state) => state.clock.today], (today) =>
+	daysFrom(shiftDays(today, 1 - RECENT_DAYS), RECENT_DAYS),
 );
 
 /** The last 14 days, ending today, each with the matter's entry if it has one. */
 export const selectRecentDays = select(
 	[
 		(state) => state.journal.entriesByYear,
-		(state) => state.clock.today,
+		selectRecentDates,
 		(_state, matterId: string) => matterId,
 	],
-	(entriesByYear, today, matterId) =>
-		daysFrom(shiftDays(today, 1 - RECENT_DAYS), RECENT_DAYS).map((date) => ({
+	(entriesByYear, dates, matterId) =>
+		dates.map((date) => ({
 			date,
 			entry: entryOn({ entriesByYear }, matterId, date),
 		})),

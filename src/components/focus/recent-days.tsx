@@ -13,6 +13,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { FOCUS_WORDS } from '@/constants/words/focus';
 import { LOG_WORDS } from '@/constants/words/log';
 import { useFirstDay } from '@/hooks/log/use-first-day';
+import { useLanguage } from '@/hooks/ui/use-language';
 import { selectDateFormats, selectRecentDays } from '@/state/selectors';
 import { useAppSelector } from '@/state/store';
 import type { LocalDate, Outcome } from '@/types/journal';
@@ -52,10 +53,25 @@ const RecentDay = memo(function RecentDay({
 	);
 });
 
-export const RecentDays = memo(function RecentDays({ matter }: MatterProps): JSX.Element {
+function Dots({ matter }: MatterProps): JSX.Element[] {
 	const days = useAppSelector((state) => selectRecentDays(state, matter.id));
 	const dates = useAppSelector(selectDateFormats);
 	const firstDay = useFirstDay(matter);
+
+	return days.map(({ date, entry }, index) => (
+		<RecentDay
+			key={date}
+			date={date}
+			outcome={entry?.outcome}
+			hasBegun={date >= firstDay}
+			isToday={index === days.length - 1}
+			dates={dates}
+		/>
+	));
+}
+
+export const RecentDays = memo(function RecentDays({ matter }: MatterProps): JSX.Element {
+	useLanguage();
 	const openLog = (): void => router.navigate(`/matter/log?id=${matter.id}`);
 
 	return (
@@ -72,16 +88,7 @@ export const RecentDays = memo(function RecentDays({ matter }: MatterProps): JSX
 			</Touchable>
 			{/* Outside the button, whose contents a screen reader wouldn't visit one by one. */}
 			<View className="flex-row px-2 pb-3 web:cursor-pointer" {...tapProps(openLog)}>
-				{days.map(({ date, entry }, index) => (
-					<RecentDay
-						key={date}
-						date={date}
-						outcome={entry?.outcome}
-						hasBegun={date >= firstDay}
-						isToday={index === days.length - 1}
-						dates={dates}
-					/>
-				))}
+				<Dots matter={matter} />
 			</View>
 			<LastNote matterId={matter.id} />
 		</Surface>

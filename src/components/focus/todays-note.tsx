@@ -7,6 +7,7 @@ import { NotSaved } from '@/components/writing/not-saved';
 import { LIMITS } from '@/constants/limits';
 import { FOCUS_WORDS } from '@/constants/words/focus';
 import type { TodaysAnswer } from '@/hooks/focus/use-todays-answer';
+import { useSteadyHandler } from '@/hooks/ui/use-steady-handler';
 import { useTyped } from '@/hooks/writing/use-text-form';
 import { isBlank, toOneLine } from '@/utils/text';
 
@@ -20,7 +21,7 @@ function NoteField({ form, entry, saveNote }: TodaysAnswer): JSX.Element {
 			limit={LIMITS.entryNote}
 			hint={!entry && !isBlank(text) && !form.hasFailed && FOCUS_WORDS.noteWaits}
 			onEdit={(typed) => form.edit('entryNote', typed)}
-			onSubmitEditing={saveNote}
+			onSubmitEditing={useSteadyHandler(saveNote)}
 			multiline
 			blurOnSubmit
 			enterKeyHint="done"
