@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
 
 import { damageToHistory, withDamage } from '@/db/damage';
@@ -62,6 +63,9 @@ export async function readEventsOf(
 	return [events.slice(-latest), checked];
 }
 
+/** Few enough that the screen can draw between them, and that all of History is never held at once. */
+const VOLUMES_AT_A_TIME = 4;
+
 /** Volumes are immutable, and their finished steps are few, so each is searched for them once. */
 const stepsIn = new WeakMap<Volume, readonly ChangeEvent[]>();
 
@@ -74,8 +78,12 @@ export async function readFinishedSteps(
 		({ rows }) => !matterId || rows.historyOf.includes(matterId),
 	);
 	const unread = volumes.filter((volume) => !stepsIn.has(volume));
-	const [history, checked] = await readHistory(root, unread);
-	unread.forEach((volume, index) => stepsIn.set(volume, history[index]?.filter(isStep) ?? []));
+	let checked = root;
+	for (const batch of chunk(unread, VOLUMES_AT_A_TIME)) {
+		const [history, withDamageFound] = await readHistory(checked, batch);
+		batch.forEach((volume, index) => stepsIn.set(volume, history[index]?.filter(isStep) ?? []));
+		checked = withDamageFound;
+	}
 
 	const steps = volumes
 		.flatMap((volume) => stepsIn.get(volume) ?? [])
