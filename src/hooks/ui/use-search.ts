@@ -1,6 +1,7 @@
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 
 import { LONGEST_QUERY } from '@/constants/limits';
+import { updateAfterPaint } from '@/utils/update-after-paint';
 
 interface Search {
 	/** Trails the typing, so that a keystroke never waits for a list. */
@@ -12,7 +13,8 @@ export function useSearch(): Search {
 	const [query, setQuery] = useState('');
 
 	function searchFor(typed: string): void {
-		startTransition(() => setQuery(typed.length > LONGEST_QUERY ? '' : typed.trim()));
+		const asked = typed.length > LONGEST_QUERY ? '' : typed.trim();
+		updateAfterPaint(() => setQuery(asked));
 	}
 
 	return { query, searchFor };
