@@ -35,7 +35,10 @@ function describeWithoutWording(event: ChangeEvent, dates: DateFormats): string 
 	return describeEvent(event, dates);
 }
 
-/** Nothing, unless the matter began, closed, or had a step or an answer within the period. */
+/**
+ * Nothing, unless the matter began, closed, or had a step or an answer within the period. Writing
+ * the rows' dates is most of a copy's cost, so it waits until they are shown or saved.
+ */
 export function matterBlocks(
 	matter: Matter,
 	allEntries: readonly DailyEntry[],
@@ -49,15 +52,20 @@ export function matterBlocks(
 		.filter(({ kind }) => kind === 'step_finished')
 		.map(({ at, before }): CopyBlock => ({
 			kind: 'writing',
-			date: dates.dayOf(at),
+			get date() {
+				return dates.dayOf(at);
+			},
 			text: before ?? '',
 		}));
+	const outcomes = { ...LOG_WORDS.outcomes };
 	const log = orderEntries(allEntries.filter(({ localDate }) => span.hasDay(localDate)))
 		.reverse()
 		.map(({ localDate, outcome, note }): CopyBlock => ({
 			kind: 'writing',
-			date: dates.day(localDate, 'short'),
-			outcome: LOG_WORDS.outcomes[outcome],
+			get date() {
+				return dates.day(localDate, 'short');
+			},
+			outcome: outcomes[outcome],
 			text: note,
 		}));
 	if (!isNew && !closedAt && steps.length + log.length === 0) return [];
@@ -65,7 +73,9 @@ export function matterBlocks(
 	const describe = isNew ? describeEvent : describeWithoutWording;
 	const history = (hasHistory ? events : []).map((event): CopyBlock => ({
 		kind: 'event',
-		date: dates.dayAndTime(event.at),
+		get date() {
+			return dates.dayAndTime(event.at);
+		},
 		text: describe(event, dates),
 	}));
 
