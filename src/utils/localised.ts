@@ -13,13 +13,11 @@ type Localised<Words> = Words extends MessageDescriptor
 		? Words
 		: { readonly [Name in keyof Words]: Localised<Words[Name]> };
 
-function translate({ values, ...message }: MessageDescriptor): string {
-	return i18n._({
-		...message,
-		values: mapValues(values, (value) =>
-			typeof value === 'number' ? i18n.number(value) : value,
-		),
-	});
+function translate({ id, message, values }: MessageDescriptor): string {
+	const written =
+		values &&
+		mapValues(values, (value) => (typeof value === 'number' ? i18n.number(value) : value));
+	return i18n._(id, written, { message });
 }
 
 /**
