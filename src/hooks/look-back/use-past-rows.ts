@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 
 import type { PastRows } from '@/rules/views/past';
 import { listFinishedSteps } from '@/state/reads';
@@ -22,10 +22,11 @@ export function usePastRows(): PastReading {
 
 	useEffect(() => {
 		dispatch(listFinishedSteps()).then(
-			(read) => {
-				setSteps(read);
-				setStepsStatus('read');
-			},
+			(read) =>
+				startTransition(() => {
+					setSteps(read);
+					setStepsStatus('read');
+				}),
 			() => setStepsStatus('failed'),
 		);
 	}, [dispatch, matters, attempt]);
