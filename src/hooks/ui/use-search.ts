@@ -1,7 +1,6 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 
 import { LONGEST_QUERY } from '@/constants/limits';
-import { updateAfterPaint } from '@/utils/update-after-paint';
 
 interface Search {
 	/** Trails the typing, so that a keystroke never waits for a list. */
@@ -13,8 +12,7 @@ export function useSearch(): Search {
 	const [query, setQuery] = useState('');
 
 	function searchFor(typed: string): void {
-		const asked = typed.length > LONGEST_QUERY ? '' : typed.trim();
-		updateAfterPaint(() => setQuery(asked));
+		startTransition(() => setQuery(typed.length > LONGEST_QUERY ? '' : typed.trim()));
 	}
 
 	return { query, searchFor };
