@@ -8,6 +8,7 @@ import { BackupRow } from '@/components/backup/backup-row';
 import { ReadableCopyRow } from '@/components/backup/readable-copy-row';
 import { RecoveryKeyRow } from '@/components/backup/recovery-key-row';
 import { RestoreRow } from '@/components/backup/restore-row';
+import { InViewFirst } from '@/components/layout/in-view-first';
 import { Page, PageBody, TopBar } from '@/components/layout/page';
 import { PageTitle } from '@/components/layout/page-title';
 import { ListImportRow } from '@/components/list/list-import-row';
@@ -32,36 +33,38 @@ export default function SettingsRoute(): JSX.Element {
 				<PageTitle kind="page" title={SETTINGS_WORDS.title} />
 				<PrivacyGroup />
 				<BrowserStorage />
-				<Labelled label={SETTINGS_WORDS.journal}>
+				<InViewFirst atATime={2}>
+					<Labelled label={SETTINGS_WORDS.journal}>
+						<RowCard>
+							<BackupRow />
+							<RestoreRow />
+							{hasStoredKey && <RecoveryKeyRow />}
+							<ListImportRow />
+							<ReadableCopyRow />
+						</RowCard>
+					</Labelled>
+					<AppearanceGroup />
 					<RowCard>
-						<BackupRow />
-						<RestoreRow />
-						{hasStoredKey && <RecoveryKeyRow />}
-						<ListImportRow />
-						<ReadableCopyRow />
+						<LanguageRow />
 					</RowCard>
-				</Labelled>
-				<AppearanceGroup />
-				<RowCard>
-					<LanguageRow />
-				</RowCard>
-				<Labelled label={SETTINGS_WORDS.about}>
+					<Labelled label={SETTINGS_WORDS.about}>
+						<RowCard>
+							<InfoRow
+								icon={Info}
+								title={SETTINGS_WORDS.appName}
+								line={SETTINGS_WORDS.version(Constants.expoConfig?.version ?? '')}
+							/>
+							<LinkRow
+								icon={Scale}
+								title={SETTINGS_WORDS.licences}
+								onPress={() => router.navigate('/settings/licences')}
+							/>
+						</RowCard>
+					</Labelled>
 					<RowCard>
-						<InfoRow
-							icon={Info}
-							title={SETTINGS_WORDS.appName}
-							line={SETTINGS_WORDS.version(Constants.expoConfig?.version ?? '')}
-						/>
-						<LinkRow
-							icon={Scale}
-							title={SETTINGS_WORDS.licences}
-							onPress={() => router.navigate('/settings/licences')}
-						/>
+						<EraseRow />
 					</RowCard>
-				</Labelled>
-				<RowCard>
-					<EraseRow />
-				</RowCard>
+				</InViewFirst>
 			</PageBody>
 		</Page>
 	);

@@ -1,6 +1,7 @@
 import { type JSX, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { InViewFirst } from '@/components/layout/in-view-first';
 import { MatchCard } from '@/components/look-back/match-card';
 import { NoMatch } from '@/components/ui/no-match';
 import { PillButton } from '@/components/ui/pill-button';
@@ -24,9 +25,11 @@ export function Matches({ find, query, isReading }: MatchesProps): JSX.Element {
 
 	return (
 		<View className="gap-3">
-			{found.slice(0, most).map((match) => (
-				<MatchCard key={match.id} match={match} query={query} />
-			))}
+			<InViewFirst atATime={4}>
+				{found.slice(0, most).map((match) => (
+					<MatchCard key={match.id} match={match} query={query} />
+				))}
+			</InViewFirst>
 			{found.length > most && (
 				<PillButton
 					variant="tertiary"

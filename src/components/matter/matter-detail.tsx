@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReadableCopyRow } from '@/components/backup/readable-copy-row';
 import { RecentHistory } from '@/components/history/recent-history';
+import { InViewFirst } from '@/components/layout/in-view-first';
 import { Page, PageBody, TopBar } from '@/components/layout/page';
 import { RecentLog } from '@/components/log/recent-log';
 import { ActionBar, DeleteRow } from '@/components/matter/matter-actions';
@@ -66,13 +67,15 @@ export function MatterDetail({ matter }: MatterProps): JSX.Element {
 				) : null}
 				<MatterEnding matter={matter} isInFocus={isInFocus} />
 				<ActionBar {...actions} />
-				<StepPath matter={matter} />
-				<RecentLog matterId={matter.id} />
-				<RecentHistory matterId={matter.id} />
-				<RowCard>
-					<ReadableCopyRow matter={matter} />
-					<DeleteRow {...actions} />
-				</RowCard>
+				<InViewFirst>
+					<StepPath matter={matter} />
+					<RecentLog matterId={matter.id} />
+					<RecentHistory matterId={matter.id} />
+					<RowCard>
+						<ReadableCopyRow matter={matter} />
+						<DeleteRow {...actions} />
+					</RowCard>
+				</InViewFirst>
 			</PageBody>
 		</Page>
 	);

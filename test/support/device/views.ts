@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { AppState } from 'react-native';
+import { AppState, View } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
 	jest.requireActual('react-native-keyboard-controller/jest'),
@@ -60,3 +60,6 @@ beforeEach(() => {
 		return { remove: () => listeners.delete(listener) };
 	};
 });
+
+// Jest lays nothing out, so every view is at the top of the window.
+View.prototype.getBoundingClientRect = () => ({ top: 0 });
