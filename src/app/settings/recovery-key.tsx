@@ -4,7 +4,7 @@ import type { JSX } from 'react';
 
 import { KeyPage } from '@/components/backup/key-page';
 import { KeySetup } from '@/components/backup/key-setup';
-import { StepPage } from '@/components/backup/step-page';
+import { FlowPage } from '@/components/layout/flow-page';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
 import { BACKUP_WORDS, KEY_WORDS } from '@/constants/words/backup';
@@ -30,13 +30,13 @@ export default function RecoveryKeyRoute(): JSX.Element {
 		);
 	}
 	return (
-		<StepPage>
+		<FlowPage>
 			<QuietNotice level={1} icon={KeyRound} title={KEY_WORDS.none} line={KEY_WORDS.noneLine}>
 				<PillButton
 					label={BACKUP_WORDS.action}
 					onPress={() => router.replace('/settings/backup')}
 				/>
 			</QuietNotice>
-		</StepPage>
+		</FlowPage>
 	);
 }

@@ -5,7 +5,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { JSX } from 'react';
 import { Platform } from 'react-native';
 
-import { StepPage } from '@/components/backup/step-page';
+import { FlowPage } from '@/components/layout/flow-page';
 import { RowCard } from '@/components/ui/group';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
@@ -26,7 +26,7 @@ interface BackupMadeProps {
 export function BackupMade({ savedTo, isKeyUnstored }: BackupMadeProps): JSX.Element {
 	const hasDamage = useAppSelector(selectHasDamage);
 	return (
-		<StepPage footer={<PillButton label={COMMON_WORDS.done} onPress={router.back} />}>
+		<FlowPage footer={<PillButton label={COMMON_WORDS.done} onPress={router.back} />}>
 			<QuietNotice
 				isAnnounced
 				level={1}
@@ -53,6 +53,6 @@ export function BackupMade({ savedTo, isKeyUnstored }: BackupMadeProps): JSX.Ele
 					</RowCard>
 				)}
 			</QuietNotice>
-		</StepPage>
+		</FlowPage>
 	);
 }

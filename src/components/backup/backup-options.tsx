@@ -3,7 +3,7 @@ import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import type { JSX } from 'react';
 
 import { SaveButtons } from '@/components/backup/save-buttons';
-import { StepPage } from '@/components/backup/step-page';
+import { FlowPage } from '@/components/layout/flow-page';
 import { PageTitle } from '@/components/layout/page-title';
 import { RowCard } from '@/components/ui/group';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -19,7 +19,7 @@ export function BackupOptions({
 }: BackupFlow): JSX.Element {
 	const label = isEncrypted ? BACKUP_WORDS.save : BACKUP_WORDS.savePlain;
 	return (
-		<StepPage footer={<SaveButtons label={label} onSave={save} />}>
+		<FlowPage footer={<SaveButtons label={label} onSave={save} />}>
 			<PageTitle title={BACKUP_WORDS.action} line={BACKUP_WORDS.introduction} />
 			<RowCard>
 				<SwitchRow
@@ -33,6 +33,6 @@ export function BackupOptions({
 				/>
 			</RowCard>
 			<TaskStatus {...task} className="px-1" />
-		</StepPage>
+		</FlowPage>
 	);
 }

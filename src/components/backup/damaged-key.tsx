@@ -1,7 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { JSX } from 'react';
 
-import { StepPage } from '@/components/backup/step-page';
+import { FlowPage } from '@/components/layout/flow-page';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
 import { KEY_WORDS } from '@/constants/words/backup';
@@ -14,7 +14,7 @@ interface DamagedKeyProps {
 
 export function DamagedKey({ onMakeNew, onTypeKept, onBack }: DamagedKeyProps): JSX.Element {
 	return (
-		<StepPage onBack={onBack}>
+		<FlowPage onBack={onBack}>
 			<QuietNotice
 				isAnnounced
 				level={1}
@@ -25,6 +25,6 @@ export function DamagedKey({ onMakeNew, onTypeKept, onBack }: DamagedKeyProps): 
 				<PillButton label={KEY_WORDS.makeNew} onPress={onMakeNew} />
 				<PillButton variant="ghost" label={KEY_WORDS.typeKept} onPress={onTypeKept} />
 			</QuietNotice>
-		</StepPage>
+		</FlowPage>
 	);
 }

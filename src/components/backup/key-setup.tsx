@@ -3,7 +3,7 @@ import type { JSX } from 'react';
 import { DamagedKey } from '@/components/backup/damaged-key';
 import { KeyField } from '@/components/backup/key-field';
 import { KeyPage } from '@/components/backup/key-page';
-import { StepPage } from '@/components/backup/step-page';
+import { FlowPage } from '@/components/layout/flow-page';
 import { PageTitle } from '@/components/layout/page-title';
 import { PillButton } from '@/components/ui/pill-button';
 import { KEY_WORDS } from '@/constants/words/backup';
@@ -36,7 +36,7 @@ export function KeySetup({ verb, onConfirmed, onCancel }: KeySetupProps): JSX.El
 
 	const isNew = step === 'check-new';
 	return (
-		<StepPage footer={<PillButton label={verb} onPress={form.submit} />} onBack={goBack}>
+		<FlowPage footer={<PillButton label={verb} onPress={form.submit} />} onBack={goBack}>
 			<PageTitle
 				title={isNew ? KEY_WORDS.confirmTitle : KEY_WORDS.typeKeptTitle}
 				line={isNew ? KEY_WORDS.confirmLine : KEY_WORDS.typeKeptLine}
@@ -55,6 +55,6 @@ export function KeySetup({ verb, onConfirmed, onCancel }: KeySetupProps): JSX.El
 					className="self-start"
 				/>
 			)}
-		</StepPage>
+		</FlowPage>
 	);
 }

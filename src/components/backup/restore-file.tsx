@@ -3,7 +3,7 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import type { JSX } from 'react';
 
 import { ChooseFileNotice } from '@/components/backup/choose-file-notice';
-import { StepPage } from '@/components/backup/step-page';
+import { FlowPage } from '@/components/layout/flow-page';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
 import { RESTORE_WORDS } from '@/constants/words/restore';
@@ -22,7 +22,7 @@ export function RestoreFile({ task, onChoose }: RestoreFileProps): JSX.Element {
 	const isStorageFailing = useAppSelector(selectUnreadableReason) === 'unavailable';
 
 	return (
-		<StepPage>
+		<FlowPage>
 			{task.failure ? (
 				<QuietNotice
 					isAnnounced
@@ -47,6 +47,6 @@ export function RestoreFile({ task, onChoose }: RestoreFileProps): JSX.Element {
 					onChoose={onChoose}
 				/>
 			)}
-		</StepPage>
+		</FlowPage>
 	);
 }

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 
 import { KeyField } from '@/components/backup/key-field';
-import { StepPage } from '@/components/backup/step-page';
+import { FlowPage } from '@/components/layout/flow-page';
 import { PageTitle } from '@/components/layout/page-title';
 import { PillButton } from '@/components/ui/pill-button';
 import { TaskStatus } from '@/components/ui/task-status';
@@ -20,7 +20,7 @@ export function RestoreKey({ task, onSubmit }: RestoreKeyProps): JSX.Element {
 	const submit = (): void => onSubmit(edits.texts.text ?? '');
 
 	return (
-		<StepPage footer={<PillButton label={COMMON_WORDS.continue} onPress={submit} />}>
+		<FlowPage footer={<PillButton label={COMMON_WORDS.continue} onPress={submit} />}>
 			<PageTitle title={RESTORE_WORDS.action} line={RESTORE_WORDS.needsKey} />
 			<KeyField
 				edits={edits}
@@ -29,6 +29,6 @@ export function RestoreKey({ task, onSubmit }: RestoreKeyProps): JSX.Element {
 				onSubmitEditing={submit}
 			/>
 			<TaskStatus progress={task.progress} failure={null} />
-		</StepPage>
+		</FlowPage>
 	);
 }

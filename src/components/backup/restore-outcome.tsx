@@ -3,7 +3,7 @@ import BookCheck from 'lucide-react-native/icons/book-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { JSX } from 'react';
 
-import { StepPage } from '@/components/backup/step-page';
+import { FlowPage } from '@/components/layout/flow-page';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
 import { COMMON_WORDS } from '@/constants/words/common';
@@ -14,7 +14,7 @@ import { useAppSelector } from '@/state/store';
 export function RestoreDone(): JSX.Element {
 	const hasDamage = useAppSelector(selectHasDamage);
 	return (
-		<StepPage footer={<PillButton label={COMMON_WORDS.done} onPress={router.back} />}>
+		<FlowPage footer={<PillButton label={COMMON_WORDS.done} onPress={router.back} />}>
 			<QuietNotice
 				isAnnounced
 				level={1}
@@ -22,7 +22,7 @@ export function RestoreDone(): JSX.Element {
 				title={RESTORE_WORDS.done}
 				line={hasDamage ? RESTORE_WORDS.doneWithDamage : RESTORE_WORDS.doneLine}
 			/>
-		</StepPage>
+		</FlowPage>
 	);
 }
 
@@ -33,7 +33,7 @@ interface RestoreFailedProps {
 
 export function RestoreFailed({ failure, onRetry }: RestoreFailedProps): JSX.Element {
 	return (
-		<StepPage>
+		<FlowPage>
 			<QuietNotice
 				isAnnounced
 				level={1}
@@ -43,6 +43,6 @@ export function RestoreFailed({ failure, onRetry }: RestoreFailedProps): JSX.Ele
 			>
 				<PillButton label={COMMON_WORDS.retry} onPress={onRetry} />
 			</QuietNotice>
-		</StepPage>
+		</FlowPage>
 	);
 }

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import { RestoreChanges } from '@/components/backup/restore-changes';
 import { RestoreDone, RestoreFailed } from '@/components/backup/restore-outcome';
-import { StepPage } from '@/components/backup/step-page';
 import { TwoWordings } from '@/components/backup/two-wordings';
+import { FlowPage } from '@/components/layout/flow-page';
 import { PageTitle } from '@/components/layout/page-title';
 import { RowCard } from '@/components/ui/group';
 import { Message } from '@/components/ui/message';
@@ -64,7 +64,7 @@ export function RestorePreviewPage({ backup }: RestorePreviewPageProps): JSX.Ele
 	);
 
 	return (
-		<StepPage footer={task.progress ? <TaskStatus {...task} className="min-h-12" /> : buttons}>
+		<FlowPage footer={task.progress ? <TaskStatus {...task} className="min-h-12" /> : buttons}>
 			<View>
 				<PageTitle
 					title={RESTORE_WORDS.action}
@@ -84,6 +84,6 @@ export function RestorePreviewPage({ backup }: RestorePreviewPageProps): JSX.Ele
 			)}
 			<RestoreChanges preview={preview} />
 			{twoWordings.length > 0 && <TwoWordings drafts={twoWordings} />}
-		</StepPage>
+		</FlowPage>
 	);
 }

@@ -1,6 +1,6 @@
 import { type JSX, useState } from 'react';
 
-import { StepPage } from '@/components/backup/step-page';
+import { FlowPage } from '@/components/layout/flow-page';
 import { PageTitle } from '@/components/layout/page-title';
 import { Labelled, RowCard } from '@/components/ui/group';
 import { PillButton } from '@/components/ui/pill-button';
@@ -74,7 +74,7 @@ export function ColumnsPage({ table, task, onSubmit }: ColumnsPageProps): JSX.El
 	);
 
 	return (
-		<StepPage footer={footer}>
+		<FlowPage footer={footer}>
 			<PageTitle title={COLUMN_WORDS.title} line={COLUMN_WORDS.line} />
 			<ColumnGroup
 				label={COLUMN_WORDS.titles}
@@ -93,6 +93,6 @@ export function ColumnsPage({ table, task, onSubmit }: ColumnsPageProps): JSX.El
 				chosen={choice.note}
 				onChoose={(note) => setChoice({ ...choice, note })}
 			/>
-		</StepPage>
+		</FlowPage>
 	);
 }

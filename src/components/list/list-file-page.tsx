@@ -3,7 +3,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { JSX } from 'react';
 
 import { ChooseFileNotice } from '@/components/backup/choose-file-notice';
-import { StepPage } from '@/components/backup/step-page';
+import { FlowPage } from '@/components/layout/flow-page';
 import { LeftOut } from '@/components/list/left-out';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
@@ -22,7 +22,7 @@ interface ListFilePageProps {
 /** The page until it has a list: choosing a file, reading it, or saying why not. */
 export function ListFilePage({ task, leftOut, onChoose }: ListFilePageProps): JSX.Element {
 	return (
-		<StepPage>
+		<FlowPage>
 			{task.failure || leftOut ? (
 				<QuietNotice
 					isAnnounced
@@ -43,6 +43,6 @@ export function ListFilePage({ task, leftOut, onChoose }: ListFilePageProps): JS
 					onChoose={onChoose}
 				/>
 			)}
-		</StepPage>
+		</FlowPage>
 	);
 }

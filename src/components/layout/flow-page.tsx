@@ -6,15 +6,15 @@ import { Page, PageBody, TopBar } from '@/components/layout/page';
 import { IconButton } from '@/components/ui/icon-button';
 import { COMMON_WORDS } from '@/constants/words/common';
 
-interface StepPageProps extends PropsWithChildren {
-	/** The step's buttons, which stay in view. */
+interface FlowPageProps extends PropsWithChildren {
+	/** Its buttons, which stay in view. */
 	readonly footer?: ReactNode;
 	/** Left out, Back leaves the page. */
 	readonly onBack?: () => void;
 }
 
-/** One step of backing up or restoring. */
-export function StepPage({ footer, onBack = router.back, children }: StepPageProps): JSX.Element {
+/** One of a run of pages, as in backing up or bringing in a list. */
+export function FlowPage({ footer, onBack = router.back, children }: FlowPageProps): JSX.Element {
 	const back = <IconButton icon={ChevronLeft} label={COMMON_WORDS.back} onPress={onBack} />;
 	return (
 		<Page>
