@@ -11,7 +11,7 @@ import { RestoreRow } from '@/components/backup/restore-row';
 import { InViewFirst } from '@/components/layout/in-view-first';
 import { Page, PageBody, TopBar } from '@/components/layout/page';
 import { PageTitle } from '@/components/layout/page-title';
-import { ListImportRow } from '@/components/list/list-import-row';
+import { ListImportRow } from '@/components/list-import/list-import-row';
 import { AppearanceGroup } from '@/components/settings/appearance-group';
 import { BrowserStorage } from '@/components/settings/browser-storage';
 import { EraseRow } from '@/components/settings/erase-row';

@@ -1,9 +1,9 @@
 import type { JSX } from 'react';
 
-import { ColumnsPage } from '@/components/list/columns-page';
-import { ListFilePage } from '@/components/list/list-file-page';
-import { ListPreviewPage } from '@/components/list/list-preview-page';
-import { useListReading } from '@/hooks/list/use-list-reading';
+import { ColumnsPage } from '@/components/list-import/columns-page';
+import { ListFilePage } from '@/components/list-import/list-file-page';
+import { ListPreviewPage } from '@/components/list-import/list-preview-page';
+import { useListReading } from '@/hooks/list-import/use-list-reading';
 import { useLanguage } from '@/hooks/ui/use-language';
 
 export default function ListRoute(): JSX.Element {

@@ -16,7 +16,7 @@ import { SearchBox } from '@/components/ui/search-box';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { LIST_WORDS } from '@/constants/words/list-import';
 import type { DraftSelection } from '@/hooks/draft/use-draft-selection';
-import { useStartListImport } from '@/hooks/list/use-start-list-import';
+import { useStartListImport } from '@/hooks/list-import/use-start-list-import';
 import { useSearch } from '@/hooks/ui/use-search';
 import { searchDrafts } from '@/rules/views/search';
 import { selectDrafts } from '@/state/selectors';

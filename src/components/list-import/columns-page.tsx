@@ -8,7 +8,7 @@ import { RadioRow } from '@/components/ui/rows';
 import { TaskStatus } from '@/components/ui/task-status';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { COLUMN_WORDS } from '@/constants/words/list-import';
-import type { UnclearTable } from '@/hooks/list/use-list-reading';
+import type { UnclearTable } from '@/hooks/list-import/use-list-reading';
 import type { Task } from '@/hooks/ui/use-task';
 import { openingWords } from '@/rules/views/list-preview';
 

@@ -2,15 +2,15 @@ import { type JSX, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { ListPage } from '@/components/layout/list-page';
-import { ItemRow } from '@/components/list/item-row';
-import { LeftOut } from '@/components/list/left-out';
+import { ItemRow } from '@/components/list-import/item-row';
+import { LeftOut } from '@/components/list-import/left-out';
 import { AppText } from '@/components/ui/app-text';
 import { Message } from '@/components/ui/message';
 import { PillButton } from '@/components/ui/pill-button';
 import { TaskStatus } from '@/components/ui/task-status';
 import { COPY_WORDS } from '@/constants/words/copy';
 import { COLUMN_WORDS, LIST_WORDS } from '@/constants/words/list-import';
-import { useListAdding } from '@/hooks/list/use-list-adding';
+import { useListAdding } from '@/hooks/list-import/use-list-adding';
 import type { ListPreview, PreviewItem } from '@/rules/views/list-preview';
 
 function idsOf(items: readonly PreviewItem[]): ReadonlySet<string> {

@@ -4,7 +4,7 @@ import type { JSX } from 'react';
 
 import { ChooseFileNotice } from '@/components/backup/choose-file-notice';
 import { FlowPage } from '@/components/layout/flow-page';
-import { LeftOut } from '@/components/list/left-out';
+import { LeftOut } from '@/components/list-import/left-out';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
 import { LIST_WORDS } from '@/constants/words/list-import';

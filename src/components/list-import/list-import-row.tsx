@@ -3,7 +3,7 @@ import type { JSX } from 'react';
 
 import { LinkRow } from '@/components/ui/rows';
 import { LIST_WORDS } from '@/constants/words/list-import';
-import { useStartListImport } from '@/hooks/list/use-start-list-import';
+import { useStartListImport } from '@/hooks/list-import/use-start-list-import';
 
 export function ListImportRow(): JSX.Element {
 	const chooseFile = useStartListImport();
