@@ -5,9 +5,9 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { JSX } from 'react';
 
 import { BackupRow } from '@/components/backup/backup-row';
-import { ReadableCopyRow } from '@/components/backup/readable-copy-row';
 import { RecoveryKeyRow } from '@/components/backup/recovery-key-row';
 import { RestoreRow } from '@/components/backup/restore-row';
+import { ReadableCopyRow } from '@/components/copy/readable-copy-row';
 import { InViewFirst } from '@/components/layout/in-view-first';
 import { Page, PageBody, TopBar } from '@/components/layout/page';
 import { PageTitle } from '@/components/layout/page-title';

@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import type { JSX } from 'react';
 
-import { ChooseFileNotice } from '@/components/backup/choose-file-notice';
+import { ChooseFileNotice } from '@/components/file/choose-file-notice';
 import { FlowPage } from '@/components/layout/flow-page';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';

@@ -2,8 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type JSX, useEffect } from 'react';
 
 import { RestoreRow } from '@/components/backup/restore-row';
-import { SaveStoredRow } from '@/components/backup/save-stored-row';
 import { DamagedPart } from '@/components/damage/damaged-part';
+import { SaveStoredRow } from '@/components/damage/save-stored-row';
 import { Page, PageBody, TopBar } from '@/components/layout/page';
 import { PageTitle } from '@/components/layout/page-title';
 import { Labelled, RowCard } from '@/components/ui/group';

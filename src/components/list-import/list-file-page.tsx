@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { JSX } from 'react';
 
-import { ChooseFileNotice } from '@/components/backup/choose-file-notice';
+import { ChooseFileNotice } from '@/components/file/choose-file-notice';
 import { FlowPage } from '@/components/layout/flow-page';
 import { LeftOut } from '@/components/list-import/left-out';
 import { PillButton } from '@/components/ui/pill-button';

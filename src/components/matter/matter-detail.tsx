@@ -4,7 +4,7 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ReadableCopyRow } from '@/components/backup/readable-copy-row';
+import { ReadableCopyRow } from '@/components/copy/readable-copy-row';
 import { RecentHistory } from '@/components/history/recent-history';
 import { InViewFirst } from '@/components/layout/in-view-first';
 import { Page, PageBody, TopBar } from '@/components/layout/page';

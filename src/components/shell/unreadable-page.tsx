@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { type JSX, useState } from 'react';
 
 import { RestoreRow } from '@/components/backup/restore-row';
-import { SaveStoredRow } from '@/components/backup/save-stored-row';
+import { SaveStoredRow } from '@/components/damage/save-stored-row';
 import { Page, PageBody } from '@/components/layout/page';
 import { EraseRow } from '@/components/settings/erase-row';
 import { Labelled, RowCard } from '@/components/ui/group';

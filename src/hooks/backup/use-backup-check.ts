@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import { RESTORE_WORDS } from '@/constants/words/restore';
-import { useFilePicker } from '@/hooks/backup/use-file-picker';
+import { useFilePicker } from '@/hooks/file/use-file-picker';
 import { type Task, useTask } from '@/hooks/ui/use-task';
 import { usePickedFile } from '@/providers/picked-file';
 import type { SealedBackup } from '@/rules/files/backup-file';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { type FileSaving, useFileSaving } from '@/hooks/backup/use-file-saving';
+import { type FileSaving, useFileSaving } from '@/hooks/file/use-file-saving';
 import { selectRecoveryKey } from '@/state/backup-slice';
 import { makeBackup, recordBackup } from '@/state/exports';
 import { useAppSelector } from '@/state/store';

@@ -1,7 +1,7 @@
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { LIST_WORDS } from '@/constants/words/list-import';
-import { useFilePicker } from '@/hooks/backup/use-file-picker';
+import { useFilePicker } from '@/hooks/file/use-file-picker';
 import { type Task, useTask } from '@/hooks/ui/use-task';
 import { usePickedFile } from '@/providers/picked-file';
 import { type ListPreview, previewList } from '@/rules/views/list-preview';

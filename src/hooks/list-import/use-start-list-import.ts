@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { useFilePicker } from '@/hooks/backup/use-file-picker';
+import { useFilePicker } from '@/hooks/file/use-file-picker';
 import { usePickedFile } from '@/providers/picked-file';
 
 /** Opens the file picker at once, and the list's page once a file is chosen. */

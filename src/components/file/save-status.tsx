@@ -3,7 +3,7 @@ import type { JSX } from 'react';
 import { Message } from '@/components/ui/message';
 import { TaskStatus } from '@/components/ui/task-status';
 import { FILE_WORDS } from '@/constants/words/backup';
-import type { FileSaving } from '@/hooks/backup/use-file-saving';
+import type { FileSaving } from '@/hooks/file/use-file-saving';
 
 interface SaveStatusProps extends Omit<FileSaving, 'save'> {
 	readonly className: string;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { FILE_WORDS } from '@/constants/words/backup';
-import { useWaitForReturn } from '@/hooks/backup/use-wait-for-return';
+import { useWaitForReturn } from '@/hooks/file/use-wait-for-return';
 import { type Task, useTask } from '@/hooks/ui/use-task';
 import { sendFile } from '@/services/files';
 import { type AppThunk, useAppDispatch } from '@/state/store';

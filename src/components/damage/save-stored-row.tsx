@@ -2,11 +2,11 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import type { JSX } from 'react';
 
-import { SaveStatus } from '@/components/backup/save-status';
+import { SaveStatus } from '@/components/file/save-status';
 import { ActionRow } from '@/components/ui/rows';
 import { FILE_WORDS } from '@/constants/words/backup';
 import { TROUBLE_WORDS } from '@/constants/words/trouble';
-import { useFileSaving } from '@/hooks/backup/use-file-saving';
+import { useFileSaving } from '@/hooks/file/use-file-saving';
 import { CAN_SAVE_TO_FOLDER } from '@/services/files';
 import { makeStoredValuesFile } from '@/state/exports';
 
