@@ -3,14 +3,14 @@ import type { JSX } from 'react';
 
 import { LinkRow } from '@/components/ui/rows';
 import { RESTORE_WORDS } from '@/constants/words/restore';
-import { useStartRestore } from '@/hooks/backup/use-start-restore';
+import { usePickFileFor } from '@/hooks/file/use-file-picker';
 
 interface RestoreRowProps {
 	readonly line?: string;
 }
 
 export function RestoreRow({ line = RESTORE_WORDS.actionLine }: RestoreRowProps): JSX.Element {
-	const chooseFile = useStartRestore();
+	const chooseFile = usePickFileFor('/settings/restore');
 	return (
 		<LinkRow icon={FolderInput} title={RESTORE_WORDS.action} line={line} onPress={chooseFile} />
 	);

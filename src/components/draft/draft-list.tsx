@@ -16,7 +16,7 @@ import { SearchBox } from '@/components/ui/search-box';
 import { DRAFT_WORDS } from '@/constants/words/drafts';
 import { LIST_WORDS } from '@/constants/words/list-import';
 import type { DraftSelection } from '@/hooks/draft/use-draft-selection';
-import { useStartListImport } from '@/hooks/list-import/use-start-list-import';
+import { usePickFileFor } from '@/hooks/file/use-file-picker';
 import { useSearch } from '@/hooks/ui/use-search';
 import { searchDrafts } from '@/rules/views/search';
 import { selectDrafts } from '@/state/selectors';
@@ -28,7 +28,7 @@ interface DraftListProps {
 
 export function DraftList({ selection }: DraftListProps): JSX.Element {
 	const { ticked, outcome, tickOnly, toggle, close } = selection;
-	const startListImport = useStartListImport();
+	const startListImport = usePickFileFor('/settings/list');
 	const { query, searchFor } = useSearch();
 	const drafts = useAppSelector(selectDrafts);
 	const found = useMemo(() => searchDrafts(drafts, query), [drafts, query]);

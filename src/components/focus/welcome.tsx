@@ -10,7 +10,7 @@ import { Glyph } from '@/components/ui/glyph';
 import { PillButton } from '@/components/ui/pill-button';
 import { RESTORE_WORDS } from '@/constants/words/restore';
 import { WELCOME_WORDS } from '@/constants/words/welcome';
-import { useStartRestore } from '@/hooks/backup/use-start-restore';
+import { usePickFileFor } from '@/hooks/file/use-file-picker';
 
 const LINES = [
 	[PenLine, 'setDown'],
@@ -21,7 +21,7 @@ const LINES = [
 
 /** What a new install says under its first button. */
 export function Welcome(): JSX.Element {
-	const startRestore = useStartRestore();
+	const startRestore = usePickFileFor('/settings/restore');
 	return (
 		<>
 			<View className="my-4 max-w-full gap-3">

@@ -3,10 +3,10 @@ import type { JSX } from 'react';
 
 import { LinkRow } from '@/components/ui/rows';
 import { LIST_WORDS } from '@/constants/words/list-import';
-import { useStartListImport } from '@/hooks/list-import/use-start-list-import';
+import { usePickFileFor } from '@/hooks/file/use-file-picker';
 
 export function ListImportRow(): JSX.Element {
-	const chooseFile = useStartListImport();
+	const chooseFile = usePickFileFor('/settings/list');
 	return (
 		<LinkRow
 			icon={ListPlus}

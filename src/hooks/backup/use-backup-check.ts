@@ -1,9 +1,8 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { RESTORE_WORDS } from '@/constants/words/restore';
-import { useFilePicker } from '@/hooks/file/use-file-picker';
+import { useIncomingFile } from '@/hooks/file/use-file-picker';
 import { type Task, useTask } from '@/hooks/ui/use-task';
-import { usePickedFile } from '@/providers/picked-file';
 import type { SealedBackup } from '@/rules/files/backup-file';
 import { parseRecoveryKey } from '@/services/recovery-key';
 import { checkBackupFile, type CheckedBackup, checkSealedBackup } from '@/state/backup-check';
@@ -22,12 +21,10 @@ interface BackupCheck {
 export function useBackupCheck(): BackupCheck {
 	const dispatch = useAppDispatch();
 	const task = useTask();
-	const picked = usePickedFile();
 	const [backup, setBackup] = useState<BackupCheck['backup']>(null);
 	const latestFile = useRef<PickedFile>(null);
 
-	function check(file: PickedFile | null): void {
-		if (!file) return;
+	function check(file: PickedFile): void {
 		latestFile.current = file;
 		void task.run(RESTORE_WORDS.checking, (signal) =>
 			dispatch(checkBackupFile(file, signal)).then(setBackup),
@@ -40,10 +37,7 @@ export function useBackupCheck(): BackupCheck {
 		);
 	}
 
-	const handleArrival = useEffectEvent(() => check(picked.take()));
-	// Before the first paint, so that "Choose a file" doesn't flash after a pick.
-	useLayoutEffect(() => handleArrival(), []);
 	useEffect(() => () => latestFile.current?.release(), []);
 
-	return { backup, task, chooseFile: useFilePicker(check), unseal };
+	return { backup, task, chooseFile: useIncomingFile(check), unseal };
 }

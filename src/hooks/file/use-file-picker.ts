@@ -1,13 +1,15 @@
+import { router } from 'expo-router';
 import attempt from 'lodash/attempt';
 import once from 'lodash/once';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 
 import { RESTORE_WORDS } from '@/constants/words/restore';
+import { usePickedFile } from '@/providers/picked-file';
 import { useShowToast } from '@/providers/toast';
 import { pickFile } from '@/services/files';
 import type { PickedFile } from '@/types/files';
 
-export function useFilePicker(onPicked: (file: PickedFile) => void): () => Promise<void> {
+function useFilePicker(onPicked: (file: PickedFile) => void): () => Promise<void> {
 	const showToast = useShowToast();
 	const isMounted = useRef(false);
 
@@ -25,4 +27,25 @@ export function useFilePicker(onPicked: (file: PickedFile) => void): () => Promi
 		if (isMounted.current) onPicked({ ...file, release });
 		else release();
 	};
+}
+
+/** Opens the picker at once, and the page that reads the file once one is chosen. */
+export function usePickFileFor(page: '/settings/restore' | '/settings/list'): () => Promise<void> {
+	const picked = usePickedFile();
+	return useFilePicker((file) => {
+		picked.hold(file);
+		router.navigate(page);
+	});
+}
+
+/** Hands that page the file that was picked on the way. What it returns picks another. */
+export function useIncomingFile(onFile: (file: PickedFile) => void): () => Promise<void> {
+	const picked = usePickedFile();
+	const handleArrival = useEffectEvent(() => {
+		const file = picked.take();
+		if (file) onFile(file);
+	});
+	// Before the first paint, so that "Choose a file" doesn't flash after a pick.
+	useLayoutEffect(() => handleArrival(), []);
+	return useFilePicker(onFile);
 }

@@ -1,9 +1,8 @@
-import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { LIST_WORDS } from '@/constants/words/list-import';
-import { useFilePicker } from '@/hooks/file/use-file-picker';
+import { useIncomingFile } from '@/hooks/file/use-file-picker';
 import { type Task, useTask } from '@/hooks/ui/use-task';
-import { usePickedFile } from '@/providers/picked-file';
 import { type ListPreview, previewList } from '@/rules/views/list-preview';
 import { findList, readListBytes } from '@/services/list-file';
 import { useAppSelector } from '@/state/store';
@@ -28,7 +27,6 @@ interface ListReading {
 /** Reads the file that was picked on the way here, or one chosen now. Leaving cancels it. */
 export function useListReading(): ListReading {
 	const task = useTask();
-	const picked = usePickedFile();
 	const journal = useAppSelector((state) => state.journal);
 	const [preview, setPreview] = useState<ListPreview | null>(null);
 	const [table, setTable] = useState<UnclearTable | null>(null);
@@ -39,8 +37,8 @@ export function useListReading(): ListReading {
 		else setTable({ ...found, bytes, choice: { title: 0, note: null } });
 	}
 
-	function readFile(file: PickedFile | null): void {
-		if (!file) return;
+	function readFile(file: PickedFile): void {
+		setPreview(null);
 		void task.run(LIST_WORDS.reading, async (signal) => {
 			const bytes = await readListBytes(file).finally(file.release);
 			signal.throwIfAborted();
@@ -53,18 +51,11 @@ export function useListReading(): ListReading {
 		void task.run(LIST_WORDS.reading, () => show(chosen.bytes, chosen.choice));
 	}
 
-	const handleArrival = useEffectEvent(() => readFile(picked.take()));
-	// Before the first paint, so that "Choose a file" doesn't flash after a pick.
-	useLayoutEffect(() => handleArrival(), []);
-
 	return {
 		preview,
 		table,
 		task,
-		chooseFile: useFilePicker((file) => {
-			setPreview(null);
-			readFile(file);
-		}),
+		chooseFile: useIncomingFile(readFile),
 		readTable,
 		closePreview: () => setPreview(null),
 	};
