@@ -1,4 +1,3 @@
-import xor from 'lodash/xor';
 import { type JSX, useState } from 'react';
 
 import { ListPage } from '@/components/layout/list-page';
@@ -7,12 +6,13 @@ import { TaskStatus } from '@/components/ui/task-status';
 import { SETTINGS_WORDS } from '@/constants/words/settings';
 import { useLicences } from '@/hooks/settings/use-licences';
 import { useLanguage } from '@/hooks/ui/use-language';
+import { toggled } from '@/utils/toggled';
 
 export default function LicencesRoute(): JSX.Element {
 	useLanguage();
 	const { packages, paragraphs: texts, task } = useLicences();
 	// Each stays open, since closing one above would pull the next out of sight.
-	const [openIds, setOpenIds] = useState<readonly string[]>([]);
+	const [openIds, setOpenIds] = useState<ReadonlySet<string>>();
 	return (
 		<ListPage
 			title={SETTINGS_WORDS.licencesTitle}
@@ -24,11 +24,11 @@ export default function LicencesRoute(): JSX.Element {
 					name={id}
 					licence={licence}
 					text={
-						openIds.includes(id)
+						openIds?.has(id)
 							? paragraphs.map((index) => texts[index]).join('\n\n')
 							: null
 					}
-					onPress={() => setOpenIds(xor(openIds, [id]))}
+					onPress={() => setOpenIds(toggled(openIds, id))}
 				/>
 			)}
 		/>

@@ -16,6 +16,7 @@ import { mattersInCopyOrder } from '@/rules/files/readable-copy/document';
 import { searchMatters } from '@/rules/views/search';
 import { useAppSelector } from '@/state/store';
 import type { Matter } from '@/types/journal';
+import { toggled } from '@/utils/toggled';
 
 interface ChecklistProps {
 	readonly ids: ReadonlySet<string>;
@@ -31,14 +32,12 @@ function Checklist({ ids, onChange }: ChecklistProps): JSX.Element {
 	);
 	const selectFound = (): void => onChange(new Set([...ids, ...found.map(({ id }) => id)]));
 
-	function toggle(id: string): void {
-		const next = new Set(ids);
-		if (!next.delete(id)) next.add(id);
-		onChange(next);
-	}
-
 	const renderRow = ({ id, title, status }: Matter): JSX.Element => (
-		<CheckRow isChecked={ids.has(id)} onPress={() => toggle(id)} className="mx-2">
+		<CheckRow
+			isChecked={ids.has(id)}
+			onPress={() => onChange(toggled(ids, id))}
+			className="mx-2"
+		>
 			<AppText kind="bookRow">{title}</AppText>
 			<AppText kind="caption">{MATTER_WORDS.statuses[status]}</AppText>
 		</CheckRow>

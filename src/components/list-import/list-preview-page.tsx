@@ -12,6 +12,7 @@ import { COPY_WORDS } from '@/constants/words/copy';
 import { COLUMN_WORDS, LIST_WORDS } from '@/constants/words/list-import';
 import { useListAdding } from '@/hooks/list-import/use-list-adding';
 import type { ListPreview, PreviewItem } from '@/rules/views/list-preview';
+import { toggled } from '@/utils/toggled';
 
 function idsOf(items: readonly PreviewItem[]): ReadonlySet<string> {
 	return new Set(items.map(({ id }) => id));
@@ -32,13 +33,7 @@ export function ListPreviewPage({
 	// A failure gives way to the count once the ticks differ from those that were tried.
 	const [triedIds, setTriedIds] = useState(ids);
 
-	const toggle = useCallback((id: string) => {
-		setIds((before) => {
-			const next = new Set(before);
-			if (!next.delete(id)) next.add(id);
-			return next;
-		});
-	}, []);
+	const toggle = useCallback((id: string) => setIds((before) => toggled(before, id)), []);
 
 	function handleAdd(): void {
 		setTriedIds(ids);

@@ -6,6 +6,7 @@ import { useEscape } from '@/hooks/ui/use-escape';
 import type { whyNotAMatter } from '@/rules/commands/many-drafts';
 import { playHaptic } from '@/services/feedback';
 import type { Draft } from '@/types/journal';
+import { toggled } from '@/utils/toggled';
 
 export type StayReason = NonNullable<ReturnType<typeof whyNotAMatter>>;
 
@@ -37,11 +38,7 @@ export function useDraftSelection(): DraftSelection {
 	// It stays the same function, so that a tick redraws one card.
 	const toggle = useCallback((id: string) => {
 		playHaptic();
-		setState((current) => {
-			const ticked = new Set(current.ticked);
-			if (!ticked.delete(id)) ticked.add(id);
-			return { ticked };
-		});
+		setState(({ ticked }) => ({ ticked: toggled(ticked, id) }));
 	}, []);
 
 	const isSelecting = state.ticked !== undefined;
