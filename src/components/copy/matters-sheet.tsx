@@ -1,13 +1,13 @@
 import { type JSX, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { ChoiceSheet } from '@/components/copy/choice-sheet';
 import { LongList } from '@/components/layout/long-list';
 import { AppText } from '@/components/ui/app-text';
 import { CheckRow } from '@/components/ui/check-row';
 import { NoMatch } from '@/components/ui/no-match';
 import { PillButton } from '@/components/ui/pill-button';
 import { SearchBox } from '@/components/ui/search-box';
+import { ChoiceSheet } from '@/components/ui/sheet';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { COPY_WORDS } from '@/constants/words/copy';
 import { MATTER_WORDS } from '@/constants/words/matters';

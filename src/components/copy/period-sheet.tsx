@@ -1,9 +1,9 @@
 import { type JSX, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { ChoiceSheet } from '@/components/copy/choice-sheet';
 import { DayPicker } from '@/components/copy/day-picker';
 import { RadioRow } from '@/components/ui/rows';
+import { ChoiceSheet } from '@/components/ui/sheet';
 import { COPY_WORDS } from '@/constants/words/copy';
 import type { CopyPeriod } from '@/types/copy';
 

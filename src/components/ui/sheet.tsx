@@ -16,7 +16,7 @@ interface PanelProps extends OverlayProps {
 	readonly isTall?: boolean;
 }
 
-export function Panel({ title, onClose, isTall, children }: PanelProps): JSX.Element {
+function Panel({ title, onClose, isTall, children }: PanelProps): JSX.Element {
 	const { bottom } = useSafeAreaInsets();
 	const { panHandlers } = useMemo(
 		() =>
@@ -50,14 +50,14 @@ export function Panel({ title, onClose, isTall, children }: PanelProps): JSX.Ele
 	);
 }
 
-/** A sheet that is a route. On a phone the route is a modal already. */
-export function RouteSheet(props: PanelProps): JSX.Element {
-	const panel = <Panel {...props} />;
-	return Platform.OS === 'web' ? (
+/** For a choice that belongs to the page beneath. */
+export function ChoiceSheet(props: PanelProps): JSX.Element {
+	return (
 		<Overlay title={props.title} onClose={props.onClose}>
-			{panel}
+			<Panel {...props} />
 		</Overlay>
-	) : (
-		panel
 	);
 }
+
+/** A sheet that is a route. On a phone the route is a modal already. */
+export const RouteSheet = Platform.OS === 'web' ? ChoiceSheet : Panel;
