@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { useEscape } from '@/hooks/ui/use-escape';
+import { useScreenEvent } from '@/hooks/ui/use-screen-event';
 import type { whyNotAMatter } from '@/rules/commands/many-drafts';
 import { playHaptic } from '@/services/feedback';
 import type { Draft } from '@/types/journal';
@@ -51,7 +51,7 @@ export function useDraftSelection(): DraftSelection {
 		return () => listener.remove();
 	}, [isSelecting, close]);
 	useEscape(close);
-	useFocusEffect(useCallback(() => close, [close]));
+	useScreenEvent('blur', close);
 
 	return {
 		...state,
