@@ -11,22 +11,14 @@ import { openJournal } from '@/db/open';
 import { type Plan, planChange } from '@/db/plan';
 import { planDeletion, planGivingUpDamage } from '@/db/plan-deletion';
 import { planRewrite } from '@/db/plan-rewrite';
-import {
-	dump,
-	journalOf,
-	readAll,
-	readEventsOf,
-	readFinishedSteps,
-	readHistory,
-	type Reading,
-} from '@/db/reads';
+import { dump, journalOf, readAll, readEventsOf, readFinishedSteps, readHistory, type Reading } from '@/db/reads';
 import { askToKeepStorage } from '@/db/room';
 import { emptyRoot, type Root } from '@/db/root';
 import type { Writer } from '@/db/writer';
 import { UnreadableError } from '@/errors/unreadable-error';
 import type { WholeJournal } from '@/types/journal';
 import { createQueue, succeeds } from '@/utils/async';
-import { hasDamage, splitWaiting } from '@/utils/waiting';
+import { hasDamage, readableFocus, splitWaiting } from '@/utils/waiting';
 
 /** The journal in AsyncStorage, laid out as docs/formats.md describes. */
 export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): JournalDb {
@@ -94,15 +86,9 @@ export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): 
 				opened = await openJournal(newRoot(), migrations, maySalvage);
 				lookForDamage(opened);
 				const stored = journalOf(opened.root);
-				if (hasDamage(damage)) return { ...stored, ...splitWaiting(stored).journal };
-
-				// No row is waiting, so only the focus could be on a matter that isn't there.
-				const { focusMatterId } = splitWaiting({
-					...stored,
-					entries: [],
-					events: [],
-				}).journal;
-				return { ...stored, focusMatterId };
+				return hasDamage(damage)
+					? { ...stored, ...splitWaiting(stored).journal }
+					: { ...stored, focusMatterId: readableFocus(stored) };
 			}),
 		commit: whenOpen(async (writer, change) =>
 			write(writer, await planChange(writer.root, change)),

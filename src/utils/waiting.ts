@@ -10,12 +10,17 @@ interface SplitJournal {
 	readonly waiting: Pick<WholeJournal, 'entries' | 'events'>;
 }
 
+/** Null where the matter in focus can't be read. */
+export function readableFocus({ matters, focusMatterId }: WholeJournal): string | null {
+	return matters.findLast(({ id }) => id === focusMatterId)?.id ?? null;
+}
+
 export function splitWaiting(all: WholeJournal): SplitJournal {
-	const matterIds = new Set<string | null>(all.matters.map((matter) => matter.id));
+	const matterIds = new Set(all.matters.map((matter) => matter.id));
 	const hasMatter = (row: { readonly matterId: string }): boolean => matterIds.has(row.matterId);
 	const [entries, waitingEntries] = partition(all.entries, hasMatter);
 	const [events, waitingEvents] = partition(all.events, hasMatter);
-	const focusMatterId = matterIds.has(all.focusMatterId) ? all.focusMatterId : null;
+	const focusMatterId = readableFocus(all);
 	return {
 		journal: { drafts: all.drafts, matters: all.matters, entries, events, focusMatterId },
 		waiting: { entries: waitingEntries, events: waitingEvents },
