@@ -125,7 +125,7 @@ export function createJournalDb(migrations: readonly Migration[] = MIGRATIONS): 
 				lookForDamage(opened);
 			return damage;
 		},
-		damageAfter: whenOpen(async (writer, journal) =>
+		prepareRewrite: whenOpen(async (writer, journal) =>
 			damageOf((await planFor(writer, journal)).root),
 		),
 		isInDamage: whenOpen(async (writer, ids) => {

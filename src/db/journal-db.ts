@@ -25,8 +25,8 @@ export interface JournalDb {
 	readonly dump: () => Promise<Record<string, string | null>>;
 
 	readonly knownDamage: () => Damage;
-	/** The damage that `rewrite` would leave. */
-	readonly damageAfter: (journal: WholeJournal) => Promise<Damage>;
+	/** Plans a `rewrite`, which then has only to store it, and gives the damage that it would leave. */
+	readonly prepareRewrite: (journal: WholeJournal) => Promise<Damage>;
 	readonly isInDamage: (ids: readonly string[]) => Promise<boolean>;
 
 	readonly readBackupState: () => Promise<BackupState>;

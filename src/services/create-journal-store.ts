@@ -163,8 +163,7 @@ export function createJournalStore(db: JournalDb = createJournalDb()): JournalSt
 			enqueue(async () => {
 				const { journal: merged, summary } = await mergeWith(backup);
 				if (!opened) return { ...summary, damage: 'replaced' };
-				// This plans the write too, so that Restore has only to make it.
-				const remains = hasDamage(await db.damageAfter(merged));
+				const remains = hasDamage(await db.prepareRewrite(merged));
 				if (!hasDamage(db.knownDamage())) return { ...summary, damage: 'none' };
 				return { ...summary, damage: remains ? 'remains' : 'mended' };
 			}),

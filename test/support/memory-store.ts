@@ -51,7 +51,7 @@ export function createMemoryStore(journal = EMPTY_JOURNAL) {
 		readAll,
 		dump: async () => ({ memory: JSON.stringify(await readAll()) }),
 		knownDamage: () => NO_DAMAGE,
-		damageAfter: async () => NO_DAMAGE,
+		prepareRewrite: async () => NO_DAMAGE,
 		isInDamage: async () => false,
 		readBackupState: async () => backupState,
 		saveBackupState: async (changes) => void (backupState = { ...backupState, ...changes }),
