@@ -11,7 +11,15 @@ import { openJournal } from '@/db/open';
 import { type Plan, planChange } from '@/db/plan';
 import { planDeletion, planGivingUpDamage } from '@/db/plan-deletion';
 import { planRewrite } from '@/db/plan-rewrite';
-import { dump, journalOf, readAll, readEventsOf, readFinishedSteps, readHistory, type Reading } from '@/db/reads';
+import {
+	dump,
+	journalOf,
+	readAll,
+	readEventsOf,
+	readFinishedSteps,
+	readHistory,
+	type Reading,
+} from '@/db/reads';
 import { askToKeepStorage } from '@/db/room';
 import { emptyRoot, type Root } from '@/db/root';
 import type { Writer } from '@/db/writer';

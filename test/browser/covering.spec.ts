@@ -39,6 +39,24 @@ for (const [width, height] of [
 			expect(await beneath(page.getByRole('alert'))).toEqual([]);
 		}
 	});
+
+	test(`at ${width}×${height}, "+" leaves an empty list's words clear`, async ({ app, page }) => {
+		await page.setViewportSize({ width, height });
+		await app.launch();
+		await createFocus(app, 'Rent');
+		for (const tab of ['Drafts', 'Matters', 'Done', 'Archived']) {
+			await app.tab(tab);
+			expect(await beneath(app.button('Set something down'))).toEqual([]);
+		}
+		for (const [query, notice] of [
+			['rent', 'Found in Active'],
+			['tooth', 'Nothing matches'],
+		]) {
+			await page.getByRole('searchbox').fill(query);
+			await app.sees(notice);
+			expect(await beneath(app.button('Set something down'))).toEqual([]);
+		}
+	});
 }
 
 test('a licence opened below a long open one stays in sight', async ({ app, page }) => {

@@ -1,10 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type JSX, type PropsWithChildren, useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, Heading } from '@/components/ui/app-text';
 import { Glyph } from '@/components/ui/glyph';
 import { announce } from '@/services/feedback';
+import { classNames } from '@/utils/class-names';
+
+/** In a shorter window, a full-size picture would push the words under a list's "+". */
+const ROOMY_HEIGHT = 700;
 
 interface QuietNoticeProps extends PropsWithChildren {
 	readonly icon: LucideIcon;
@@ -25,14 +29,25 @@ export function QuietNotice({
 	isAnnounced,
 	children,
 }: QuietNoticeProps): JSX.Element {
+	const hasRoom = useWindowDimensions().height >= ROOMY_HEIGHT;
 	useEffect(() => {
 		if (isAnnounced) announce(`${title}\n${line}`);
 	}, [isAnnounced, title, line]);
 
 	return (
-		<View className="grow items-center justify-center gap-5 px-4 py-10">
-			<View className="size-28 items-center justify-center rounded-full bg-default">
-				<Glyph icon={icon} size={48} />
+		<View
+			className={classNames(
+				'grow items-center justify-center px-4',
+				hasRoom ? 'gap-5 py-10' : 'gap-3 py-2',
+			)}
+		>
+			<View
+				className={classNames(
+					'items-center justify-center rounded-full bg-default',
+					hasRoom ? 'size-28' : 'size-14',
+				)}
+			>
+				<Glyph icon={icon} size={hasRoom ? 48 : 28} />
 			</View>
 			<View role={isAnnounced ? 'alert' : undefined} className="gap-1 self-stretch">
 				<Heading level={level} kind="lead" className="text-center">
