@@ -65,3 +65,18 @@ test('a licence opened below a long open one stays in sight', async ({ app, page
 	await expect(app.button(/google-sans/)).toHaveAttribute('aria-expanded', 'true');
 	await expect(app.button(/google-sans/)).toBeInViewport();
 });
+
+test("a limit's message stays in view as its field grows", async ({ app, page }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await app.launch();
+	await capture(app, 'Rent');
+	await app.tab('Drafts');
+	await app.press(/^Rent/);
+	await app.type('Note', 'word '.repeat(40));
+	await expect(page.getByRole('alert')).toHaveCount(0);
+	await app.type('First step', 'word '.repeat(41));
+	await app
+		.field('First step')
+		.pressSequentially('and so on for two more lines, or a little further');
+	await expect(app.text(/over the limit/)).toBeInViewport({ ratio: 1 });
+});

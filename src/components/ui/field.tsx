@@ -1,4 +1,4 @@
-import { type JSX, useState } from 'react';
+import { type JSX, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -34,8 +34,12 @@ interface ProblemProps {
 }
 
 function Problem({ text }: ProblemProps): JSX.Element {
+	const view = useRef(null);
+	// At each change, since the field above may have grown by a line.
+	useLayoutEffect(() => reveal(view.current), [text]);
+
 	return (
-		<View ref={reveal} className="px-1 pb-1">
+		<View ref={view} className="px-1 pb-1">
 			<Message isProblem text={text} />
 		</View>
 	);
