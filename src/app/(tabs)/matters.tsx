@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 
-import { BuiltAhead } from '@/components/layout/built-ahead';
+import { DeferredWhileHidden } from '@/components/layout/deferred-while-hidden';
 import { TabPage } from '@/components/layout/tab-page';
 import { MatterList } from '@/components/matter/matter-list';
 import { useLanguage } from '@/hooks/ui/use-language';
@@ -9,13 +9,15 @@ import { useAppSelector } from '@/state/store';
 
 export default function MattersRoute(): JSX.Element {
 	useLanguage();
-	const timesGrown = useTimesGrown(useAppSelector((state) => state.journal.matters.length));
+	const matters = useAppSelector((state) => state.journal.matters);
+	const focusMatterId = useAppSelector((state) => state.journal.focusMatterId);
+	const timesGrown = useTimesGrown(matters.length);
 	return (
-		<BuiltAhead>
+		<DeferredWhileHidden>
 			<TabPage>
 				{/* A new matter clears the search, and shows at the top of Active. */}
-				<MatterList key={timesGrown} />
+				<MatterList key={timesGrown} matters={matters} focusMatterId={focusMatterId} />
 			</TabPage>
-		</BuiltAhead>
+		</DeferredWhileHidden>
 	);
 }

@@ -19,18 +19,17 @@ import type { DraftSelection } from '@/hooks/draft/use-draft-selection';
 import { usePickFileFor } from '@/hooks/file/use-file-picker';
 import { useSearch } from '@/hooks/ui/use-search';
 import { searchDrafts } from '@/rules/views/search';
-import { selectDrafts } from '@/state/selectors';
-import { useAppSelector } from '@/state/store';
+import type { Draft } from '@/types/journal';
 
 interface DraftListProps {
+	readonly drafts: readonly Draft[];
 	readonly selection: DraftSelection;
 }
 
-export function DraftList({ selection }: DraftListProps): JSX.Element {
+export function DraftList({ drafts, selection }: DraftListProps): JSX.Element {
 	const { ticked, outcome, tickOnly, toggle, close } = selection;
 	const startListImport = usePickFileFor('/settings/list');
 	const { query, searchFor } = useSearch();
-	const drafts = useAppSelector(selectDrafts);
 	const found = useMemo(() => searchDrafts(drafts, query), [drafts, query]);
 
 	const header = (

@@ -3,6 +3,7 @@ import {
 	type ComponentRef,
 	type JSX,
 	type PropsWithChildren,
+	startTransition,
 	useEffect,
 	useLayoutEffect,
 	useRef,
@@ -10,7 +11,7 @@ import {
 } from 'react';
 import { Dimensions, View } from 'react-native';
 
-import { updateAfterPaint } from '@/utils/update-after-paint';
+import { afterPaint } from '@/utils/async';
 
 interface InViewFirstProps extends PropsWithChildren {
 	/** How many to draw before each look at whether the window is full. */
@@ -27,7 +28,7 @@ export function InViewFirst({ atATime = 1, children }: InViewFirstProps): JSX.El
 		const top = end.current?.getBoundingClientRect().top ?? Infinity;
 		if (top < Dimensions.get('window').height) setDrawn(drawn + atATime);
 	}, [drawn, atATime]);
-	useEffect(() => updateAfterPaint(() => setDrawn(Infinity)), []);
+	useEffect(() => void afterPaint().then(() => startTransition(() => setDrawn(Infinity))), []);
 
 	return (
 		<>

@@ -23,18 +23,18 @@ import { useMatterSearch } from '@/hooks/matter/use-matter-search';
 import { useLanguage } from '@/hooks/ui/use-language';
 import { useSearch } from '@/hooks/ui/use-search';
 import { matchExcerpt } from '@/rules/views/excerpt';
-import type { MatterOrder } from '@/rules/views/lists';
+import type { ListedMatters, MatterOrder } from '@/rules/views/lists';
 import type { Segment } from '@/types/journal';
 
 const ICONS = { active: Layers, done: CircleCheck, archived: Archive };
 
-export const MatterList = memo(function MatterList(): JSX.Element {
+export const MatterList = memo(function MatterList(listed: ListedMatters): JSX.Element {
 	useLanguage();
 	const [segment, setSegment] = useState<Segment>('active');
 	const [order, setOrder] = useState<MatterOrder>('newest');
 	const [isSorting, setIsSorting] = useState(false);
 	const { query, searchFor } = useSearch();
-	const { found, elsewhere } = useMatterSearch(segment, query, order);
+	const { found, elsewhere } = useMatterSearch(listed, segment, query, order);
 
 	function handleOrder(chosen: MatterOrder): void {
 		setOrder(chosen);

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 
-import { listMatters, type MatterOrder, SEGMENTS } from '@/rules/views/lists';
+import { type ListedMatters, listMatters, type MatterOrder, SEGMENTS } from '@/rules/views/lists';
 import { termsOf } from '@/rules/views/search';
-import { useAppSelector } from '@/state/store';
 import type { Matter, Segment } from '@/types/journal';
 
 interface MatterSearch {
@@ -11,10 +10,12 @@ interface MatterSearch {
 	readonly elsewhere: readonly (readonly [Segment, number])[];
 }
 
-export function useMatterSearch(open: Segment, query: string, order: MatterOrder): MatterSearch {
-	const matters = useAppSelector((state) => state.journal.matters);
-	const focusMatterId = useAppSelector((state) => state.journal.focusMatterId);
-
+export function useMatterSearch(
+	{ matters, focusMatterId }: ListedMatters,
+	open: Segment,
+	query: string,
+	order: MatterOrder,
+): MatterSearch {
 	return useMemo(() => {
 		const foundIn = (segment: Segment): readonly Matter[] =>
 			listMatters({ matters, focusMatterId }, segment, query, order);

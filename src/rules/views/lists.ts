@@ -78,9 +78,11 @@ const REORDER: Readonly<Record<MatterOrder, (newest: Matter[]) => Matter[]>> = {
 	},
 };
 
+export type ListedMatters = Pick<WholeJournal, 'matters' | 'focusMatterId'>;
+
 /** What the Matters screen shows, and what `JournalStore.listMatters` resolves to. */
 export function listMatters(
-	{ matters, focusMatterId }: Pick<WholeJournal, 'matters' | 'focusMatterId'>,
+	{ matters, focusMatterId }: ListedMatters,
 	segment: Segment,
 	query: string,
 	order: MatterOrder = 'newest',
