@@ -1,24 +1,18 @@
 import Archive from 'lucide-react-native/icons/archive';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Layers from 'lucide-react-native/icons/layers';
 import { type JSX, memo, useState } from 'react';
 import { View } from 'react-native';
 
-import { DamageNotice } from '@/components/damage/damage-notice';
 import { LongList } from '@/components/layout/long-list';
-import { CLEAR_OF_PLUS, TabTitle } from '@/components/layout/tab-page';
+import { CLEAR_OF_PLUS } from '@/components/layout/tab-page';
 import { MatterCard } from '@/components/matter/matter-card';
-import { SortChoices } from '@/components/matter/sort-choices';
-import { IconButton } from '@/components/ui/icon-button';
+import { MatterListControls } from '@/components/matter/matter-list-controls';
 import { NoMatch } from '@/components/ui/no-match';
 import { PillButton } from '@/components/ui/pill-button';
 import { QuietNotice } from '@/components/ui/quiet-notice';
-import { SearchBox } from '@/components/ui/search-box';
-import { Segments } from '@/components/ui/segments';
 import { MATTER_WORDS } from '@/constants/words/matters';
 import { SEARCH_WORDS } from '@/constants/words/search';
-import { SORT_WORDS } from '@/constants/words/sort';
 import { useMatterSearch } from '@/hooks/matter/use-matter-search';
 import { useLanguage } from '@/hooks/ui/use-language';
 import { useSearch } from '@/hooks/ui/use-search';
@@ -32,37 +26,17 @@ export const MatterList = memo(function MatterList(listed: ListedMatters): JSX.E
 	useLanguage();
 	const [segment, setSegment] = useState<Segment>('active');
 	const [order, setOrder] = useState<MatterOrder>('newest');
-	const [isSorting, setIsSorting] = useState(false);
 	const { query, searchFor } = useSearch();
 	const { found, elsewhere } = useMatterSearch(listed, segment, query, order);
 
-	function handleOrder(chosen: MatterOrder): void {
-		setOrder(chosen);
-		setIsSorting(false);
-	}
-
 	const header = (
 		<>
-			<TabTitle title={MATTER_WORDS.title} />
-			<DamageNotice />
-			<View className="flex-row gap-1">
-				<View className="flex-1">
-					<SearchBox label={MATTER_WORDS.search} onSearch={searchFor} />
-				</View>
-				<IconButton
-					icon={ArrowUpDown}
-					label={SORT_WORDS.action}
-					aria-expanded={isSorting}
-					onPress={() => setIsSorting(!isSorting)}
-					className={order === 'newest' ? undefined : 'bg-default'}
-				/>
-			</View>
-			{isSorting && <SortChoices order={order} onChoose={handleOrder} />}
-			<Segments
-				label={MATTER_WORDS.filter}
-				names={MATTER_WORDS.segments}
-				value={segment}
-				onChange={setSegment}
+			<MatterListControls
+				segment={segment}
+				order={order}
+				onSegment={setSegment}
+				onOrder={setOrder}
+				onSearch={searchFor}
 			/>
 			{elsewhere.length > 0 && (
 				<View className="flex-row flex-wrap gap-2">

@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 
 import { LONGEST_QUERY } from '@/constants/limits';
 
@@ -11,9 +11,9 @@ interface Search {
 export function useSearch(): Search {
 	const [query, setQuery] = useState('');
 
-	function searchFor(typed: string): void {
+	const searchFor = useCallback((typed: string) => {
 		startTransition(() => setQuery(typed.length > LONGEST_QUERY ? '' : typed.trim()));
-	}
+	}, []);
 
 	return { query, searchFor };
 }
