@@ -8,6 +8,11 @@ import { toOneLine } from '@/utils/text';
 const EXCERPT_LEAD = 24;
 const EXCERPT_LENGTH = 120;
 
+/** Text as a search shows it, with single spaces for all its gaps. */
+export function asResultLine(text: string): string {
+	return toOneLine(thinMarks(text)).replace(/\s+/g, ' ');
+}
+
 /** Which character is at this place in the folded text. Folding changes lengths, so it bisects. */
 function characterAt(characters: readonly string[], place: number): number {
 	let [low, high] = [0, characters.length];
@@ -25,7 +30,7 @@ export function matchExcerpt(text: string, query: string, title: string): string
 	const unseen = termsOf(query).filter((term) => !shown.includes(term));
 	if (unseen.length === 0) return null;
 
-	const line = toOneLine(thinMarks(text)).replace(/\s+/g, ' ');
+	const line = asResultLine(text);
 	const folded = fold(line);
 	const term = unseen.find((candidate) => folded.includes(candidate));
 	if (term === undefined) return null;

@@ -1,9 +1,9 @@
 import memoize from 'lodash/memoize';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { asResultLine } from '@/rules/views/excerpt';
 import { termsOf } from '@/rules/views/search';
-import { fold, thinMarks } from '@/utils/fold';
-import { toOneLine } from '@/utils/text';
+import { fold } from '@/utils/fold';
 
 const LONGEST_SHOWN_WHOLE = 160;
 /** How many characters of a longer text show on either side of a match. */
@@ -51,7 +51,7 @@ function withContext(characters: readonly string[], [start, end]: Span): Span {
 
 /** The text as one line, with its matches set apart. A long one is cut down to each term's first. */
 export function markMatches(text: string, query: string): TextPart[] {
-	const characters = [...splitGraphemes(toOneLine(thinMarks(text)).replace(/\s+/g, ' '))];
+	const characters = [...splitGraphemes(asResultLine(text))];
 	const spans = findSpans(characters, termsOf(query));
 
 	const isLong = characters.length > LONGEST_SHOWN_WHOLE;
