@@ -8,7 +8,7 @@ import { test } from '../support/browser';
 import { SHIPPED_LANGUAGES } from '../support/catalogues';
 import { brokenWords, leftInEnglish } from '../support/language-audits';
 
-const LAYOUT = [leftInEnglish, overflows, brokenWords];
+const LAYOUT = [overflows, brokenWords];
 const ACCESS = [axeViolations, smallTargets, outOfReach];
 
 test.use({ viewport: { width: 320, height: 568 } });
@@ -16,6 +16,10 @@ test.use({ viewport: { width: 320, height: 568 } });
 async function auditIn(languages, audits, app, scene) {
 	for (const language of languages) {
 		await app.setDeviceLanguage(language);
+		// A hidden tab follows a moment later.
+		await expect
+			.poll(() => leftInEnglish(app.page), `English in ${scene} (${language})`)
+			.toEqual([]);
 		for (const audit of audits)
 			expect
 				.soft(await audit(app.page), `${audit.name} in ${scene} (${language})`)

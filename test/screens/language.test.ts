@@ -23,7 +23,7 @@ test('a language chosen in Settings shows at once, lasts, and leaves the journal
 	phone.sees(german('Choose a different matter'));
 	phone.sees('Samstag, 3. April');
 
-	setRegion({ languageTag: 'ar-EG' });
+	await phone.do(() => setRegion({ languageTag: 'ar-EG' }));
 	await phone.launch('/settings/language');
 	expect(directions()).toEqual(['ltr']);
 	await phone.tap(screen.getByRole('radio', { name: german('Same as this device') }));
