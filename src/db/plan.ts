@@ -1,7 +1,9 @@
+import sumBy from 'lodash/sumBy';
+
 import type { Page } from '@/db/pages';
 import { listText, type Root, rootText } from '@/db/root';
 import { ROOT_SIZE } from '@/db/sizes';
-import { applyToTables, NO_ROWS, tablesWithout } from '@/db/tables';
+import { applyToTables, NO_ROWS, TABLE_NAMES, tablesWithout } from '@/db/tables';
 import { copyWithoutRows, createVolumes, mentions, swapVolume, type Volume } from '@/db/volumes';
 import type { ChangeSet } from '@/types/change-set';
 import type { Rows } from '@/types/journal';
@@ -18,11 +20,20 @@ export async function planRoot(root: Root, pages: readonly Page[] = []): Promise
 	return { root, pages, text: await rootText(root) };
 }
 
+const ID_LENGTH = 36;
+
+/** Spares a restore from writing out a whole journal only to measure it. */
+function mayFitInRoot(rows: Rows): boolean {
+	return sumBy(TABLE_NAMES, (name) => rows[name].length) * ID_LENGTH <= ROOT_SIZE;
+}
+
 /** Moves the root's rows out to volumes, if it has outgrown its size. */
 export async function planWithSpill(root: Root, pages: readonly Page[]): Promise<Plan> {
-	const plan = await planRoot(root, pages);
-	const lists = listText(root.volumes).length + JSON.stringify(root.damaged).length;
-	if (plan.text.length - lists <= ROOT_SIZE) return plan;
+	if (mayFitInRoot(root.recent)) {
+		const plan = await planRoot(root, pages);
+		const lists = listText(root.volumes).length + JSON.stringify(root.damaged).length;
+		if (plan.text.length - lists <= ROOT_SIZE) return plan;
+	}
 
 	const spilled = await createVolumes(root.recent);
 	const volumes = root.volumes.concat(spilled.volumes);
