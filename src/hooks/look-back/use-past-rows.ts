@@ -4,6 +4,7 @@ import type { PastRows } from '@/rules/views/past';
 import { listFinishedSteps } from '@/state/reads';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 import type { ChangeEvent } from '@/types/journal';
+import { afterPaint } from '@/utils/async';
 
 interface PastReading {
 	readonly rows: PastRows;
@@ -21,7 +22,8 @@ export function usePastRows(): PastReading {
 	const [attempt, setAttempt] = useState(0);
 
 	useEffect(() => {
-		dispatch(listFinishedSteps()).then(
+		const reading = afterPaint().then(() => dispatch(listFinishedSteps()));
+		reading.then(
 			(read) =>
 				startTransition(() => {
 					setSteps(read);
