@@ -2,7 +2,7 @@ import type { CopyPeriod } from '@/types/copy';
 import type { Instant, WholeJournal, LocalDate } from '@/types/journal';
 import type { Zone } from '@/types/region';
 import { firstOfMonth, shiftDays, shiftMonths } from '@/utils/local-date';
-import { localDateOf } from '@/utils/time-zone';
+import { localDateOf, localMonthOf } from '@/utils/time-zone';
 
 export interface Span {
 	/** Null where the period is all time. */
@@ -45,12 +45,13 @@ export function monthsWritten(
 	today: LocalDate,
 	zone: Zone,
 ): LocalDate[] {
-	const days = [...matters, ...drafts]
-		.map(({ createdAt }) => localDateOf(new Date(createdAt), zone))
-		.concat(
-			entries.map(({ localDate }) => localDate),
-			today,
-		)
-		.filter((day) => day <= today);
-	return [...new Set(days.map(firstOfMonth))].sort().reverse();
+	const months = new Set([
+		...[...matters, ...drafts].map(({ createdAt }) => localMonthOf(createdAt, zone)),
+		...entries.map(({ localDate }) => firstOfMonth(localDate)),
+		firstOfMonth(today),
+	]);
+	return [...months]
+		.filter((month) => month <= today)
+		.sort()
+		.reverse();
 }
