@@ -8,8 +8,26 @@ export function joinParts(...parts: readonly Part[]): string {
 	return parts.filter(Boolean).join(separator());
 }
 
-export function caption(...parts: readonly Part[]): CopyBlock {
-	return { kind: 'caption', text: joinParts(...parts) };
+// Writing dates is most of a copy's cost, so these two wait until they are shown or saved.
+
+export function caption(writeParts: () => readonly Part[]): CopyBlock {
+	return {
+		kind: 'caption',
+		get text() {
+			return joinParts(...writeParts());
+		},
+	};
+}
+
+export function datedRow(writeDate: () => string, { kind, text, outcome }: CopyBlock): CopyBlock {
+	return {
+		kind,
+		text,
+		outcome,
+		get date() {
+			return writeDate();
+		},
+	};
 }
 
 export function writing(text: Part): CopyBlock[] {

@@ -19,7 +19,7 @@ export function mattersInCopyOrder(matters: readonly Matter[], focusId: string |
 function draftBlocks(draft: Draft, dates: DateFormats): CopyBlock[] {
 	return [
 		{ kind: 'heading', text: toOneLine(draft.title) || DOCUMENT_WORDS.untitled },
-		caption(DOCUMENT_WORDS.draft, DOCUMENT_WORDS.began(dates.dayOf(draft.createdAt))),
+		caption(() => [DOCUMENT_WORDS.draft, DOCUMENT_WORDS.began(dates.dayOf(draft.createdAt))]),
 		...writing(draft.note),
 		...section(FIELD_NAMES.firstStep, writing(draft.firstStep)),
 	];
@@ -52,5 +52,10 @@ export function composeCopy(
 	const covered = span.firstDay
 		? DOCUMENT_WORDS.span(dates.day(span.firstDay, 'long'), lastDay)
 		: DOCUMENT_WORDS.asOf(lastDay);
-	return [{ kind: 'title', text: DOCUMENT_WORDS.title }, caption(covered), ...matters, ...drafts];
+	return [
+		{ kind: 'title', text: DOCUMENT_WORDS.title },
+		caption(() => [covered]),
+		...matters,
+		...drafts,
+	];
 }

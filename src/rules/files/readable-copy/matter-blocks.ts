@@ -6,7 +6,7 @@ import { EDIT_WORDS } from '@/constants/words/history-edits';
 import { LOG_WORDS } from '@/constants/words/log';
 import { MATTER_WORDS } from '@/constants/words/matters';
 import { stepName } from '@/constants/words/writing';
-import { caption, section, writing } from '@/rules/files/readable-copy/blocks';
+import { caption, datedRow, section, writing } from '@/rules/files/readable-copy/blocks';
 import type { Span } from '@/rules/files/readable-copy/period';
 import { describeEvent } from '@/rules/views/history';
 import { orderEntries } from '@/rules/views/lists';
@@ -35,10 +35,7 @@ function describeWithoutWording(event: ChangeEvent, dates: DateFormats): string 
 	return describeEvent(event, dates);
 }
 
-/**
- * Nothing, unless the matter began, closed, or had a step or an answer within the period. Writing
- * the rows' dates is most of a copy's cost, so it waits until they are shown or saved.
- */
+/** Nothing, unless the matter began, closed, or had a step or an answer within the period. */
 export function matterBlocks(
 	matter: Matter,
 	allEntries: readonly DailyEntry[],
@@ -50,42 +47,33 @@ export function matterBlocks(
 	const events = allEvents.filter((event) => isInSpan(event, span));
 	const steps = events
 		.filter(({ kind }) => kind === 'step_finished')
-		.map(({ at, before }): CopyBlock => ({
-			kind: 'writing',
-			get date() {
-				return dates.dayOf(at);
-			},
-			text: before ?? '',
-		}));
+		.map(({ at, before }) =>
+			datedRow(() => dates.dayOf(at), { kind: 'writing', text: before ?? '' }),
+		);
 	const outcomes = { ...LOG_WORDS.outcomes };
 	const log = orderEntries(allEntries.filter(({ localDate }) => span.hasDay(localDate)))
 		.reverse()
-		.map(({ localDate, outcome, note }): CopyBlock => ({
-			kind: 'writing',
-			get date() {
-				return dates.day(localDate, 'short');
-			},
-			outcome: outcomes[outcome],
-			text: note,
-		}));
+		.map(({ localDate, outcome, note }) =>
+			datedRow(() => dates.day(localDate, 'short'), {
+				kind: 'writing',
+				outcome: outcomes[outcome],
+				text: note,
+			}),
+		);
 	if (!isNew && !closedAt && steps.length + log.length === 0) return [];
 
 	const describe = isNew ? describeEvent : describeWithoutWording;
-	const history = (hasHistory ? events : []).map((event): CopyBlock => ({
-		kind: 'event',
-		get date() {
-			return dates.dayAndTime(event.at);
-		},
-		text: describe(event, dates),
-	}));
+	const history = (hasHistory ? events : []).map((event) =>
+		datedRow(() => dates.dayAndTime(event.at), { kind: 'event', text: describe(event, dates) }),
+	);
 
 	return [
 		{ kind: 'heading', text: matter.title },
-		caption(
+		caption(() => [
 			MATTER_WORDS.statuses[matter.status],
 			isNew ? DOCUMENT_WORDS.began(dates.dayOf(matter.createdAt)) : null,
 			closedAt && DOCUMENT_WORDS.closed(dates.dayOf(closedAt)),
-		),
+		]),
 		...writing(isNew ? matter.note : null),
 		...section(DOCUMENT_WORDS.closingWords, writing(closedAt && matter.closingWords)),
 		...section(DOCUMENT_WORDS.finishedSteps, steps),
