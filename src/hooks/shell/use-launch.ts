@@ -4,10 +4,11 @@ import { GoogleSansFlex_500Medium } from '@expo-google-fonts/google-sans-flex/50
 import { LibreBaskerville_400Regular } from '@expo-google-fonts/libre-baskerville/400Regular';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useAppliedLanguage } from '@/hooks/shell/use-applied-language';
 import { useAppStateChange } from '@/hooks/ui/use-app-state-change';
+import { useIsSlow } from '@/hooks/ui/use-is-slow';
 import { checkRegion } from '@/state/clock-slice';
 import { launch } from '@/state/launch';
 import { type RootState, useAppDispatch, useAppSelector } from '@/state/store';
@@ -19,24 +20,16 @@ const FONTS = {
 	LibreBaskerville_400Regular,
 };
 
-const LONGEST_SPLASH_MS = 1000;
-
 /** Opens the journal behind the splash screen, which gives way to progress if that is slow. */
 export function useLaunch(): RootState['launch']['phase'] | 'splash' {
 	const dispatch = useAppDispatch();
 	const phase = useAppSelector((state) => state.launch.phase);
 	const [hasFonts, fontError] = useFonts(FONTS);
 	const hasLanguage = useAppliedLanguage();
-	const [isSlow, setIsSlow] = useState(false);
+	const isSlow = useIsSlow(phase === 'opening');
 
 	useEffect(() => void dispatch(launch()), [dispatch]);
 	useAppStateChange((isInForeground) => isInForeground && dispatch(checkRegion()));
-
-	useEffect(() => {
-		if (phase !== 'opening') return undefined;
-		const timer = setTimeout(() => setIsSlow(true), LONGEST_SPLASH_MS);
-		return () => clearTimeout(timer);
-	}, [phase]);
 
 	// The system's fonts will do if ours fail to load.
 	const isShown =
