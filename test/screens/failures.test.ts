@@ -121,6 +121,25 @@ test('a slow opening shows progress and no empty state, and leaving meanwhile ch
 	expect(await mockStore.readStored()).toEqual(before);
 });
 
+test('a slow erase shows its progress after a second, and offers its buttons again if it fails', async () => {
+	const { eraseAll } = mockStore;
+	const slowly = () => new Promise((resolve) => setTimeout(resolve, 3000));
+	mockStore.eraseAll = () => slowly().then(() => Promise.reject(new Error('Disk error')));
+	await phone.launch('/settings');
+	await phone.erase();
+	phone.sees('Erasing your journal', 0);
+	await phone.wait(1000);
+	phone.sees('Erasing your journal');
+	phone.sees('Cancel', 0);
+	await phone.wait(2000);
+	phone.sees(/Nothing was erased/);
+
+	mockStore.eraseAll = () => slowly().then(eraseAll);
+	await phone.answer('Erase');
+	await phone.wait(3000);
+	phone.sees('Nothing set down yet');
+});
+
 test('a render error shows a calm screen with a way back, and none of its text', async () => {
 	const log = jest.spyOn(console, 'error').mockImplementation(() => {});
 	const describeEvent = jest.spyOn(history, 'describeEvent').mockImplementation(() => {

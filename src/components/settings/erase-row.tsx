@@ -13,12 +13,13 @@ interface EraseDialogProps {
 }
 
 function EraseDialog({ onClose }: EraseDialogProps): JSX.Element {
-	const { isLastStep, edits, canProceed, edit, proceed } = useErase();
+	const { isLastStep, edits, canProceed, progress, edit, proceed } = useErase();
 
 	return (
 		<DialogBox
 			{...(isLastStep ? ERASE_WORDS.askLast : ERASE_WORDS.askFirst)}
 			isVerbDisabled={!canProceed}
+			progress={progress}
 			onAgree={proceed}
 			onClose={onClose}
 		>

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText, Heading } from '@/components/ui/app-text';
 import { Backdrop, Overlay, type OverlayProps } from '@/components/ui/overlay';
 import { PillButton } from '@/components/ui/pill-button';
+import { TaskStatus } from '@/components/ui/task-status';
 import { COMMON_WORDS } from '@/constants/words/common';
 
 interface DialogButtonsProps {
@@ -36,11 +37,14 @@ function DialogButtons({
 
 interface DialogBoxProps extends OverlayProps, DialogButtonsProps {
 	readonly body: string;
+	/** What is under way. It stands in for the buttons, since it is too late to cancel. */
+	readonly progress?: string | null;
 }
 
 export function DialogBox({
 	title,
 	body,
+	progress,
 	onClose,
 	afterClosing,
 	children,
@@ -60,7 +64,11 @@ export function DialogBox({
 							<AppText className="text-muted">{body}</AppText>
 						</View>
 						{children}
-						<DialogButtons onClose={onClose} {...buttons} />
+						{progress ? (
+							<TaskStatus progress={progress} failure={null} className="min-h-12" />
+						) : (
+							<DialogButtons onClose={onClose} {...buttons} />
+						)}
 					</ScrollView>
 				</View>
 			</Backdrop>

@@ -57,6 +57,7 @@ export const ERASE_WORDS = localised({
 		comment: 'ERASE stays in English: it is the word to type in every language.',
 	}),
 	word: 'ERASE',
+	erasing: msg`Erasing your journal`,
 	done: msg`Everything is erased`,
 	notDone: msg`Nothing was erased.`,
 });
