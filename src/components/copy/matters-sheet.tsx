@@ -7,6 +7,7 @@ import { CheckRow } from '@/components/ui/check-row';
 import { NoMatch } from '@/components/ui/no-match';
 import { PillButton } from '@/components/ui/pill-button';
 import { SearchBox } from '@/components/ui/search-box';
+import { SelectAllOrNone } from '@/components/ui/select-all-or-none';
 import { ChoiceSheet } from '@/components/ui/sheet';
 import { COMMON_WORDS } from '@/constants/words/common';
 import { COPY_WORDS } from '@/constants/words/copy';
@@ -46,20 +47,7 @@ function Checklist({ ids, onChange }: ChecklistProps): JSX.Element {
 	const header = (
 		<View className="gap-3 px-2 pt-2">
 			<SearchBox variant="secondary" label={MATTER_WORDS.search} onSearch={searchFor} />
-			<View className="flex-row flex-wrap gap-2">
-				<PillButton
-					size="sm"
-					variant="tertiary"
-					label={COPY_WORDS.selectAll}
-					onPress={selectFound}
-				/>
-				<PillButton
-					size="sm"
-					variant="tertiary"
-					label={COPY_WORDS.selectNone}
-					onPress={() => onChange(new Set())}
-				/>
-			</View>
+			<SelectAllOrNone onAll={selectFound} onNone={() => onChange(new Set())} />
 		</View>
 	);
 

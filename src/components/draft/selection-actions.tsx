@@ -6,6 +6,7 @@ import { ListPanel } from '@/components/draft/list-panel';
 import { IconButton } from '@/components/ui/icon-button';
 import { Message } from '@/components/ui/message';
 import { PillButton } from '@/components/ui/pill-button';
+import { COMMON_WORDS } from '@/constants/words/common';
 import { SELECTION_WORDS } from '@/constants/words/drafts';
 import type { DraftSelection } from '@/hooks/draft/use-draft-selection';
 import { useSelectedDrafts } from '@/hooks/draft/use-selected-drafts';
@@ -26,7 +27,7 @@ export function SelectionActions({ shown, selection }: SelectionActionsProps): J
 			<Message text={SELECTION_WORDS.count(count)} className="shrink text-base" />
 			<PillButton
 				variant="ghost"
-				label={hasAll ? SELECTION_WORDS.none : SELECTION_WORDS.all}
+				label={hasAll ? COMMON_WORDS.selectNone : COMMON_WORDS.selectAll}
 				onPress={() => selection.tickOnly(hasAll ? [] : shown)}
 				className="-ms-3 px-3"
 			/>

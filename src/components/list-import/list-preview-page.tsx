@@ -1,5 +1,4 @@
 import { type JSX, useCallback, useState } from 'react';
-import { View } from 'react-native';
 
 import { ListPage } from '@/components/layout/list-page';
 import { ItemRow } from '@/components/list-import/item-row';
@@ -7,8 +6,8 @@ import { LeftOut } from '@/components/list-import/left-out';
 import { AppText } from '@/components/ui/app-text';
 import { Message } from '@/components/ui/message';
 import { PillButton } from '@/components/ui/pill-button';
+import { SelectAllOrNone } from '@/components/ui/select-all-or-none';
 import { TaskStatus } from '@/components/ui/task-status';
-import { COPY_WORDS } from '@/constants/words/copy';
 import { COLUMN_WORDS, LIST_WORDS } from '@/constants/words/list-import';
 import { useListAdding } from '@/hooks/list-import/use-list-adding';
 import type { ListPreview, PreviewItem } from '@/rules/views/list-preview';
@@ -72,19 +71,7 @@ export function ListPreviewPage({
 					{COLUMN_WORDS.firstRow}
 				</AppText>
 			)}
-			<View className="flex-row flex-wrap gap-2">
-				<PillButton
-					size="sm"
-					variant="tertiary"
-					label={COPY_WORDS.selectAll}
-					onPress={() => setIds(idsOf(items))}
-				/>
-				<PillButton
-					size="sm"
-					variant="tertiary"
-					label={COPY_WORDS.selectNone}
-					onPress={() => setIds(new Set())}
-				/>
+			<SelectAllOrNone onAll={() => setIds(idsOf(items))} onNone={() => setIds(new Set())}>
 				{onChangeColumns && (
 					<PillButton
 						size="sm"
@@ -93,7 +80,7 @@ export function ListPreviewPage({
 						onPress={onChangeColumns}
 					/>
 				)}
-			</View>
+			</SelectAllOrNone>
 		</ListPage>
 	);
 }

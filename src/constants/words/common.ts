@@ -16,6 +16,8 @@ export const COMMON_WORDS = localised({
 	done: msg({ message: 'Done', context: 'button' }),
 	retry: msg`Try again`,
 	sections: msg({ message: 'Sections', comment: 'What a screen reader calls the tab bar.' }),
+	selectAll: msg`Select all`,
+	selectNone: msg`Select none`,
 	sentences: (first: string, second: string): string =>
 		t({
 			message: `${{ first: verbatim(first) }} ${{ second: verbatim(second) }}`,

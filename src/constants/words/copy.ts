@@ -11,8 +11,6 @@ export const COPY_WORDS = localised({
 	allMatters: msg`All matters`,
 	noMatters: msg({ message: 'None', context: 'no matters' }),
 	someMatters: (count: number): string => plural(count, { one: '# matter', other: '# matters' }),
-	selectAll: msg`Select all`,
-	selectNone: msg`Select none`,
 	period: msg`Which period`,
 	periods: {
 		all: msg`All time`,

@@ -44,8 +44,6 @@ export const DRAFT_WORDS = localised({
 export const SELECTION_WORDS = localised({
 	start: msg`Select`,
 	stop: msg`Stop selecting`,
-	all: msg`Select all`,
-	none: msg`Select none`,
 	count: (count: number): string => plural(count, { one: '# selected', other: '# selected' }),
 	promote: msg`Save as matters`,
 	notPromoted: msg`Your drafts are as they were.`,
