@@ -1,7 +1,7 @@
 import { type JSX, useState } from 'react';
 import { View } from 'react-native';
 
-import { MatterField } from '@/components/matter/matter-field';
+import { InlineField } from '@/components/matter/inline-field';
 import type { MatterProps } from '@/components/matter/routed-matter';
 import { AppText } from '@/components/ui/app-text';
 import { PillButton } from '@/components/ui/pill-button';
@@ -52,7 +52,7 @@ export function ClosingWords({ matter: { id, closingWords } }: MatterProps): JSX
 		);
 	return (
 		<View className="gap-3">
-			<MatterField
+			<InlineField
 				field={field}
 				label={ENDING_WORDS.question}
 				placeholder={ENDING_WORDS.prompt}

@@ -1,7 +1,7 @@
 import { type JSX, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { MatterField } from '@/components/matter/matter-field';
+import { InlineField } from '@/components/matter/inline-field';
 import type { MatterProps } from '@/components/matter/routed-matter';
 import { FinishedMark } from '@/components/step/finished-mark';
 import { AppText } from '@/components/ui/app-text';
@@ -41,7 +41,7 @@ export function StepSheet(props: MatterProps): JSX.Element {
 						</AppText>
 					</View>
 				)}
-				<MatterField
+				<InlineField
 					field={field}
 					label={stepName({ hasFinishedStep: isFinishing || matter.hasFinishedStep })}
 					placeholder={STEP_WORDS.prompt}

@@ -5,12 +5,12 @@ import { NotSaved } from '@/components/writing/not-saved';
 import type { MatterFieldForm } from '@/hooks/matter/use-matter-field';
 import { useTyped } from '@/hooks/writing/use-text-form';
 
-interface MatterFieldProps extends Omit<FieldProps, 'text' | 'onEdit'> {
+interface InlineFieldProps extends Omit<FieldProps, 'text' | 'onEdit'> {
 	readonly field: MatterFieldForm;
 }
 
 /** A field on a card or a sheet, with what to do when its text couldn't be stored. */
-export function MatterField({ field, ...props }: MatterFieldProps): JSX.Element {
+export function InlineField({ field, ...props }: InlineFieldProps): JSX.Element {
 	const { name, form, hasFailed, retry, askToDiscard } = field;
 	const text = useTyped(form, (texts) => texts[name]);
 	return (
