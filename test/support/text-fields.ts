@@ -42,7 +42,7 @@ const FOCUS = {
 };
 const STEP_SHEET = {
 	screen: 'the step sheet',
-	file: 'matter/matter-field.tsx',
+	file: 'matter/inline-field.tsx',
 	async open(app) {
 		await app.press('Add a step');
 		await app.type('First step', 'Find the lease');
@@ -53,7 +53,7 @@ const STEP_SHEET = {
 };
 const ENDING = {
 	screen: "a matter's ending",
-	file: 'matter/matter-field.tsx',
+	file: 'matter/inline-field.tsx',
 	open: (app) => app.press(/^Rent/, 'Complete'),
 	async reopen(app) {
 		await app.tab('Matters', 'Done');
