@@ -140,6 +140,29 @@ test('a slow erase shows its progress after a second, and offers its buttons aga
 	phone.sees('Nothing set down yet');
 });
 
+test("Look back shows this month's steps while the rest of History is slow to read", async () => {
+	const finish = async (firstStep) => {
+		const { id } = await addMatter(mockStore, { title: 'Lease', firstStep });
+		await mockStore.saveStep({ matterId: id, finishedStep: firstStep, nextStep: '' });
+	};
+	jest.setSystemTime(new Date('2027-03-10T12:00:00Z'));
+	await finish('Find it');
+	jest.setSystemTime(new Date('2027-04-02T12:00:00Z'));
+	await finish('Sign it');
+	const { listFinishedSteps } = mockStore;
+	mockStore.listFinishedSteps = async (matterId) => {
+		if (!matterId) await new Promise((resolve) => setTimeout(resolve, 3000));
+		return listFinishedSteps(matterId);
+	};
+
+	await phone.launch('/look-back');
+	phone.sees('Sign it');
+	await phone.wait(3100);
+	phone.sees('Sign it');
+	await phone.press('Previous month');
+	phone.sees('Find it');
+});
+
 test('a render error shows a calm screen with a way back, and none of its text', async () => {
 	const log = jest.spyOn(console, 'error').mockImplementation(() => {});
 	const describeEvent = jest.spyOn(history, 'describeEvent').mockImplementation(() => {
