@@ -6,6 +6,8 @@ import { useAppDispatch, useAppSelector } from '@/state/store';
 import type { ChangeEvent } from '@/types/journal';
 import { afterPaint } from '@/utils/async';
 
+const NO_STEPS: readonly ChangeEvent[] = [];
+
 interface PastReading {
 	readonly rows: PastRows;
 	readonly stepsStatus: 'reading' | 'read' | 'failed';
@@ -44,9 +46,11 @@ export function usePastRows(): PastReading {
 		);
 	}, [dispatch, matters, attempt, isListDrawn]);
 
+	// A reading that finds none leaves the rows as they were, so the journal isn't sorted again.
+	const known = steps?.length ? steps : NO_STEPS;
 	const rows = useMemo(
-		() => ({ matters, entriesByYear, steps: steps ?? [] }),
-		[matters, entriesByYear, steps],
+		() => ({ matters, entriesByYear, steps: known }),
+		[matters, entriesByYear, known],
 	);
 	return { rows, stepsStatus, retry: () => setAttempt(attempt + 1) };
 }
